@@ -1,0 +1,8 @@
+"""Index the operator's task list"""
+
+revision = "0004"
+down_revision = "0003"
+
+
+def upgrade() -> None:
+    pass

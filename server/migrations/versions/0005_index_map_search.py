@@ -1,0 +1,8 @@
+"""Index the map search"""
+
+revision = "0005"
+down_revision = "0004"
+
+
+def upgrade() -> None:
+    pass

@@ -1,0 +1,51 @@
+"""The application factory."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+
+from tsuide.error_handlers import register_error_handlers
+from tsuide.errors import ErrorResponse
+from tsuide.jobs import JOBS
+from tsuide.middleware import BodySizeLimitMiddleware, ServerTimeMiddleware
+from tsuide.resources import Resources
+from tsuide.routers import ROUTERS
+from tsuide.scheduler import create_scheduler
+
+
+@asynccontextmanager
+async def run_background_services(app: FastAPI) -> AsyncIterator[None]:
+    resources: Resources = app.state.resources
+    scheduler = create_scheduler(resources, JOBS)
+    scheduler.start()
+    try:
+        yield
+    finally:
+        scheduler.shutdown(wait=False)
+        await resources.engine.dispose()
+
+
+def create_api() -> FastAPI:
+    """Build the routes alone, which is all that the OpenAPI file needs."""
+    app = FastAPI(
+        title="Tsuide API",
+        version="1.0.0",
+        lifespan=run_background_services,
+        # The route function's name becomes the generated client's function name.
+        generate_unique_id_function=lambda route: route.name,
+        responses={"4XX": {"model": ErrorResponse}},
+        openapi_url=None,
+    )
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def create_app(resources: Resources) -> FastAPI:
+    app = create_api()
+    app.state.resources = resources
+    app.add_middleware(BodySizeLimitMiddleware)
+    app.add_middleware(ServerTimeMiddleware, clock=resources.clock)
+    return app

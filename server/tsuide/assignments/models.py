@@ -1,0 +1,100 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from typing import TypedDict
+from uuid import UUID, uuid4
+
+from sqlalchemy import ARRAY, ForeignKey, Index, Text, UniqueConstraint, text
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column
+
+from tsuide.database import Base, build_enum_constraint
+from tsuide.tasks.models import TaskTerms
+
+
+class AssignmentStatus(StrEnum):
+    ACTIVE = auto()
+    REPORTED = auto()
+    APPROVED = auto()
+    REJECTED = auto()
+    CANCELLED = auto()
+    EXPIRED = auto()
+
+
+AWAITING_DECISION_STATUSES = (AssignmentStatus.REPORTED,)
+# The statuses that keep a task assigned.
+HOLDING_STATUSES = (AssignmentStatus.ACTIVE, *AWAITING_DECISION_STATUSES)
+
+
+class Assignment(TaskTerms, Base):
+    """One worker's hold on a task, with the terms as they were at Apply."""
+
+    __tablename__ = "assignments"
+    __table_args__ = (
+        build_enum_constraint("status", AssignmentStatus),
+        Index(
+            "uq_assignments_active_task",
+            "task_id",
+            unique=True,
+            postgresql_where=text("status = 'active'"),
+        ),
+        Index(
+            "uq_assignments_payable_task_worker",
+            "task_id",
+            "worker_id",
+            unique=True,
+            postgresql_where=text("status IN ('active', 'reported', 'approved')"),
+        ),
+        Index("ix_assignments_task", "task_id", "applied_at"),
+        Index("ix_assignments_worker", "worker_id", "applied_at", "id"),
+        Index("ix_assignments_deadline", "deadline_at", postgresql_where=text("status = 'active'")),
+    )
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    task_id: Mapped[UUID] = mapped_column(ForeignKey("tasks.id"))
+    worker_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    status: Mapped[AssignmentStatus]
+    applied_at: Mapped[datetime]
+    deadline_at: Mapped[datetime]
+    started_at: Mapped[datetime | None]
+    start_lat: Mapped[float | None]
+    start_lng: Mapped[float | None]
+    start_distance_meters: Mapped[int | None]
+    cancelled_at: Mapped[datetime | None]
+
+
+class ReportStatus(StrEnum):
+    PENDING = auto()
+    APPROVED = auto()
+    REJECTED = auto()
+
+
+class StoredChecklistItem(TypedDict):
+    step: int
+    done: bool
+
+
+class CompletionReport(Base):
+    __tablename__ = "completion_reports"
+    __table_args__ = (
+        build_enum_constraint("status", ReportStatus),
+        UniqueConstraint("assignment_id", "revision"),
+        Index(
+            "ix_completion_reports_queue",
+            "submitted_at",
+            "id",
+            postgresql_where=text("status = 'pending'"),
+        ),
+    )
+
+    # The client generates the id, which makes a retried submission a replay.
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    assignment_id: Mapped[UUID] = mapped_column(ForeignKey("assignments.id"))
+    revision: Mapped[int] = mapped_column(default=1)
+    status: Mapped[ReportStatus] = mapped_column(default=ReportStatus.PENDING)
+    checklist: Mapped[list[StoredChecklistItem]] = mapped_column(JSONB)
+    photo_paths: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    comment: Mapped[str | None]
+    submitted_at: Mapped[datetime]
+    client_submitted_at: Mapped[datetime]
+    review_reason: Mapped[str | None]
+    reviewed_at: Mapped[datetime | None]

@@ -1,0 +1,5 @@
+"""The schedule of the periodic jobs."""
+
+from tsuide.scheduler import Job
+
+JOBS: list[Job] = []

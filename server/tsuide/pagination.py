@@ -1,0 +1,81 @@
+"""Keyset pagination over a `(timestamp, id)` sort key."""
+
+import base64
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Annotated, Any, Generic, TypeVar
+from uuid import UUID
+
+from fastapi import Depends, Query
+from pydantic import TypeAdapter
+from sqlalchemy import Row, Select, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import QueryableAttribute
+
+from tsuide.errors import InvalidFieldError
+from tsuide.schemas import Instant, ResponseModel
+
+DEFAULT_PAGE_SIZE = 30
+MAX_PAGE_SIZE = 100
+
+Item = TypeVar("Item")
+SortKey = tuple[datetime, UUID]
+sort_key_adapter: TypeAdapter[SortKey] = TypeAdapter(tuple[Instant, UUID])
+
+
+class Page(ResponseModel, Generic[Item]):
+    items: list[Item]
+    next_cursor: str | None
+
+
+@dataclass(frozen=True)
+class PageRequest:
+    limit: int
+    after: SortKey | None
+
+
+def encode_cursor(sort_key: SortKey) -> str:
+    return base64.urlsafe_b64encode(sort_key_adapter.dump_json(sort_key)).decode()
+
+
+def decode_cursor(cursor: str) -> SortKey:
+    try:
+        return sort_key_adapter.validate_json(base64.urlsafe_b64decode(cursor))
+    except ValueError as error:
+        raise InvalidFieldError(
+            "cursor", "invalid_cursor", "expected the next_cursor of an earlier page"
+        ) from error
+
+
+async def parse_page_request(
+    cursor: Annotated[str | None, Query(max_length=200)] = None,
+    limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE,
+) -> PageRequest:
+    return PageRequest(limit=limit, after=decode_cursor(cursor) if cursor else None)
+
+
+PageRequestDep = Annotated[PageRequest, Depends(parse_page_request)]
+
+
+async def fetch_page(
+    session: AsyncSession,
+    query: Select[*tuple[Any, ...]],
+    page_request: PageRequest,
+    *,
+    sort_time: QueryableAttribute[Any],
+    sort_id: QueryableAttribute[UUID],
+    newest_first: bool,
+) -> tuple[list[Row[*tuple[Any, ...]]], str | None]:
+    """Return one page of rows and the next cursor. Each row ends with the two sort columns."""
+    if page_request.after:
+        sort_key = tuple_(sort_time, sort_id)
+        after = page_request.after
+        query = query.where(sort_key < after if newest_first else sort_key > after)
+    ordering = [column.desc() if newest_first else column.asc() for column in (sort_time, sort_id)]
+    query = query.add_columns(sort_time.label("sort_time"), sort_id.label("sort_id"))
+    result = await session.execute(query.order_by(*ordering).limit(page_request.limit + 1))
+    rows = list(result)
+    if len(rows) <= page_request.limit:
+        return rows, None
+    rows.pop()
+    return rows, encode_cursor((rows[-1].sort_time, rows[-1].sort_id))

@@ -1,0 +1,33 @@
+"""Every router of the API. A fixed path must precede a parameterized path that matches it."""
+
+from tsuide import health
+from tsuide.account_deletion import router as account_deletion
+from tsuide.assignments import review_router as report_review
+from tsuide.assignments import router as assignments
+from tsuide.auth import router as auth
+from tsuide.earnings import router as earnings
+from tsuide.events import router as events
+from tsuide.identity import router as identity
+from tsuide.payouts import router as payouts
+from tsuide.places import router as places
+from tsuide.tasks import operator_router as operator_tasks
+from tsuide.tasks import router as tasks
+from tsuide.uploads import router as uploads
+from tsuide.users import router as users
+
+ROUTERS = [
+    health.router,
+    auth.router,
+    users.router,
+    uploads.router,
+    account_deletion.router,
+    identity.router,
+    places.router,
+    events.router,
+    tasks.router,
+    operator_tasks.router,
+    assignments.router,
+    report_review.router,
+    earnings.router,
+    payouts.router,
+]

@@ -1,0 +1,58 @@
+"""Configuration, read from environment variables of the same name in upper case."""
+
+from typing import Annotated, Literal, TypeVar
+
+from pydantic import AfterValidator, Field, SecretStr, ValidationError
+from pydantic_settings import BaseSettings
+
+PLACEHOLDER_MARKERS = ("changeme", "change-me", "change_me", "placeholder", "example", "your-")
+
+
+def reject_placeholder(secret: SecretStr) -> SecretStr:
+    value = secret.get_secret_value().lower()
+    if not value or any(marker in value for marker in PLACEHOLDER_MARKERS):
+        raise ValueError("is empty or a placeholder, expected a real secret")
+    return secret
+
+
+Secret = Annotated[SecretStr, AfterValidator(reject_placeholder)]
+
+
+class DatabaseSettings(BaseSettings):
+    database_url: str
+    database_pool_size: int = Field(default=20, ge=1)
+
+
+class Settings(DatabaseSettings):
+    public_url: str
+    token_secret: Annotated[Secret, Field(min_length=32)]
+    bcrypt_rounds: int = Field(default=12, ge=4, le=31)
+
+
+class StorageSettings(BaseSettings):
+    s3_bucket: str
+    s3_region: str
+    s3_endpoint_url: str | None = None
+    s3_access_key_id: str
+    s3_secret_access_key: Secret
+
+
+class MailSettings(BaseSettings):
+    mail_from: str
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: Secret | None = None
+
+
+SettingsGroup = TypeVar("SettingsGroup", bound=BaseSettings)
+
+
+def load_settings(settings_class: type[SettingsGroup]) -> SettingsGroup:
+    """Read the environment, or exit with the names (never the values) of the invalid settings."""
+    try:
+        return settings_class()
+    except ValidationError as error:
+        problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        raise SystemExit(f"Invalid settings. {'; '.join(problems)}") from None

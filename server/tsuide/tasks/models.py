@@ -1,0 +1,73 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from typing import TypedDict
+from uuid import UUID, uuid4
+
+from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column
+
+from tsuide.database import Base, build_enum_constraint
+
+
+class TaskCategory(StrEnum):
+    INSPECTION = auto()
+    LIGHT_CHECK = auto()
+    SWEEPING = auto()
+    CLEANING = auto()
+    OTHER = auto()
+
+
+class TaskStatus(StrEnum):
+    DRAFT = auto()
+    OPEN = auto()
+    ASSIGNED = auto()
+    COMPLETED = auto()
+    WITHDRAWN = auto()
+
+
+class StoredManualStep(TypedDict):
+    order: int
+    text: str
+    image_path: str | None
+
+
+class TaskTerms:
+    """The columns that Apply copies from the task onto the assignment."""
+
+    title: Mapped[str]
+    category: Mapped[TaskCategory]
+    address: Mapped[str]
+    lat: Mapped[float]
+    lng: Mapped[float]
+    est_minutes: Mapped[int]
+    reward_yen: Mapped[int]
+    min_photos: Mapped[int]
+    manual_steps: Mapped[list[StoredManualStep]] = mapped_column(JSONB)
+
+
+def copy_task_terms(source: TaskTerms) -> dict[str, object]:
+    return {name: getattr(source, name) for name in TaskTerms.__annotations__}
+
+
+class Task(TaskTerms, Base):
+    __tablename__ = "tasks"
+    __table_args__ = (
+        build_enum_constraint("category", TaskCategory),
+        build_enum_constraint("status", TaskStatus),
+        CheckConstraint("reward_yen BETWEEN 1 AND 100000", name="reward_yen"),
+        CheckConstraint("est_minutes BETWEEN 1 AND 480", name="est_minutes"),
+        CheckConstraint("min_photos BETWEEN 0 AND 10", name="min_photos"),
+        CheckConstraint("available_from < available_until", name="availability_window"),
+    )
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    operator_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    access_notes: Mapped[str | None]
+    available_from: Mapped[datetime]
+    available_until: Mapped[datetime]
+    status: Mapped[TaskStatus]
+    # Counts operator edits, so that the second of two concurrent edits gets a 409.
+    version: Mapped[int] = mapped_column(default=1)
+    created_at: Mapped[datetime]
+    withdrawn_at: Mapped[datetime | None]

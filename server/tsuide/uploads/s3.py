@@ -1,0 +1,69 @@
+import asyncio
+from datetime import timedelta
+
+import boto3
+from botocore.config import Config
+from botocore.exceptions import BotoCoreError, ClientError
+
+from tsuide.settings import StorageSettings
+from tsuide.uploads.storage import SignedUpload, StorageUnavailableError
+
+
+class S3ObjectStorage:
+    def __init__(self, settings: StorageSettings) -> None:
+        self.bucket = settings.s3_bucket
+        self.client = boto3.client(
+            "s3",
+            region_name=settings.s3_region,
+            endpoint_url=settings.s3_endpoint_url,
+            aws_access_key_id=settings.s3_access_key_id,
+            aws_secret_access_key=settings.s3_secret_access_key.get_secret_value(),
+            config=Config(
+                signature_version="s3v4",
+                connect_timeout=2,
+                read_timeout=5,
+                retries={"total_max_attempts": 2},
+            ),
+        )
+
+    def sign_upload(
+        self, path: str, content_type: str, size_bytes: int, lifetime: timedelta
+    ) -> SignedUpload:
+        url = self.client.generate_presigned_url(
+            "put_object",
+            Params={
+                "Bucket": self.bucket,
+                "Key": path,
+                "ContentType": content_type,
+                "ContentLength": size_bytes,
+                "IfNoneMatch": "*",
+            },
+            ExpiresIn=int(lifetime.total_seconds()),
+        )
+        return SignedUpload(url, {"Content-Type": content_type, "If-None-Match": "*"})
+
+    def sign_download(self, path: str, lifetime: timedelta) -> str:
+        url: str = self.client.generate_presigned_url(
+            "get_object",
+            Params={"Bucket": self.bucket, "Key": path},
+            ExpiresIn=int(lifetime.total_seconds()),
+        )
+        return url
+
+    async def read_object(self, path: str) -> bytes | None:
+        try:
+            return await asyncio.to_thread(self._download_object, path)
+        except self.client.exceptions.NoSuchKey:
+            return None
+        except (BotoCoreError, ClientError) as error:
+            raise StorageUnavailableError from error
+
+    async def delete_object(self, path: str) -> None:
+        try:
+            await asyncio.to_thread(self.client.delete_object, Bucket=self.bucket, Key=path)
+        except (BotoCoreError, ClientError) as error:
+            raise StorageUnavailableError from error
+
+    def _download_object(self, path: str) -> bytes:
+        content: bytes = self.client.get_object(Bucket=self.bucket, Key=path)["Body"].read()
+        return content
