@@ -3,11 +3,17 @@ from enum import StrEnum, auto
 from typing import TypedDict
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tsuide.database import Base, build_enum_constraint
+
+# Distances in raw degrees are stretched east to west, which yields the wrong nearest tasks.
+MERCATOR_POINT_SQL = "point({lng}, degrees(asinh(tan(radians({lat})))))"
+TASK_POINT_SQL = MERCATOR_POINT_SQL.format(lat="lat", lng="lng")
+# A literal: the planner cannot match a bound parameter to the predicate of a partial index.
+IS_OPEN = text("status = 'open'")
 
 
 class TaskCategory(StrEnum):
@@ -59,6 +65,21 @@ class Task(TaskTerms, Base):
         CheckConstraint("est_minutes BETWEEN 1 AND 480", name="est_minutes"),
         CheckConstraint("min_photos BETWEEN 0 AND 10", name="min_photos"),
         CheckConstraint("available_from < available_until", name="availability_window"),
+        Index(
+            "ix_tasks_search",
+            text(TASK_POINT_SQL),
+            "est_minutes",
+            "reward_yen",
+            postgresql_using="gist",
+            postgresql_where=IS_OPEN,
+        ),
+        Index(
+            "ix_tasks_clusters",
+            "lat",
+            "lng",
+            postgresql_include=["est_minutes", "reward_yen", "available_from", "available_until"],
+            postgresql_where=IS_OPEN,
+        ),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
