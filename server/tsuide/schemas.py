@@ -67,6 +67,11 @@ def check_instant_range(value: datetime) -> datetime:
     return value.astimezone(UTC)
 
 
+def round_coordinate(degrees: float) -> float:
+    """Turn a subnormal number into zero: PostgreSQL's radians() raises an underflow on it."""
+    return round(degrees, 15)
+
+
 # Put these after the constraints: Annotated[str, Field(max_length=80), SINGLE_LINE].
 MULTILINE = BeforeValidator(clean_text)
 SINGLE_LINE = BeforeValidator(clean_single_line)
@@ -74,7 +79,9 @@ VERBATIM = BeforeValidator(reject_unstorable_characters)
 TYPED_INTEGER = BeforeValidator(parse_typed_integer)
 
 Instant = Annotated[AwareDatetime, AfterValidator(check_instant_range)]
-Latitude = Annotated[float, Field(ge=-85, le=85, allow_inf_nan=False)]
+Latitude = Annotated[
+    float, Field(ge=-85, le=85, allow_inf_nan=False), AfterValidator(round_coordinate)
+]
 Longitude = Annotated[float, Field(ge=-180, le=180, allow_inf_nan=False)]
 Comment = Annotated[str, StringConstraints(max_length=MAX_COMMENT_LENGTH), MULTILINE]
 Reason = Annotated[str, StringConstraints(min_length=1, max_length=MAX_COMMENT_LENGTH), MULTILINE]

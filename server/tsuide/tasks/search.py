@@ -1,0 +1,78 @@
+"""The map search. The statements are built once, because this is the most requested route."""
+
+from datetime import datetime
+from math import ceil, log2
+from typing import Any
+
+from sqlalchemy import Executable, Integer, bindparam, cast, func, select, text
+from sqlalchemy.ext.asyncio import AsyncEngine
+
+from tsuide.tasks.models import IS_OPEN, MERCATOR_POINT_SQL, TASK_POINT_SQL, Task
+from tsuide.tasks.search_schemas import TaskSearch, TaskSummary
+
+MAX_SEARCH_RESULTS = 200
+# A box that straddles the grid lines touches one more cell a side: at most 81 clusters.
+MAX_CELLS_PER_SIDE = 8
+
+SOUTH_WEST_SQL = MERCATOR_POINT_SQL.format(lat=":south", lng=":west")
+NORTH_EAST_SQL = MERCATOR_POINT_SQL.format(lat=":north", lng=":east")
+CENTER_SQL = MERCATOR_POINT_SQL.format(lat="(:south + :north) / 2", lng="(:west + :east) / 2")
+
+SEARCH_CONDITIONS = (
+    IS_OPEN,
+    Task.available_from <= bindparam("now"),
+    Task.available_until >= bindparam("now"),
+    # psycopg sends a small number as smallint, which the GiST index cannot compare with integer.
+    Task.est_minutes <= cast(bindparam("max_minutes"), Integer),
+    Task.reward_yen >= cast(bindparam("min_reward"), Integer),
+)
+
+NEAREST_TASKS_QUERY = (
+    select(*(Task.__table__.columns[name] for name in TaskSummary.model_fields))
+    .where(text(f"{TASK_POINT_SQL} <@ box({SOUTH_WEST_SQL}, {NORTH_EAST_SQL})"), *SEARCH_CONDITIONS)
+    .order_by(text(f"{TASK_POINT_SQL} <-> {CENTER_SQL}"))
+    .limit(MAX_SEARCH_RESULTS)
+)
+
+CLUSTERS_QUERY = (
+    select(
+        func.count().label("count"),
+        func.avg(Task.lat).label("lat"),
+        func.avg(Task.lng).label("lng"),
+    )
+    .where(
+        Task.lat.between(bindparam("south"), bindparam("north")),
+        Task.lng.between(bindparam("west"), bindparam("east")),
+        *SEARCH_CONDITIONS,
+    )
+    .group_by(text("floor(lat / :cell_degrees), floor(lng / :cell_degrees)"))
+)
+
+
+async def fetch_rows(
+    engine: AsyncEngine, query: Executable, parameters: dict[str, object]
+) -> list[dict[str, Any]]:
+    async with engine.connect() as connection:
+        result = await connection.execute(query, parameters)
+    # Pydantic validates a dict several times faster than a Row or a RowMapping.
+    column_names = tuple(result.keys())
+    return [dict(zip(column_names, row, strict=True)) for row in result.all()]
+
+
+async def find_nearest_tasks(
+    engine: AsyncEngine, search: TaskSearch, now: datetime
+) -> list[dict[str, Any]]:
+    return await fetch_rows(engine, NEAREST_TASKS_QUERY, {**vars(search), "now": now})
+
+
+def compute_cell_degrees(search: TaskSearch) -> float:
+    """Return a power of two, so that clusters stay in position while the map pans."""
+    span_degrees = max(search.east - search.west, search.north - search.south)
+    return 2.0 ** ceil(log2(span_degrees / MAX_CELLS_PER_SIDE))
+
+
+async def cluster_tasks(
+    engine: AsyncEngine, search: TaskSearch, now: datetime
+) -> list[dict[str, Any]]:
+    parameters = {**vars(search), "now": now, "cell_degrees": compute_cell_degrees(search)}
+    return await fetch_rows(engine, CLUSTERS_QUERY, parameters)
