@@ -25,8 +25,8 @@ class LocalObjectStorage:
         url = self._sign_url("PUT", path, lifetime, content_type=content_type, size=size_bytes)
         return SignedUpload(url, {"Content-Type": content_type, "If-None-Match": "*"})
 
-    def sign_download(self, path: str, lifetime: timedelta) -> str:
-        return self._sign_url("GET", path, lifetime)
+    def sign_download(self, path: str, lifetime: timedelta, *, no_store: bool = False) -> str:
+        return self._sign_url("GET", path, lifetime, no_store=no_store)
 
     async def read_object(self, path: str) -> bytes | None:
         file = self.directory / path
@@ -72,10 +72,11 @@ def create_storage_app(storage: LocalObjectStorage) -> FastAPI:
 
     @app.get("/{path:path}")
     async def get_object(path: str, signature: str = "") -> Response:
-        storage.verify_signature("GET", path, signature)
+        claims = storage.verify_signature("GET", path, signature)
         content = await storage.read_object(path)
         if content is None:
             raise HTTPException(404, "object does not exist")
-        return Response(content, media_type=mimetypes.guess_type(path)[0])
+        headers = {"Cache-Control": "no-store"} if claims["no_store"] else None
+        return Response(content, headers=headers, media_type=mimetypes.guess_type(path)[0])
 
     return app

@@ -45,6 +45,11 @@ class IdentityDocument(Base):
             "id",
             postgresql_where=text("status = 'pending'"),
         ),
+        Index(
+            "ix_identity_documents_retention",
+            "reviewed_at",
+            postgresql_where=text("front_path IS NOT NULL"),
+        ),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
@@ -55,4 +60,9 @@ class IdentityDocument(Base):
     status: Mapped[IdentityStatus]
     reason: Mapped[str | None]
     submitted_at: Mapped[datetime]
+    # When the document stopped being pending, which starts the retention period of its photos.
     reviewed_at: Mapped[datetime | None]
+
+    @property
+    def photo_paths(self) -> list[str]:
+        return [path for path in (self.front_path, self.back_path) if path]

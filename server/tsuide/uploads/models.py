@@ -21,6 +21,7 @@ class Upload(Base):
     __table_args__ = (
         build_enum_constraint("purpose", UploadPurpose),
         Index("ix_uploads_unattached", "created_at", postgresql_where=text("attached_at IS NULL")),
+        Index("ix_uploads_discarded", "path", postgresql_where=text("discarded_at IS NOT NULL")),
     )
 
     path: Mapped[str] = mapped_column(primary_key=True)
@@ -32,3 +33,5 @@ class Upload(Base):
     attached_at: Mapped[datetime | None]
     # The assignment, identity document or task that first used the upload.
     attached_to_id: Mapped[UUID | None]
+    # A discarded upload is unusable. Its row remains until storage has deleted the object.
+    discarded_at: Mapped[datetime | None]

@@ -42,11 +42,12 @@ class S3ObjectStorage:
         )
         return SignedUpload(url, {"Content-Type": content_type, "If-None-Match": "*"})
 
-    def sign_download(self, path: str, lifetime: timedelta) -> str:
+    def sign_download(self, path: str, lifetime: timedelta, *, no_store: bool = False) -> str:
+        params = {"Bucket": self.bucket, "Key": path}
+        if no_store:
+            params["ResponseCacheControl"] = "no-store"
         url: str = self.client.generate_presigned_url(
-            "get_object",
-            Params={"Bucket": self.bucket, "Key": path},
-            ExpiresIn=int(lifetime.total_seconds()),
+            "get_object", Params=params, ExpiresIn=int(lifetime.total_seconds())
         )
         return url
 

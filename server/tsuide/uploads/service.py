@@ -7,7 +7,7 @@ from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 from PIL import Image
-from sqlalchemy import select
+from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tsuide.errors import ErrorCode, UnprocessableError
@@ -60,6 +60,10 @@ async def verify_stored_image(storage: ObjectStorage, path: str) -> None:
         raise UnprocessableError(ErrorCode.UPLOAD_NOT_AN_IMAGE, message)
 
 
+def select_usable_uploads(paths: Collection[str]) -> Select[Upload]:
+    return select(Upload).where(Upload.path.in_(paths), Upload.discarded_at.is_(None))
+
+
 async def verify_uploads(
     resources: Resources, paths: Collection[str], owner_id: UUID, purpose: UploadPurpose
 ) -> None:
@@ -71,7 +75,7 @@ async def verify_uploads(
         return
     async with resources.session_factory.begin() as session:
         uploads = await session.scalars(
-            select(Upload).where(Upload.path.in_(paths), Upload.purpose == purpose)
+            select_usable_uploads(paths).where(Upload.purpose == purpose)
         )
         uploads_by_path = {upload.path: upload for upload in uploads}
 
@@ -96,7 +100,7 @@ async def attach_uploads(
     if not paths:
         return
     uploads = await session.scalars(
-        select(Upload).where(Upload.path.in_(paths)).order_by(Upload.path).with_for_update()
+        select_usable_uploads(paths).order_by(Upload.path).with_for_update()
     )
     uploads_by_path = {upload.path: upload for upload in uploads}
     for path in paths:

@@ -24,7 +24,8 @@ class ObjectStorage(Protocol):
     ) -> SignedUpload:
         """Allow one PUT of exactly this type and size. A second PUT gets 412."""
 
-    def sign_download(self, path: str, lifetime: timedelta) -> str: ...
+    def sign_download(self, path: str, lifetime: timedelta, *, no_store: bool = False) -> str:
+        """With `no_store`, the object is served with `Cache-Control: no-store`."""
 
     async def read_object(self, path: str) -> bytes | None:
         """Return None if the object does not exist."""
