@@ -1,5 +1,10 @@
 """The schedule of the periodic jobs."""
 
+from apscheduler.triggers.cron import CronTrigger
+
+from tsuide.identity.retention import delete_expired_files
 from tsuide.scheduler import Job
 
-JOBS: list[Job] = []
+JOBS: list[Job] = [
+    Job("delete_expired_files", CronTrigger(hour=4, timezone="Asia/Tokyo"), delete_expired_files),
+]
