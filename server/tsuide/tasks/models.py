@@ -3,7 +3,7 @@ from enum import StrEnum, auto
 from typing import TypedDict
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, Text, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -80,6 +80,20 @@ class Task(TaskTerms, Base):
             postgresql_include=["est_minutes", "reward_yen", "available_from", "available_until"],
             postgresql_where=IS_OPEN,
         ),
+        Index("ix_tasks_created", "created_at", "id"),
+        Index("ix_tasks_status_created", "status", "created_at", "id"),
+        Index(
+            "ix_tasks_window_closed",
+            "created_at",
+            "id",
+            postgresql_where=text("status = 'withdrawn' AND withdrawn_at IS NULL"),
+        ),
+        # Trigrams cannot serve the one- and two-character words that are common in Japanese.
+        Index(
+            "ix_tasks_search_characters",
+            text("string_to_array(search_text, NULL::text)"),
+            postgresql_using="gin",
+        ),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
@@ -92,3 +106,9 @@ class Task(TaskTerms, Base):
     version: Mapped[int] = mapped_column(default=1)
     created_at: Mapped[datetime]
     withdrawn_at: Mapped[datetime | None]
+    # The line break keeps a search term from matching across the title and the address.
+    search_text: Mapped[str] = mapped_column(
+        Text(collation="C"),
+        Computed("normalize_search_text(title || chr(10) || address)", persisted=True),
+        deferred=True,
+    )
