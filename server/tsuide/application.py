@@ -7,6 +7,8 @@ from fastapi import FastAPI
 
 from tsuide.error_handlers import register_error_handlers
 from tsuide.errors import ErrorResponse
+from tsuide.events.hub import EventHub
+from tsuide.events.listener import run_event_listener
 from tsuide.jobs import JOBS
 from tsuide.middleware import BodySizeLimitMiddleware, ServerTimeMiddleware
 from tsuide.resources import Resources
@@ -20,7 +22,8 @@ async def run_background_services(app: FastAPI) -> AsyncIterator[None]:
     scheduler = create_scheduler(resources, JOBS)
     scheduler.start()
     try:
-        yield
+        async with run_event_listener(resources.settings.database_url, app.state.event_hub):
+            yield
     finally:
         scheduler.shutdown(wait=False)
         await resources.engine.dispose()
@@ -46,6 +49,7 @@ def create_api() -> FastAPI:
 def create_app(resources: Resources) -> FastAPI:
     app = create_api()
     app.state.resources = resources
+    app.state.event_hub = EventHub()
     app.add_middleware(BodySizeLimitMiddleware)
     app.add_middleware(ServerTimeMiddleware, clock=resources.clock)
     return app

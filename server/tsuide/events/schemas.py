@@ -5,7 +5,9 @@ from uuid import UUID
 
 from pydantic import Field
 
-from tsuide.schemas import ResponseModel
+from tsuide.schemas import VERBATIM, Latitude, Longitude, RequestModel, ResponseModel
+
+MAX_SUBSCRIBED_BOXES = 8
 
 
 class TaskChangedEvent(ResponseModel):
@@ -66,7 +68,57 @@ Event = Annotated[
 ]
 
 
+class RefetchNotice(ResponseModel):
+    """Earlier events may have been missed, and later ones will arrive.
+
+    Sent after authentication, and again whenever the process has reconnected to PostgreSQL.
+    """
+
+    type: Literal["refetch"] = "refetch"
+
+
+class SubscribedNotice(ResponseModel):
+    """Acknowledges a SubscribeMessage."""
+
+    type: Literal["subscribed"] = "subscribed"
+
+
+class HeartbeatNotice(ResponseModel):
+    """Lets the app detect a dead connection: JavaScript cannot observe ping frames."""
+
+    type: Literal["heartbeat"] = "heartbeat"
+
+
+Notice = Annotated[RefetchNotice | SubscribedNotice | HeartbeatNotice, Field(discriminator="type")]
+
+
+class AuthenticateMessage(RequestModel):
+    """The client's first message. A token in the URL would be written to proxy logs."""
+
+    type: Literal["authenticate"]
+    access_token: Annotated[str, Field(max_length=1000), VERBATIM]
+
+
+class SubscribedBox(RequestModel):
+    west: Longitude
+    south: Latitude
+    east: Longitude
+    north: Latitude
+
+    def contains_position(self, lat: float, lng: float) -> bool:
+        return self.south <= lat <= self.north and self.west <= lng <= self.east
+
+
+class SubscribeMessage(RequestModel):
+    """Replaces the boxes for which the client receives TaskChangedEvent."""
+
+    type: Literal["subscribe"]
+    boxes: Annotated[list[SubscribedBox], Field(max_length=MAX_SUBSCRIBED_BOXES)]
+
+
 class WebSocketProtocol(ResponseModel):
     """The messages of `WS /events`, for the generated client."""
 
     event: Event
+    notice: Notice
+    client_message: AuthenticateMessage | SubscribeMessage
