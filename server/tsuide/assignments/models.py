@@ -3,7 +3,7 @@ from enum import StrEnum, auto
 from typing import TypedDict
 from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, ForeignKey, Index, Text, UniqueConstraint, text
+from sqlalchemy import ARRAY, ColumnElement, ForeignKey, Index, Text, UniqueConstraint, and_, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -23,6 +23,8 @@ class AssignmentStatus(StrEnum):
 AWAITING_DECISION_STATUSES = (AssignmentStatus.REPORTED,)
 # The statuses that keep a task assigned.
 HOLDING_STATUSES = (AssignmentStatus.ACTIVE, *AWAITING_DECISION_STATUSES)
+# The statuses that are paid or may still be. A worker has at most one such assignment a task.
+PAYABLE_STATUSES = (*HOLDING_STATUSES, AssignmentStatus.APPROVED)
 
 
 class Assignment(TaskTerms, Base):
@@ -46,6 +48,7 @@ class Assignment(TaskTerms, Base):
         ),
         Index("ix_assignments_task", "task_id", "applied_at"),
         Index("ix_assignments_worker", "worker_id", "applied_at", "id"),
+        Index("ix_assignments_worker_status", "worker_id", "status", "deadline_at"),
         Index("ix_assignments_deadline", "deadline_at", postgresql_where=text("status = 'active'")),
     )
 
@@ -60,6 +63,21 @@ class Assignment(TaskTerms, Base):
     start_lng: Mapped[float | None]
     start_distance_meters: Mapped[int | None]
     cancelled_at: Mapped[datetime | None]
+
+    def get_effective_status(self, now: datetime) -> AssignmentStatus:
+        """The deadline is a comparison with the clock; the expiry job only records it."""
+        is_overdue = self.status == AssignmentStatus.ACTIVE and self.deadline_at < now
+        return AssignmentStatus.EXPIRED if is_overdue else self.status
+
+
+def build_overdue_condition(now: datetime) -> ColumnElement[bool]:
+    """Match the assignments that are stored as active and whose effective status is expired."""
+    return and_(Assignment.status == AssignmentStatus.ACTIVE, Assignment.deadline_at < now)
+
+
+def build_active_condition(now: datetime) -> ColumnElement[bool]:
+    """Match the assignments whose effective status is active."""
+    return and_(Assignment.status == AssignmentStatus.ACTIVE, Assignment.deadline_at >= now)
 
 
 class ReportStatus(StrEnum):

@@ -1,3 +1,64 @@
+from uuid import UUID
+
 from fastapi import APIRouter
 
-router = APIRouter(tags=["report_review"])
+from tsuide.assignments.responses import build_report
+from tsuide.assignments.review_queries import (
+    build_report_review,
+    count_pending_reviews,
+    fetch_report_queue_page,
+)
+from tsuide.assignments.review_schemas import ReportQueueItem, ReportReview, ReviewCounts
+from tsuide.assignments.review_service import record_approval, record_rejection
+from tsuide.assignments.schemas import Report
+from tsuide.auth.dependencies import CurrentOperator
+from tsuide.dependencies import NowDep, ResourcesDep, SessionDep
+from tsuide.pagination import Page, PageRequestDep
+from tsuide.schemas import RejectionRequest
+
+router = APIRouter(prefix="/operator", tags=["report_review"])
+
+
+@router.get("/review-counts")
+async def get_review_counts(_: CurrentOperator, session: SessionDep) -> ReviewCounts:
+    return await count_pending_reviews(session)
+
+
+@router.get("/reports")
+async def list_report_queue(
+    _: CurrentOperator, page_request: PageRequestDep, session: SessionDep, now: NowDep
+) -> Page[ReportQueueItem]:
+    """The reports awaiting a decision, oldest arrival first."""
+    return await fetch_report_queue_page(session, page_request, now)
+
+
+@router.get("/reports/{report_id}")
+async def get_report_review(
+    report_id: UUID, _: CurrentOperator, session: SessionDep, resources: ResourcesDep, now: NowDep
+) -> ReportReview:
+    return await build_report_review(session, resources.storage, report_id, now)
+
+
+@router.post("/reports/{report_id}/approve")
+async def approve_report(
+    report_id: UUID,
+    operator: CurrentOperator,
+    session: SessionDep,
+    resources: ResourcesDep,
+    now: NowDep,
+) -> Report:
+    report = await record_approval(session, operator.id, report_id, now)
+    return build_report(resources.storage, report)
+
+
+@router.post("/reports/{report_id}/reject")
+async def reject_report(
+    report_id: UUID,
+    body: RejectionRequest,
+    operator: CurrentOperator,
+    session: SessionDep,
+    resources: ResourcesDep,
+    now: NowDep,
+) -> Report:
+    report = await record_rejection(session, operator.id, report_id, body.reason, now)
+    return build_report(resources.storage, report)

@@ -1,0 +1,80 @@
+"""The five-minute job that records passed deadlines and closed availability windows."""
+
+from collections.abc import Collection
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import Select, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from tsuide.assignments.models import Assignment, AssignmentStatus, build_overdue_condition
+from tsuide.events.schemas import TasksChangedEvent
+from tsuide.events.service import publish_event
+from tsuide.resources import Resources
+from tsuide.tasks.models import Task, TaskStatus
+from tsuide.tasks.status import recompute_task_statuses
+
+# A request for a task in the current batch waits for the batch's commit, so batches stay small.
+EXPIRY_BATCH_SIZE = 500
+
+
+@dataclass(frozen=True)
+class ExpiryResult:
+    overdue_assignment_count: int
+    closed_window_count: int
+
+
+async def expire_task_assignments(
+    session: AsyncSession, task_ids: Collection[UUID], now: datetime
+) -> int:
+    """Expire the overdue assignments of locked tasks, and return their count."""
+    expired_ids = await session.scalars(
+        update(Assignment)
+        .where(Assignment.task_id.in_(task_ids), build_overdue_condition(now))
+        .values(status=AssignmentStatus.EXPIRED)
+        .returning(Assignment.id)
+        .execution_options(synchronize_session=False)
+    )
+    return len(expired_ids.all())
+
+
+async def update_tasks_in_batches(
+    resources: Resources, task_id_query: Select[UUID], now: datetime
+) -> int:
+    """Bring the selected tasks up to date until the query matches none, and return their count."""
+    task_count = 0
+    while True:
+        async with resources.session_factory.begin() as session:
+            task_ids = (await session.scalars(task_id_query.limit(EXPIRY_BATCH_SIZE))).all()
+            if not task_ids:
+                return task_count
+            await session.execute(
+                select(Task.id).where(Task.id.in_(task_ids)).order_by(Task.id).with_for_update()
+            )
+            await expire_task_assignments(session, task_ids, now)
+            await recompute_task_statuses(session, task_ids, now)
+        task_count += len(task_ids)
+
+
+async def expire_overdue_assignments(resources: Resources) -> ExpiryResult:
+    now = resources.clock.get_current_time()
+    overdue_query = (
+        select(Assignment.task_id)
+        .where(build_overdue_condition(now))
+        .order_by(Assignment.deadline_at)
+    )
+    closed_window_query = (
+        select(Task.id)
+        .where(Task.status == TaskStatus.OPEN, Task.available_until < now)
+        .order_by(Task.available_until)
+    )
+    result = ExpiryResult(
+        overdue_assignment_count=await update_tasks_in_batches(resources, overdue_query, now),
+        closed_window_count=await update_tasks_in_batches(resources, closed_window_query, now),
+    )
+    if result.overdue_assignment_count or result.closed_window_count:
+        # Every connected client refetches on this event, so a run sends only one.
+        async with resources.session_factory.begin() as session:
+            await publish_event(session, TasksChangedEvent())
+    return result

@@ -1,0 +1,112 @@
+"""Accepts completion reports."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from tsuide.assignments.deadlines import resolve_action_time
+from tsuide.assignments.models import Assignment, AssignmentStatus, CompletionReport
+from tsuide.assignments.queries import find_payable_assignment, get_worker_assignment
+from tsuide.assignments.schemas import ReportRequest
+from tsuide.assignments.service import lock_assignment
+from tsuide.errors import ConflictError, ErrorCode, InvalidFieldError, UnprocessableError
+from tsuide.events.schemas import ReviewQueueChangedEvent
+from tsuide.events.service import publish_event
+from tsuide.resources import Resources
+from tsuide.tasks.status import refresh_task_status
+from tsuide.uploads.models import UploadPurpose
+from tsuide.uploads.service import attach_uploads, verify_uploads
+
+
+async def find_replayed_report(
+    session: AsyncSession, assignment_id: UUID, report_id: UUID
+) -> CompletionReport | None:
+    report = await session.get(CompletionReport, report_id)
+    if report and report.assignment_id != assignment_id:
+        raise InvalidFieldError("id", "already_used", "names a report of another assignment")
+    return report
+
+
+def check_report_is_complete(assignment: Assignment, request: ReportRequest) -> None:
+    expected_steps = [step["order"] for step in assignment.manual_steps]
+    done_steps = sorted(item.step for item in request.checklist if item.done)
+    if done_steps != expected_steps or len(request.checklist) != len(expected_steps):
+        raise UnprocessableError(
+            ErrorCode.REPORT_INCOMPLETE,
+            f"checklist must hold exactly the steps {expected_steps}, each with done=true",
+        )
+    photo_count = len(request.photo_paths)
+    if photo_count < assignment.min_photos:
+        raise UnprocessableError(
+            ErrorCode.REPORT_INCOMPLETE,
+            f"photo_paths has {photo_count} {'item' if photo_count == 1 else 'items'}, "
+            f"expected at least min_photos={assignment.min_photos}",
+        )
+
+
+async def cancel_repeated_assignment(
+    session: AsyncSession, assignment: Assignment, now: datetime
+) -> None:
+    """Keep one payable assignment if the worker applied again before a late report arrived."""
+    repeated = await find_payable_assignment(session, assignment.worker_id, assignment.task_id)
+    if repeated is None or repeated.id == assignment.id:
+        return
+    if repeated.status != AssignmentStatus.ACTIVE:
+        raise ConflictError(
+            ErrorCode.ASSIGNMENT_NOT_ACTIVE,
+            f"the worker already reported this task in assignment id={repeated.id}",
+        )
+    repeated.status = AssignmentStatus.CANCELLED
+    repeated.cancelled_at = now
+    # The unique index is checked row by row, so this update must precede the report's.
+    await session.flush()
+
+
+async def store_report(
+    session: AsyncSession, assignment: Assignment, request: ReportRequest, now: datetime
+) -> CompletionReport:
+    task = await lock_assignment(session, assignment)
+    if replayed_report := await find_replayed_report(session, assignment.id, request.id):
+        return replayed_report
+
+    report = CompletionReport(
+        id=request.id,
+        assignment_id=assignment.id,
+        checklist=[item.model_dump() for item in request.checklist],
+        photo_paths=request.photo_paths,
+        comment=request.comment or None,
+        submitted_at=now,
+        client_submitted_at=resolve_action_time(assignment, request.client_submitted_at, now),
+    )
+    await cancel_repeated_assignment(session, assignment, now)
+    await attach_uploads(session, request.photo_paths, assignment.id, now)
+    session.add(report)
+    assignment.status = AssignmentStatus.REPORTED
+    await refresh_task_status(session, task, now)
+    await publish_event(session, ReviewQueueChangedEvent())
+    return report
+
+
+async def accept_report(
+    resources: Resources,
+    worker_id: UUID,
+    assignment_id: UUID,
+    request: ReportRequest,
+    now: datetime,
+) -> CompletionReport:
+    """Store the report, or return the stored one if `request.id` is a replay."""
+    # These checks precede the photo check: on a photo error the app uploads again, which is
+    # wasted on a report that can never be accepted.
+    async with resources.session_factory.begin() as session:
+        assignment = await get_worker_assignment(session, worker_id, assignment_id)
+        if replayed_report := await find_replayed_report(session, assignment_id, request.id):
+            return replayed_report
+    resolve_action_time(assignment, request.client_submitted_at, now)
+    check_report_is_complete(assignment, request)
+
+    await verify_uploads(resources, request.photo_paths, worker_id, UploadPurpose.REPORT_PHOTO)
+
+    async with resources.session_factory.begin() as session:
+        session.add(assignment)
+        return await store_report(session, assignment, request, now)

@@ -1,0 +1,175 @@
+"""Reads the report queue and the facts that a reviewer decides on."""
+
+from collections import defaultdict
+from collections.abc import Collection
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased, defer
+
+from tsuide.assignments.models import (
+    PAYABLE_STATUSES,
+    Assignment,
+    AssignmentStatus,
+    CompletionReport,
+    ReportStatus,
+    build_overdue_condition,
+)
+from tsuide.assignments.responses import build_report
+from tsuide.assignments.review_schemas import (
+    OverlappingAssignment,
+    ReportAuthor,
+    ReportQueueItem,
+    ReportReview,
+    ReviewCounts,
+    ReviewFlag,
+)
+from tsuide.assignments.schemas import AssignmentFields
+from tsuide.errors import NotFoundError
+from tsuide.identity.models import IdentityDocument, IdentityStatus
+from tsuide.pagination import Page, PageRequest, fetch_page
+from tsuide.tasks.manual import sign_manual_steps
+from tsuide.uploads.storage import ObjectStorage
+from tsuide.users.models import User
+
+MAX_CHECK_IN_DISTANCE_METERS = 300
+
+
+async def count_pending_reviews(session: AsyncSession) -> ReviewCounts:
+    document_count = select(func.count()).where(IdentityDocument.status == IdentityStatus.PENDING)
+    report_count = select(func.count()).where(CompletionReport.status == ReportStatus.PENDING)
+    result = await session.execute(
+        select(document_count.label("identity_document_count"), report_count.label("report_count"))
+    )
+    return ReviewCounts.model_validate(result.one())
+
+
+async def get_report_with_assignment(
+    session: AsyncSession, report_id: UUID
+) -> tuple[CompletionReport, Assignment]:
+    result = await session.execute(
+        select(CompletionReport, Assignment)
+        .join_from(CompletionReport, Assignment)
+        .where(CompletionReport.id == report_id)
+    )
+    row = result.first()
+    if row is None:
+        raise NotFoundError("report", report_id)
+    return row.CompletionReport, row.Assignment
+
+
+async def find_overlaps(
+    session: AsyncSession, assignment_ids: Collection[UUID], now: datetime
+) -> defaultdict[UUID, list[OverlappingAssignment]]:
+    """Map each assignment id to the other workers' payable assignments for the same task."""
+    reviewed = aliased(Assignment)
+    rows = await session.execute(
+        select(
+            reviewed.id.label("reviewed_id"),
+            Assignment.id,
+            Assignment.status,
+            Assignment.applied_at,
+            User.full_name.label("worker_name"),
+        )
+        .join_from(reviewed, Assignment, Assignment.task_id == reviewed.task_id)
+        .join(User, User.id == Assignment.worker_id)
+        .where(
+            reviewed.id.in_(assignment_ids),
+            Assignment.worker_id != reviewed.worker_id,
+            Assignment.status.in_(PAYABLE_STATUSES),
+            ~build_overdue_condition(now),
+        )
+        .order_by(Assignment.applied_at)
+    )
+    overlaps: defaultdict[UUID, list[OverlappingAssignment]] = defaultdict(list)
+    for row in rows:
+        overlaps[row.reviewed_id].append(OverlappingAssignment.model_validate(row))
+    return overlaps
+
+
+def compute_review_flags(
+    report: CompletionReport, assignment: Assignment, overlaps: list[OverlappingAssignment]
+) -> list[ReviewFlag]:
+    flags = []
+    if assignment.start_distance_meters is None:
+        flags.append(ReviewFlag.CHECK_IN_MISSING)
+    elif assignment.start_distance_meters > MAX_CHECK_IN_DISTANCE_METERS:
+        flags.append(ReviewFlag.CHECK_IN_FAR)
+    if report.submitted_at > assignment.deadline_at:
+        flags.append(ReviewFlag.LATE_ARRIVAL)
+    if overlaps:
+        flags.append(ReviewFlag.OVERLAP)
+    return flags
+
+
+def compute_duration_seconds(report: CompletionReport, assignment: Assignment) -> int | None:
+    if assignment.started_at is None:
+        return None
+    # A clock correction between Start and Submit can put the two in the wrong order.
+    return max(0, round((report.client_submitted_at - assignment.started_at).total_seconds()))
+
+
+async def fetch_report_queue_page(
+    session: AsyncSession, page_request: PageRequest, now: datetime
+) -> Page[ReportQueueItem]:
+    rows, next_cursor = await fetch_page(
+        session,
+        select(CompletionReport, Assignment, User.full_name)
+        .join_from(CompletionReport, Assignment)
+        .join(User, User.id == Assignment.worker_id)
+        .options(defer(Assignment.manual_steps, raiseload=True))
+        .where(CompletionReport.status == ReportStatus.PENDING),
+        page_request,
+        sort_time=CompletionReport.submitted_at,
+        sort_id=CompletionReport.id,
+        newest_first=False,
+    )
+    overlaps = await find_overlaps(session, [row.Assignment.id for row in rows], now)
+    items = [
+        ReportQueueItem(
+            id=report.id,
+            title=assignment.title,
+            category=assignment.category,
+            reward_yen=assignment.reward_yen,
+            worker_name=worker_name,
+            photo_count=len(report.photo_paths),
+            submitted_at=report.submitted_at,
+            flags=compute_review_flags(report, assignment, overlaps[assignment.id]),
+        )
+        for report, assignment, worker_name, *_ in rows
+    ]
+    return Page(items=items, next_cursor=next_cursor)
+
+
+async def get_report_author(session: AsyncSession, worker_id: UUID) -> ReportAuthor:
+    count_query = select(func.count()).where(Assignment.worker_id == worker_id)
+    approved_count = count_query.where(Assignment.status == AssignmentStatus.APPROVED)
+    rejected_count = count_query.where(Assignment.status == AssignmentStatus.REJECTED)
+    result = await session.execute(
+        select(
+            User.id,
+            User.full_name,
+            User.kana_name,
+            approved_count.label("approved_count"),
+            rejected_count.label("rejected_count"),
+        ).where(User.id == worker_id)
+    )
+    return ReportAuthor.model_validate(result.one())
+
+
+async def build_report_review(
+    session: AsyncSession, storage: ObjectStorage, report_id: UUID, now: datetime
+) -> ReportReview:
+    report, assignment = await get_report_with_assignment(session, report_id)
+    overlaps = (await find_overlaps(session, [assignment.id], now))[assignment.id]
+    return ReportReview(
+        report=build_report(storage, report),
+        assignment=AssignmentFields.model_validate(assignment),
+        manual_steps=sign_manual_steps(storage, assignment.manual_steps),
+        worker=await get_report_author(session, assignment.worker_id),
+        duration_seconds=compute_duration_seconds(report, assignment),
+        overlaps=overlaps,
+        flags=compute_review_flags(report, assignment, overlaps),
+    )
