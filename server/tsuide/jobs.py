@@ -2,9 +2,15 @@
 
 from apscheduler.triggers.cron import CronTrigger
 
+from tsuide.assignments.expiry import expire_overdue_assignments
 from tsuide.identity.retention import delete_expired_files
 from tsuide.scheduler import Job
 
 JOBS: list[Job] = [
+    Job(
+        "expire_overdue_assignments",
+        CronTrigger(minute="*/5", timezone="UTC"),
+        expire_overdue_assignments,
+    ),
     Job("delete_expired_files", CronTrigger(hour=4, timezone="Asia/Tokyo"), delete_expired_files),
 ]

@@ -94,13 +94,6 @@ async def count_assignments_by_tab(
     return AssignmentCounts.model_validate(result.one())
 
 
-async def count_active_assignments(session: AsyncSession, worker_id: UUID, now: datetime) -> int:
-    result = await session.execute(
-        select(func.count()).where(Assignment.worker_id == worker_id, build_active_condition(now))
-    )
-    return result.scalar_one()
-
-
 async def find_latest_reports(
     session: AsyncSession, assignment_ids: Collection[UUID]
 ) -> dict[UUID, CompletionReport]:

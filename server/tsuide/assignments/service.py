@@ -5,14 +5,11 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tsuide.assignments.active_limit import MAX_ACTIVE_ASSIGNMENTS, is_active_limit_reached
 from tsuide.assignments.deadlines import ASSIGNMENT_DURATION, resolve_action_time
 from tsuide.assignments.expiry import expire_task_assignments
 from tsuide.assignments.models import HOLDING_STATUSES, Assignment, AssignmentStatus
-from tsuide.assignments.queries import (
-    count_active_assignments,
-    find_payable_assignment,
-    get_worker_assignment,
-)
+from tsuide.assignments.queries import find_payable_assignment, get_worker_assignment
 from tsuide.assignments.schemas import CancelRequest, StartRequest
 from tsuide.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
 from tsuide.geo import compute_distance_meters
@@ -21,8 +18,6 @@ from tsuide.identity.service import find_latest_identity_document
 from tsuide.tasks.models import Task, TaskStatus, copy_task_terms
 from tsuide.tasks.status import is_task_available, lock_task, refresh_task_status
 from tsuide.users.service import lock_user
-
-MAX_ACTIVE_ASSIGNMENTS = 3
 
 
 async def lock_assignment(session: AsyncSession, assignment: Assignment) -> Task:
@@ -58,7 +53,7 @@ def check_task_is_available(task: Task, now: datetime) -> None:
 async def check_active_assignment_limit(
     session: AsyncSession, worker_id: UUID, now: datetime
 ) -> None:
-    if await count_active_assignments(session, worker_id, now) >= MAX_ACTIVE_ASSIGNMENTS:
+    if await is_active_limit_reached(session, worker_id, now):
         raise ConflictError(
             ErrorCode.ACTIVE_ASSIGNMENT_LIMIT_REACHED,
             f"worker already holds the limit of {MAX_ACTIVE_ASSIGNMENTS} active assignments",

@@ -65,6 +65,7 @@ class Task(TaskTerms, Base):
         CheckConstraint("est_minutes BETWEEN 1 AND 480", name="est_minutes"),
         CheckConstraint("min_photos BETWEEN 0 AND 10", name="min_photos"),
         CheckConstraint("available_from < available_until", name="availability_window"),
+        Index("ix_tasks_open_until", "available_until", postgresql_where=IS_OPEN),
         Index(
             "ix_tasks_search",
             text(TASK_POINT_SQL),
