@@ -28,9 +28,18 @@ LANGUAGE sql IMMUTABLE PARALLEL SAFE AS $$
 $$
 """
 
+CREATE_NGRAMS_FUNCTION = """
+CREATE FUNCTION extract_search_ngrams(value text) RETURNS text[]
+LANGUAGE sql IMMUTABLE PARALLEL SAFE AS $$
+    SELECT string_to_array(value, NULL)
+        || ARRAY(SELECT substr(value, start, 2) FROM generate_series(1, length(value) - 1) start)
+$$
+"""
+
 
 def upgrade() -> None:
     op.execute(CREATE_NORMALIZE_FUNCTION)
+    op.execute(CREATE_NGRAMS_FUNCTION)
     op.add_column(
         "tasks",
         sa.Column(
@@ -49,8 +58,8 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'withdrawn' AND withdrawn_at IS NULL"),
     )
     op.create_index(
-        "ix_tasks_search_characters",
+        "ix_tasks_search_ngrams",
         "tasks",
-        [sa.text("string_to_array(search_text, NULL::text)")],
+        [sa.text("extract_search_ngrams(search_text)")],
         postgresql_using="gin",
     )

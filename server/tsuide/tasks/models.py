@@ -89,10 +89,10 @@ class Task(TaskTerms, Base):
             "id",
             postgresql_where=text("status = 'withdrawn' AND withdrawn_at IS NULL"),
         ),
-        # Trigrams cannot serve the one- and two-character words that are common in Japanese.
+        # Unigrams and bigrams: pg_trgm cannot serve the short words that are common in Japanese.
         Index(
-            "ix_tasks_search_characters",
-            text("string_to_array(search_text, NULL::text)"),
+            "ix_tasks_search_ngrams",
+            text("extract_search_ngrams(search_text)"),
             postgresql_using="gin",
         ),
     )

@@ -2,7 +2,7 @@
 
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, and_, exists, func, literal, null, select, true
+from sqlalchemy import ColumnElement, and_, any_, exists, func, literal, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tsuide.assignments.models import Assignment, CompletionReport, ReportStatus
@@ -43,10 +43,15 @@ def build_term_condition(term: str) -> Condition:
     return func.strpos(Task.search_text, normalized_term) > 0
 
 
-def build_characters_condition(term: str) -> Condition:
-    """Select the candidates through ix_tasks_search_characters."""
-    term_characters = func.string_to_array(func.normalize_search_text(term), null())
-    return func.string_to_array(Task.search_text, null()).bool_op("@>")(term_characters)
+def build_ngram_condition(terms: list[str]) -> Condition:
+    """Match the candidates of ix_tasks_search_ngrams.
+
+    As an array they are read first. Otherwise the planner scans every task in page order.
+    """
+    contains_ngrams = func.extract_search_ngrams(Task.search_text).bool_op("@>")
+    term_ngrams = [func.extract_search_ngrams(func.normalize_search_text(term)) for term in terms]
+    candidate_ids = select(Task.id).where(*map(contains_ngrams, term_ngrams)).correlate(None)
+    return Task.id == any_(func.array(candidate_ids.scalar_subquery()))
 
 
 def build_recency_condition(status_condition: Condition, page_request: PageRequest) -> Condition:
@@ -96,12 +101,12 @@ async def search_operator_tasks(
         return await fetch_task_page(session, conditions, page_request, now)
 
     # The planner cannot estimate how common a term is. A common term fills the page from the
-    # recent tasks, where the character index would read and sort every match.
+    # recent tasks, where the n-gram index would read and sort every match.
     is_recent = build_recency_condition(status_condition, page_request)
     page = await fetch_task_page(session, [*conditions, is_recent], page_request, now)
     if page.next_cursor:
         return page
-    conditions.extend(map(build_characters_condition, terms))
+    conditions.append(build_ngram_condition(terms))
     return await fetch_task_page(session, conditions, page_request, now)
 
 
