@@ -7,18 +7,18 @@ from tsuide.clock import SystemClock
 from tsuide.database import create_database_engine
 from tsuide.mail.smtp import SmtpMailer
 from tsuide.resources import Resources
-from tsuide.settings import MailSettings, Settings, StorageSettings, load_settings
+from tsuide.settings import ProductionSettings, load_settings
 from tsuide.uploads.s3 import S3ObjectStorage
 
 
 def create_production_app() -> FastAPI:
-    settings = load_settings(Settings)
+    settings = load_settings(ProductionSettings)
     return create_app(
         Resources(
             settings=settings,
             engine=create_database_engine(settings),
             clock=SystemClock(),
-            storage=S3ObjectStorage(load_settings(StorageSettings)),
-            mailer=SmtpMailer(load_settings(MailSettings)),
+            storage=S3ObjectStorage(settings),
+            mailer=SmtpMailer(settings),
         )
     )

@@ -3,9 +3,10 @@
 from typing import Annotated, Literal, TypeVar
 
 from pydantic import AfterValidator, Field, SecretStr, ValidationError
-from pydantic_settings import BaseSettings
+from pydantic_settings import BaseSettings, SettingsConfigDict
 
 PLACEHOLDER_MARKERS = ("changeme", "change-me", "change_me", "placeholder", "example", "your-")
+DEFAULT_BCRYPT_ROUNDS = 12
 
 
 def reject_placeholder(secret: SecretStr) -> SecretStr:
@@ -19,6 +20,8 @@ Secret = Annotated[SecretStr, AfterValidator(reject_placeholder)]
 
 
 class DatabaseSettings(BaseSettings):
+    model_config = SettingsConfigDict(env_ignore_empty=True)
+
     database_url: str
     database_pool_size: int = Field(default=20, ge=1)
 
@@ -26,7 +29,7 @@ class DatabaseSettings(BaseSettings):
 class Settings(DatabaseSettings):
     public_url: str
     token_secret: Annotated[Secret, Field(min_length=32)]
-    bcrypt_rounds: int = Field(default=12, ge=4, le=31)
+    bcrypt_rounds: int = Field(default=DEFAULT_BCRYPT_ROUNDS, ge=4, le=31)
 
 
 class StorageSettings(BaseSettings):
@@ -44,6 +47,12 @@ class MailSettings(BaseSettings):
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: Secret | None = None
+
+
+class ProductionSettings(Settings, StorageSettings, MailSettings):
+    """Every group at once, so that one failed start names all the invalid settings."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True)
 
 
 SettingsGroup = TypeVar("SettingsGroup", bound=BaseSettings)

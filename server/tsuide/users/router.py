@@ -1,12 +1,18 @@
 from fastapi import APIRouter
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tsuide.auth.dependencies import CurrentUser
-from tsuide.dependencies import SessionDep
-from tsuide.identity.service import find_latest_identity_document
+from tsuide.auth.dependencies import CurrentUser, CurrentWorker
+from tsuide.dependencies import NowDep, SessionDep
+from tsuide.identity.service import find_latest_identity_document, supersede_identity_documents
 from tsuide.users.models import User
-from tsuide.users.schemas import Me, UserFields
-from tsuide.users.service import get_user
+from tsuide.users.schemas import Me, PreferencesRequest, ProfileRequest, UserFields
+from tsuide.users.service import (
+    apply_preferences,
+    apply_profile,
+    get_user,
+    is_identity_changed,
+    lock_user,
+)
 
 router = APIRouter(tags=["users"])
 
@@ -23,3 +29,23 @@ async def build_me(session: AsyncSession, user: User) -> Me:
 @router.get("/me")
 async def get_me(caller: CurrentUser, session: SessionDep) -> Me:
     return await build_me(session, await get_user(session, caller.id))
+
+
+@router.put("/me/profile")
+async def update_profile(
+    body: ProfileRequest, caller: CurrentWorker, session: SessionDep, now: NowDep
+) -> Me:
+    user = await lock_user(session, caller.id)
+    if is_identity_changed(user, body):
+        await supersede_identity_documents(session, user.id, now)
+    apply_profile(user, body, now)
+    return await build_me(session, user)
+
+
+@router.patch("/me/preferences")
+async def update_preferences(
+    body: PreferencesRequest, caller: CurrentUser, session: SessionDep
+) -> Me:
+    user = await lock_user(session, caller.id)
+    apply_preferences(user, body)
+    return await build_me(session, user)
