@@ -15,6 +15,7 @@ from dev.database import (
     get_database_name,
     get_database_url,
 )
+from tsuide.logs import configure_application_logs
 from tsuide.migrations import migrate_database
 
 cli = typer.Typer(add_completion=False, pretty_exceptions_enable=False)
@@ -36,6 +37,7 @@ def serve_api(context: typer.Context) -> None:
     resources = create_dev_resources(
         database_url, f"http://{host}:{port}", get_state_directory(database_url), FakeClock()
     )
+    configure_application_logs()
     uvicorn.run(create_dev_app(resources), host=host, port=port, access_log=False)
 
 

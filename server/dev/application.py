@@ -11,6 +11,7 @@ from starlette.routing import Mount
 
 from dev.clock import FakeClock
 from dev.inbox import InMemoryMailer
+from dev.inbox import router as inbox_router
 from dev.router import router as dev_router
 from dev.storage import LocalObjectStorage, create_storage_app
 from tsuide.application import create_app, run_background_services
@@ -53,6 +54,7 @@ def create_dev_resources(
 def create_dev_app(resources: DevResources) -> Starlette:
     api = create_app(resources)
     api.include_router(dev_router)
+    api.include_router(inbox_router)
     # The browser preview has another origin; a phone needs no CORS.
     cors = Middleware(
         CORSMiddleware,

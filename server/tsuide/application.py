@@ -10,6 +10,7 @@ from tsuide.errors import ErrorResponse
 from tsuide.events.hub import EventHub
 from tsuide.events.listener import run_event_listener
 from tsuide.jobs import JOBS
+from tsuide.logs import RequestLogMiddleware
 from tsuide.middleware import BodySizeLimitMiddleware, ServerTimeMiddleware
 from tsuide.resources import Resources
 from tsuide.routers import ROUTERS
@@ -52,4 +53,5 @@ def create_app(resources: Resources) -> FastAPI:
     app.state.event_hub = EventHub()
     app.add_middleware(BodySizeLimitMiddleware)
     app.add_middleware(ServerTimeMiddleware, clock=resources.clock)
+    app.add_middleware(RequestLogMiddleware)
     return app

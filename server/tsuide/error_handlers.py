@@ -11,6 +11,7 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from tsuide.errors import ApiError, ErrorCode, ErrorResponse, FieldError
+from tsuide.logs import REQUEST_ID_HEADER, get_request_id
 
 logger = structlog.get_logger()
 
@@ -67,4 +68,8 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_: Request, error: Exception) -> JSONResponse:
-        return build_error_response(500, ErrorCode.INTERNAL_ERROR, "unexpected server error")
+        # This handler runs outside RequestLogMiddleware, which sets the header elsewhere.
+        headers = {REQUEST_ID_HEADER: get_request_id()}
+        return build_error_response(
+            500, ErrorCode.INTERNAL_ERROR, "unexpected server error", headers=headers
+        )

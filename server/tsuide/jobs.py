@@ -3,10 +3,16 @@
 from apscheduler.triggers.cron import CronTrigger
 
 from tsuide.assignments.expiry import expire_overdue_assignments
+from tsuide.auth.cleanup import delete_expired_auth_records
 from tsuide.identity.retention import delete_expired_files
 from tsuide.scheduler import Job
 
 JOBS: list[Job] = [
+    Job(
+        "delete_expired_auth_records",
+        CronTrigger(minute=30, timezone="Asia/Tokyo"),
+        delete_expired_auth_records,
+    ),
     Job(
         "expire_overdue_assignments",
         CronTrigger(minute="*/5", timezone="UTC"),

@@ -1,3 +1,29 @@
 from fastapi import APIRouter
 
+from tsuide.account_deletion.schemas import AccountDeletionRequest, DeletionPreconditions
+from tsuide.account_deletion.service import delete_worker_account, fetch_deletion_preconditions
+from tsuide.auth.client_address import ClientAddressDep
+from tsuide.auth.dependencies import CurrentWorker
+from tsuide.auth.service import require_current_password
+from tsuide.dependencies import NowDep, ResourcesDep, SessionDep
+
 router = APIRouter(tags=["account_deletion"])
+
+
+@router.get("/me/deletion-preconditions")
+async def get_deletion_preconditions(
+    caller: CurrentWorker, session: SessionDep, now: NowDep
+) -> DeletionPreconditions:
+    return await fetch_deletion_preconditions(session, caller.id, now)
+
+
+@router.delete("/me", status_code=204)
+async def delete_account(
+    body: AccountDeletionRequest,
+    caller: CurrentWorker,
+    resources: ResourcesDep,
+    client_address: ClientAddressDep,
+    now: NowDep,
+) -> None:
+    await require_current_password(resources, caller.id, body.password, client_address, now)
+    await delete_worker_account(resources, caller.id, now)

@@ -10,7 +10,7 @@ from tsuide.auth.sessions import revoke_sessions
 from tsuide.errors import InvalidFieldError
 from tsuide.settings import DEFAULT_BCRYPT_ROUNDS
 from tsuide.users.models import Role
-from tsuide.users.service import create_user, lock_enabled_user_by_email
+from tsuide.users.service import create_user, lock_enabled_user_by_email, mark_email_confirmed
 
 
 async def create_operator_account(
@@ -21,7 +21,7 @@ async def create_operator_account(
         session, Role.OPERATOR, request.email, password_hash, request.locale, now
     )
     operator.full_name = full_name
-    operator.email_confirmed_at = now
+    mark_email_confirmed(operator, now)
 
 
 async def disable_operator_account(session: AsyncSession, email: str, now: datetime) -> None:

@@ -1,3 +1,4 @@
+import re
 import unicodedata
 from typing import Annotated
 
@@ -11,6 +12,15 @@ def normalize_email(value: object) -> object:
     return unicodedata.normalize("NFKC", value).strip().lower() if isinstance(value, str) else value
 
 
+def normalize_code(value: object) -> object:
+    if not isinstance(value, str):
+        return value
+    return re.sub(r"[\s,\-ー]", "", unicodedata.normalize("NFKC", value))
+
+
+Code = Annotated[
+    str, StringConstraints(pattern="^[0-9]{6}$"), BeforeValidator(normalize_code), VERBATIM
+]
 Email = Annotated[EmailStr, BeforeValidator(normalize_email), VERBATIM]
 NewPassword = Annotated[str, StringConstraints(min_length=8, max_length=128), VERBATIM]
 Password = Annotated[str, StringConstraints(min_length=1, max_length=128), VERBATIM]
@@ -29,6 +39,30 @@ class SignInRequest(RequestModel):
 
 class RefreshRequest(RequestModel):
     refresh_token: Annotated[str, StringConstraints(max_length=1000), VERBATIM]
+
+
+class EmailConfirmationRequest(RequestModel):
+    code: Code
+
+
+class EmailChangeRequest(RequestModel):
+    email: Email
+    password: Password
+
+
+class PasswordResetCodeRequest(RequestModel):
+    email: Email
+
+
+class PasswordResetRequest(RequestModel):
+    email: Email
+    code: Code
+    new_password: NewPassword
+
+
+class PasswordChangeRequest(RequestModel):
+    current_password: Password
+    new_password: NewPassword
 
 
 class TokenPair(ResponseModel):

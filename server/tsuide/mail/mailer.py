@@ -1,6 +1,10 @@
 from dataclasses import dataclass
 from typing import Protocol
 
+import structlog
+
+logger = structlog.get_logger()
+
 
 @dataclass(frozen=True)
 class Mail:
@@ -16,3 +20,13 @@ class MailDeliveryError(Exception):
 
 class Mailer(Protocol):
     async def send_mail(self, mail: Mail) -> None: ...
+
+
+async def try_send_mail(mailer: Mailer, mail: Mail) -> bool:
+    """Return whether the mail server accepted `mail`."""
+    try:
+        await mailer.send_mail(mail)
+    except MailDeliveryError as error:
+        logger.warning("mail_delivery_failed", error_type=str(error))
+        return False
+    return True

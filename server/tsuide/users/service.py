@@ -97,6 +97,10 @@ async def replace_email(session: AsyncSession, user: User, email: str) -> None:
         raise EmailAlreadyRegisteredError from None
 
 
+def mark_email_confirmed(user: User, now: datetime) -> None:
+    user.email_confirmed_at = user.email_confirmed_at or now
+
+
 def erase_user(user: User, now: datetime) -> None:
     user.email = None
     user.email_confirmed_at = None
