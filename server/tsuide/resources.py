@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
 
 from tsuide.clock import Clock
 from tsuide.mail.mailer import Mailer
+from tsuide.payouts.provider import PayoutProvider
 from tsuide.settings import Settings
 from tsuide.uploads.storage import ObjectStorage
 
@@ -18,6 +19,7 @@ class Resources:
     clock: Clock
     storage: ObjectStorage
     mailer: Mailer
+    payout_provider: PayoutProvider
 
     @cached_property
     def session_factory(self) -> async_sessionmaker[AsyncSession]:

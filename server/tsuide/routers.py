@@ -8,6 +8,7 @@ from tsuide.auth import router as auth
 from tsuide.earnings import router as earnings
 from tsuide.events import router as events
 from tsuide.identity import router as identity
+from tsuide.payouts import operator_router as operator_payouts
 from tsuide.payouts import router as payouts
 from tsuide.places import router as places
 from tsuide.tasks import operator_router as operator_tasks
@@ -30,4 +31,5 @@ ROUTERS = [
     report_review.router,
     earnings.router,
     payouts.router,
+    operator_payouts.router,
 ]

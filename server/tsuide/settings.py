@@ -2,7 +2,7 @@
 
 from typing import Annotated, Literal, TypeVar
 
-from pydantic import AfterValidator, Field, SecretStr, ValidationError
+from pydantic import AfterValidator, Field, HttpUrl, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 PLACEHOLDER_MARKERS = ("changeme", "change-me", "change_me", "placeholder", "example", "your-")
@@ -49,7 +49,15 @@ class MailSettings(BaseSettings):
     smtp_password: Secret | None = None
 
 
-class ProductionSettings(Settings, StorageSettings, MailSettings):
+class PayoutSettings(BaseSettings):
+    payout_provider_url: HttpUrl
+    payout_provider_key: Secret
+    # The provider's limit is 100 live and 25 in test mode; the rest is left for other processes.
+    payout_requests_per_second: float = Field(default=80, gt=0, le=90)
+    payout_retry_delay_seconds: float = Field(default=0.5, ge=0)
+
+
+class ProductionSettings(Settings, StorageSettings, MailSettings, PayoutSettings):
     """Every group at once, so that one failed start names all the invalid settings."""
 
     model_config = SettingsConfigDict(env_ignore_empty=True)

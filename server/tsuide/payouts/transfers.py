@@ -1,0 +1,140 @@
+"""Pays one worker exactly once. docs/payouts.md explains the order of the steps.
+
+Lock order: payout, its earnings, batch. No transaction is open during a provider request.
+"""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import select, update
+
+from tsuide.earnings.queries import sum_unpaid_yen
+from tsuide.earnings.service import (
+    claim_earnings,
+    lock_unclaimed_earnings,
+    mark_earnings_failed,
+    mark_earnings_paid,
+)
+from tsuide.events.schemas import AccountChangedEvent
+from tsuide.events.service import publish_event
+from tsuide.payouts.accounts import sync_account_status
+from tsuide.payouts.models import (
+    Payout,
+    PayoutAccountStatus,
+    PayoutBatch,
+    PayoutOutcome,
+    PayoutStatus,
+)
+from tsuide.payouts.provider import TRANSFER_REPLAY_PERIOD, ProviderRefusalError
+from tsuide.resources import Resources
+
+
+async def pay_worker(
+    resources: Resources, batch_id: UUID, worker_id: UUID, provider_account_id: str
+) -> tuple[PayoutOutcome, str | None]:
+    """Return the outcome and the code of a refused transfer.
+
+    Any other provider failure raises PayoutProviderError, and nothing more is sent.
+    """
+    provider = resources.payout_provider
+
+    payouts_to_send = []
+    for payout in await list_unpaid_payouts(resources, worker_id):
+        if transfer_id := await provider.find_transfer(payout.id, provider_account_id):
+            await record_transfer(resources, batch_id, payout.id, transfer_id)
+        else:
+            payouts_to_send.append(payout)
+
+    account_status = await sync_account_status(resources, worker_id, provider_account_id)
+    if account_status != PayoutAccountStatus.ENABLED:
+        async with resources.session_factory() as session:
+            unpaid_yen = await sum_unpaid_yen(session, worker_id)
+        return PayoutOutcome.ACCOUNT_NOT_ENABLED if unpaid_yen else PayoutOutcome.PAID, None
+
+    if new_payout := await create_payout(resources, worker_id):
+        payouts_to_send.append(new_payout)
+
+    refusal_code = None
+    for payout in payouts_to_send:
+        try:
+            transfer_id = await provider.create_transfer(
+                payout.id, provider_account_id, payout.amount_yen
+            )
+        except ProviderRefusalError as refusal:
+            await record_refusal(resources, payout.id)
+            refusal_code = refusal.code
+        else:
+            await record_transfer(resources, batch_id, payout.id, transfer_id)
+    return PayoutOutcome.REFUSED if refusal_code else PayoutOutcome.PAID, refusal_code
+
+
+async def list_unpaid_payouts(resources: Resources, worker_id: UUID) -> Sequence[Payout]:
+    async with resources.session_factory() as session:
+        payouts = await session.scalars(
+            select(Payout)
+            .where(Payout.worker_id == worker_id, Payout.status != PayoutStatus.PAID)
+            .order_by(Payout.created_at)
+        )
+        return payouts.all()
+
+
+async def create_payout(resources: Resources, worker_id: UUID) -> Payout | None:
+    """Commit a payout that claims the unclaimed earnings, if the worker has any."""
+    async with resources.session_factory.begin() as session:
+        earnings = await lock_unclaimed_earnings(session, worker_id)
+        if not earnings:
+            return None
+        payout = Payout(
+            worker_id=worker_id,
+            amount_yen=sum(earning.amount_yen for earning in earnings),
+            status=PayoutStatus.PROCESSING,
+            created_at=resources.clock.get_current_time(),
+        )
+        session.add(payout)
+        await session.flush()
+        claim_earnings(earnings, payout.id)
+        return payout
+
+
+async def record_transfer(
+    resources: Resources, batch_id: UUID, payout_id: UUID, transfer_id: str
+) -> None:
+    now = resources.clock.get_current_time()
+    async with resources.session_factory.begin() as session:
+        payout = await session.get_one(Payout, payout_id, with_for_update=True)
+        if payout.status == PayoutStatus.PAID:
+            return
+        payout.status = PayoutStatus.PAID
+        payout.provider_transfer_id = transfer_id
+        payout.paid_at = now
+        payout.retryable_at = None
+        await mark_earnings_paid(session, payout_id, now)
+        await publish_event(
+            session,
+            AccountChangedEvent(
+                user_id=payout.worker_id, change="payout_paid", subject_id=payout_id
+            ),
+        )
+        await session.execute(
+            update(PayoutBatch)
+            .where(PayoutBatch.id == batch_id)
+            .values(paid_yen=PayoutBatch.paid_yen + payout.amount_yen)
+        )
+
+
+async def record_refusal(resources: Resources, payout_id: UUID) -> None:
+    now = resources.clock.get_current_time()
+    async with resources.session_factory.begin() as session:
+        payout = await session.get_one(Payout, payout_id, with_for_update=True)
+        is_replayed_refusal = payout.retryable_at is not None and now < payout.retryable_at
+        if payout.status == PayoutStatus.PAID or is_replayed_refusal:
+            return
+        payout.status = PayoutStatus.FAILED
+        payout.retryable_at = now + TRANSFER_REPLAY_PERIOD
+        await mark_earnings_failed(session, payout_id)
+        await publish_event(
+            session,
+            AccountChangedEvent(
+                user_id=payout.worker_id, change="payout_failed", subject_id=payout_id
+            ),
+        )
