@@ -63,7 +63,7 @@ async def test_waiting_workers_are_listed_longest_wait_first(
     items = await list_items(client, WAITING_PATH, operator)
 
     assert [
-        (item["worker_id"], item["account_status"], item["unpaid_yen"], item["waiting_since"])
+        (item["id"], item["account_status"], item["unpaid_yen"], item["waiting_since"])
         for item in items
     ] == [
         (str(first.id), "none", 400, "2027-03-01T03:00:00Z"),
@@ -135,7 +135,7 @@ async def test_refusal_is_listed_with_reason_and_retry_time(
 
     assert await list_latest_failures(client, operator) == [
         {
-            "worker_id": str(worker.id),
+            "id": str(worker.id),
             "full_name": "山田 花子",
             "outcome": "refused",
             "error_code": "balance_insufficient",

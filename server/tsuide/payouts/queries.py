@@ -106,7 +106,7 @@ async def fetch_waiting_workers_page(
     unpaid_yen = select(func.sum(other.amount_yen)).where(is_unpaid_for_same_worker)
     query = (
         select(
-            Earning.worker_id,
+            User.id,
             User.full_name,
             User.email,
             ACCOUNT_STATUS.label("account_status"),
@@ -159,7 +159,7 @@ async def fetch_failures_page(
 ) -> Page[PayoutFailure]:
     rows, next_cursor = await fetch_page(
         session,
-        select(*PayoutBatchItem.__table__.columns, User.full_name)
+        select(*PayoutBatchItem.__table__.columns, User.id, User.full_name)
         .join(User, User.id == PayoutBatchItem.worker_id)
         .where(PayoutBatchItem.batch_id == batch_id, PayoutBatchItem.error_code.is_not(None)),
         page_request,

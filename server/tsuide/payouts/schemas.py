@@ -52,7 +52,7 @@ class PayoutPreview(ResponseModel):
 class WaitingWorker(ResponseModel):
     """A worker with unpaid earnings and no enabled payout account."""
 
-    worker_id: UUID
+    id: UUID
     full_name: str | None
     email: str | None
     account_status: PayoutAccountStatus
@@ -75,7 +75,9 @@ class PayoutBatchSummary(ResponseModel):
 
 
 class PayoutFailure(ResponseModel):
-    worker_id: UUID
+    """`id` is the worker's: a batch has at most one failure for each worker."""
+
+    id: UUID
     full_name: str | None
     outcome: PayoutOutcome
     error_code: str
