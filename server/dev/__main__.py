@@ -1,5 +1,6 @@
 """`python -m dev` creates, migrates and seeds the database, then serves the API."""
 
+import asyncio
 import os
 import shutil
 from pathlib import Path
@@ -15,6 +16,7 @@ from dev.database import (
     get_database_name,
     get_database_url,
 )
+from dev.gazetteer import load_gazetteer_if_missing
 from tsuide.logs import configure_application_logs
 from tsuide.migrations import migrate_database
 
@@ -34,6 +36,7 @@ def serve_api(context: typer.Context) -> None:
     port = int(os.environ.get("PORT", "8000"))
     create_database_if_missing(database_url)
     migrate_database(database_url)
+    asyncio.run(load_gazetteer_if_missing(database_url))
     resources = create_dev_resources(
         database_url, f"http://{host}:{port}", get_state_directory(database_url), FakeClock()
     )

@@ -2,6 +2,7 @@
 
 import asyncio
 from collections.abc import Awaitable, Callable
+from pathlib import Path
 from typing import Annotated, TypeVar
 
 import typer
@@ -14,6 +15,8 @@ from tsuide.auth.schemas import SignUpRequest, normalize_email
 from tsuide.clock import SystemClock
 from tsuide.database import create_database_engine
 from tsuide.errors import ApiError
+from tsuide.places.geolonia import InvalidGeoloniaFileError, import_geolonia_towns
+from tsuide.places.loading import load_bundled_gazetteer
 from tsuide.settings import DatabaseSettings, load_settings
 from tsuide.users.models import Locale
 
@@ -66,6 +69,23 @@ def disable_operator(email: str) -> None:
     now = SystemClock().get_current_time()
     run_in_transaction(lambda session: disable_operator_account(session, stored_email, now))
     typer.echo(f"Disabled the operator {stored_email}.")
+
+
+@cli.command()
+def load_gazetteer() -> None:
+    """Load the bundled municipalities, stations and postal codes for place search."""
+    run_in_transaction(load_bundled_gazetteer)
+    typer.echo("Loaded the bundled gazetteer.")
+
+
+@cli.command()
+def import_geolonia(file: Annotated[Path, typer.Argument(exists=True, dir_okay=False)]) -> None:
+    """Import towns and chōme from Geolonia's latest.csv, plain or gzipped."""
+    try:
+        town_count = run_in_transaction(lambda session: import_geolonia_towns(session, file))
+    except InvalidGeoloniaFileError as error:
+        raise SystemExit(str(error)) from None
+    typer.echo(f"Imported {town_count} towns.")
 
 
 if __name__ == "__main__":

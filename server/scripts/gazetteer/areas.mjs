@@ -102,7 +102,9 @@ export function buildAreas(sources, stations) {
     if (!position) console.warn(`No position for ${area.city?.name ?? ''}${area.name}`);
     const fallback = area.city ?? previous;
     const { lat, lng, population = 0 } = position ?? { lat: fallback.lat, lng: fallback.lng };
-    Object.assign(area, { lat, lng, population, isEstimated: !osmPosition && population === 0 });
+    // OpenStreetMap's middle of a Tokyo ward may be in the bay.
+    const isEstimated = area.name.endsWith('区') || (!osmPosition && population === 0);
+    Object.assign(area, { lat, lng, population, isEstimated });
     previous = area;
   }
   return [...buildPrefectures(sources, areas), ...areas];

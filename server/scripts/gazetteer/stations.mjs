@@ -4,6 +4,8 @@ import { computeDistanceKm, findMedoid, findNearest, groupBy } from './geometry.
 
 const MAX_TOWN_DISTANCE_KM = 10;
 const NEIGHBOUR_RADIUS_KM = 3;
+const MAX_COMPOUND_LENGTH = 6;
+const SUFFIX_READINGS = { 川: ['カワ', 'ガワ'], 橋: ['ハシ', 'バシ'], 口: ['クチ', 'グチ'], 坂: ['サカ', 'ザカ'], 沢: ['サワ', 'ザワ'], 島: ['シマ', 'ジマ'], 山: ['ヤマ', 'サン'], 台: ['ダイ'], 前: ['マエ'], 市: ['シ'], 寺: ['ジ', 'デラ'], 町: ['マチ'] };
 const PREFIX_READINGS = { 新: 'シン', 東: 'ヒガシ', 西: 'ニシ', 南: 'ミナミ', 北: 'キタ', 上: 'カミ', 下: 'シモ', 中: 'ナカ', 元: 'モト', JR: 'JR' };
 
 /** The source repeats a station for each line, and for each prefecture that the line enters. */
@@ -39,11 +41,29 @@ function listDictionaryReadings(name, tokenizer) {
       .join('')
       .replace(text === name ? '' : /エキ$/, ''),
   );
-  // The tokenizer picks one reading; the lattice has every reading of the name as a place.
+  return [...readings, ...listPlaceNameReadings(name, tokenizer)];
+}
+
+/** The tokenizer picks one reading; its lattice has every reading of the name as a proper noun. */
+function listPlaceNameReadings(name, tokenizer) {
+  const readings = [];
   for (const node of tokenizer.getLattice(name).nodes_end_at[name.length] ?? []) {
     if (node.type === 'KNOWN' && node.start_pos === 1) {
       const features = tokenizer.token_info_dictionary.getFeatures(node.name).split(',');
       if (features[2] === '固有名詞' && features[3] !== '人名') readings.push(features[8]);
+    }
+  }
+  return readings;
+}
+
+/** Read the name as two place names. For example 二子 + 玉川, or 江戸 + 川. */
+function listCompoundReadings(name, tokenizer) {
+  const readings = [];
+  for (let index = 2; index < name.length && name.length <= MAX_COMPOUND_LENGTH; index += 1) {
+    for (const head of listPlaceNameReadings(name.slice(0, index), tokenizer)) {
+      const rest = name.slice(index);
+      const tails = rest.length > 1 ? listDictionaryReadings(rest, tokenizer) : (SUFFIX_READINGS[rest] ?? []);
+      readings.push(...tails.map((tail) => head + tail));
     }
   }
   return readings;
@@ -54,6 +74,7 @@ function listReadings(name, sources, areasByStem) {
     ...listDictionaryReadings(name, sources.tokenizer),
     ...(areasByStem.get(name) ?? []).map((area) => area.reading.replace(/(シ|ク|マチ|チョウ|ムラ|ソン)$/, '')),
   ];
+  readings.push(...listCompoundReadings(name, sources.tokenizer));
   for (const [prefix, prefixReading] of Object.entries(PREFIX_READINGS)) {
     if (name.startsWith(prefix) && name.length > prefix.length + 1) {
       const rest = listReadings(name.slice(prefix.length), sources, areasByStem);

@@ -9,18 +9,25 @@ from pathlib import Path
 from statistics import median
 from typing import NamedTuple
 
-from sqlalchemy import Connection, delete, update
+from sqlalchemy import delete, update
+from sqlalchemy.ext.asyncio import AsyncSession
 
-from tsuide.places.areas import Area, load_area_index
-from tsuide.places.loading import PlaceRow, copy_rows
-from tsuide.places.models import Place, PlaceKind
+from tsuide.places.areas import Area, load_area_index, read_bundled_table
+from tsuide.places.loading import copy_rows
+from tsuide.places.models import Place, PlaceKind, PlaceRow
 from tsuide.places.search_keys import build_search_key
 
 TOWN_WEIGHT = 20
 MAX_CHOME_BONUS = 9
 REQUIRED_COLUMNS = {
-    "都道府県コード", "市区町村コード", "市区町村名", "大字町丁目名", "大字町丁目名カナ", "緯度", "経度",
-}  # fmt: skip
+    "都道府県コード",
+    "市区町村コード",
+    "市区町村名",
+    "大字町丁目名",
+    "大字町丁目名カナ",
+    "緯度",
+    "経度",
+}
 CHOME_PATTERN = re.compile("(.+?)([一二三四五六七八九十]+丁目?)")
 READING_AFFIX_PATTERN = re.compile(r"^オオアザ| ?\d+$")
 
@@ -41,19 +48,30 @@ class TownPoint(NamedTuple):
     lng: float
 
 
-def find_area(row: dict[str, str]) -> Area:
-    """Wards are reorganized at times: a code that no longer exists falls back to its city."""
-    index = load_area_index()
-    if area := index.by_code.get(row["市区町村コード"]):
+def index_wards_by_town() -> dict[tuple[str, str], Area]:
+    """Map a city's name and a town's key to the ward that Japan Post lists the town in."""
+    areas = load_area_index().by_code
+    wards = {}
+    for postal_code in read_bundled_table("postal_codes.tsv.gz"):
+        area = areas[postal_code["area_code"]]
+        if area.kind == PlaceKind.WARD:
+            city = areas[area.path.split("/")[1]]
+            wards[city.name, build_search_key(postal_code["town"])] = area
+    return wards
+
+
+def find_area(row: dict[str, str], town_name: str, wards: dict[tuple[str, str], Area]) -> Area:
+    """A code is unknown if its ward was reorganized after the file was published."""
+    areas = load_area_index().by_code
+    if area := areas.get(row["市区町村コード"]):
         return area
-    prefecture = index.by_code[row["都道府県コード"]]
-    city_name, suffix, _ = row["市区町村名"].partition("市")
-    cities = index.by_full_key.get(build_search_key(city_name + suffix), [])
-    return next((city for city in cities if city.path.startswith(prefecture.path)), prefecture)
+    city_name = row["市区町村名"].partition("市")[0] + "市"
+    return wards.get((city_name, build_search_key(town_name))) or areas[row["都道府県コード"]]
 
 
 def read_towns(file_path: Path) -> dict[Town, list[TownPoint]]:
     towns = defaultdict(list)
+    wards = index_wards_by_town()
     open_file = gzip.open if file_path.suffix == ".gz" else open
     with open_file(file_path, "rt", encoding="utf-8-sig", newline="") as file:
         reader = csv.DictReader(file)
@@ -66,7 +84,7 @@ def read_towns(file_path: Path) -> dict[Town, list[TownPoint]]:
             name, chome = match.groups() if match else (row["大字町丁目名"], "")
             reading = READING_AFFIX_PATTERN.sub("", row["大字町丁目名カナ"])
             point = TownPoint(chome, reading, float(row["緯度"]), float(row["経度"]))
-            towns[Town(find_area(row), name)].append(point)
+            towns[Town(find_area(row, name, wards), name)].append(point)
     if not towns:
         raise ValueError("no rows with a position")
     return towns
@@ -100,14 +118,17 @@ def build_town_rows(town: Town, points: list[TownPoint]) -> Iterator[PlaceRow]:
             )
 
 
-def correct_estimated_areas(connection: Connection, towns: dict[Town, list[TownPoint]]) -> None:
+async def correct_estimated_areas(
+    session: AsyncSession, towns: dict[Town, list[TownPoint]]
+) -> None:
     """Move each area whose bundled position is an estimate to the median of its towns."""
-    points_by_area = defaultdict(list)
+    points_by_area: dict[Area, list[TownPoint]] = defaultdict(list)
     for town, points in towns.items():
         if town.area.is_position_estimated:
-            points_by_area[town.area] += points
+            # A chōme counts once, however many smaller sections the file lists for it.
+            points_by_area[town.area] += {point.chome: point for point in points}.values()
     for area, points in points_by_area.items():
-        connection.execute(
+        await session.execute(
             update(Place)
             .where(
                 Place.search_key.in_(area.build_full_keys() | area.build_stem_keys()),
@@ -120,15 +141,15 @@ def correct_estimated_areas(connection: Connection, towns: dict[Town, list[TownP
         )
 
 
-def import_geolonia_towns(connection: Connection, file_path: Path) -> int:
+async def import_geolonia_towns(session: AsyncSession, file_path: Path) -> int:
     """Replace the towns of an earlier import, and return the number of towns."""
     try:
         towns = read_towns(file_path)
     except (ValueError, TypeError, KeyError, EOFError, OSError, csv.Error) as error:
         message = f"{file_path} is not Geolonia's latest.csv: {error}"
         raise InvalidGeoloniaFileError(message) from error
-    connection.execute(delete(Place).where(Place.kind.in_([PlaceKind.TOWN, PlaceKind.CHOME])))
+    await session.execute(delete(Place).where(Place.kind.in_([PlaceKind.TOWN, PlaceKind.CHOME])))
     rows = (row for town, points in towns.items() for row in build_town_rows(town, points))
-    copy_rows(connection, Place.__tablename__, PlaceRow._fields, rows)
-    correct_estimated_areas(connection, towns)
+    await copy_rows(session, Place.__tablename__, PlaceRow._fields, rows)
+    await correct_estimated_areas(session, towns)
     return len(towns)

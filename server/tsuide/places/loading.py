@@ -2,12 +2,15 @@
 
 import math
 from collections.abc import Iterable, Iterator
-from typing import NamedTuple
+from typing import cast
 
-from sqlalchemy import Connection, delete, text
+import psycopg
+from psycopg import sql
+from sqlalchemy import delete
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from tsuide.places.areas import Area, load_area_index, read_bundled_table
-from tsuide.places.models import IS_BUNDLED, Place, PlaceKind, PostalCode
+from tsuide.places.models import IS_BUNDLED, Place, PlaceKind, PlaceRow, PostalCode
 from tsuide.places.search_keys import build_search_key
 
 MAX_CONTEXT_LINES = 2
@@ -20,29 +23,19 @@ STEM_KEY_PENALTY = 8
 DEFAULT_POPULATIONS = {"区": 300_000, "市": 50_000, "町": 10_000, "村": 3_000}
 
 
-class PlaceRow(NamedTuple):
-    search_key: str
-    kind: str
-    name: str
-    context: str
-    lat: float
-    lng: float
-    prefecture_code: str
-    area_path: str
-    weight: int
-
-
-def copy_rows(
-    connection: Connection, table_name: str, columns: Iterable[str], rows: Iterable[Iterable[object]]
-) -> int:
-    """Use COPY, which SQLAlchemy does not wrap, and return the row count."""
-    cursor = connection.connection.cursor()
-    with cursor.copy(f"COPY {table_name} ({', '.join(columns)}) FROM STDIN") as copy:
+async def copy_rows(
+    session: AsyncSession, table_name: str, columns: Iterable[str], rows: Iterable[Iterable[object]]
+) -> None:
+    """Insert with COPY, which SQLAlchemy does not wrap."""
+    pooled_connection = await (await session.connection()).get_raw_connection()
+    connection = cast(psycopg.AsyncConnection, pooled_connection.driver_connection)
+    statement = sql.SQL("COPY {} ({}) FROM STDIN").format(
+        sql.Identifier(table_name), sql.SQL(", ").join(map(sql.Identifier, columns))
+    )
+    async with connection.cursor() as cursor, cursor.copy(statement) as copy:
         for row in rows:
-            copy.write_row(tuple(row))
-    row_count: int = cursor.rowcount
-    connection.execute(text(f"ANALYZE {table_name}"))
-    return row_count
+            await copy.write_row(tuple(row))
+    await connection.execute(sql.SQL("ANALYZE {}").format(sql.Identifier(table_name)))
 
 
 def compute_area_weight(area: Area) -> int:
@@ -81,7 +74,9 @@ def compute_station_weight(line_count: int, neighbour_count: int) -> int:
 def build_station_rows(station: dict[str, str]) -> Iterator[PlaceRow]:
     prefecture_code = station["area_path"][:2]
     lines = station["lines"].split("|")
-    line_text = "・".join(lines[:MAX_CONTEXT_LINES]) + (" ほか" if lines[MAX_CONTEXT_LINES:] else "")
+    line_text = "・".join(lines[:MAX_CONTEXT_LINES]) + (
+        " ほか" if lines[MAX_CONTEXT_LINES:] else ""
+    )
     # The municipality is inferred, and too often wrong to be shown.
     context = f"{load_area_index().format_address(prefecture_code)} {line_text}"
     spellings = filter(None, [station["name"], *station["spellings"].split("|")])
@@ -108,12 +103,11 @@ def build_bundled_rows() -> Iterator[PlaceRow]:
         yield from build_station_rows(station)
 
 
-def load_bundled_gazetteer(connection: Connection) -> int:
-    """Replace the areas, stations and postal codes, keep imported towns, and count the keys."""
-    connection.execute(delete(PostalCode))
+async def load_bundled_gazetteer(session: AsyncSession) -> None:
+    """Replace the areas, stations and postal codes. Imported towns stay."""
+    await session.execute(delete(PostalCode))
     postal_codes = read_bundled_table("postal_codes.tsv.gz")
-    copy_rows(
-        connection, PostalCode.__tablename__, postal_codes[0], (row.values() for row in postal_codes)
-    )
-    connection.execute(delete(Place).where(IS_BUNDLED))
-    return copy_rows(connection, Place.__tablename__, PlaceRow._fields, build_bundled_rows())
+    rows = (postal_code.values() for postal_code in postal_codes)
+    await copy_rows(session, PostalCode.__tablename__, postal_codes[0].keys(), rows)
+    await session.execute(delete(Place).where(IS_BUNDLED))
+    await copy_rows(session, Place.__tablename__, PlaceRow._fields, build_bundled_rows())

@@ -1,4 +1,5 @@
 from enum import StrEnum, auto
+from typing import NamedTuple
 
 from sqlalchemy import Identity, Index, Text, text
 from sqlalchemy.orm import Mapped, mapped_column
@@ -43,6 +44,20 @@ class Place(Base):
     # The codes of the enclosing areas, largest first: "14/14100/14103/".
     area_path: Mapped[str]
     weight: Mapped[int]
+
+
+class PlaceRow(NamedTuple):
+    """The columns of Place without its id, for bulk writes and ranking."""
+
+    search_key: str
+    kind: str
+    name: str
+    context: str
+    lat: float
+    lng: float
+    prefecture_code: str
+    area_path: str
+    weight: int
 
 
 class PostalCode(Base):

@@ -14,7 +14,7 @@ WORD_SEPARATOR_PATTERN = re.compile(r"[\s,、。〒#()]+")
 COUNTRY_PATTERN = re.compile(r"^日本国? |\bjapan\b")
 STATION_WORD_PATTERN = re.compile(r"\b(station|sta|stn)\b\.?")
 RAILWAY_PATTERN = re.compile(
-    r"^(\S+線|jr|東京メトロ|メトロ|都営|地下鉄|京王|小田急|東急|京急|京成|西武|東武|相鉄|名鉄|近鉄|阪急"
+    r"^([^\s\d]+線|jr|東京メトロ|メトロ|都営|地下鉄|京王|小田急|東急|京急|京成|西武|東武|相鉄|名鉄|近鉄|阪急"
     r"|阪神|京阪|南海|西鉄) ?(?=\S)"
 )
 # A Kyoto address gives directions from a crossing before the town's name.
@@ -36,15 +36,22 @@ class Interpretation:
         lengths = [
             length
             for length in range(1, min(len(self.name), MAX_NAME_LENGTH) + 1)
-            if length == len(self.name) or (length > 1 and can_split_text(self.name, length))
+            if length == len(self.name) or can_end_name(self.name, length)
         ]
-        return {fold_text(self.name[:length]): len(self.name) - length for length in lengths}
+        return {
+            fold_text(self.name[:length]): len(self.name[length:].strip()) for length in lengths
+        }
 
 
 def can_split_text(text: str, index: int) -> bool:
     """Japanese has no spaces, so only a number or a Latin word is indivisible."""
     pair = text[index - 1 : index + 1]
     return not (pair.isdigit() or LATIN_LETTERS_PATTERN.fullmatch(pair))
+
+
+def can_end_name(text: str, index: int) -> bool:
+    """One character is a name only before a block number."""
+    return can_split_text(text, index) and (index > 1 or text[index].isdigit())
 
 
 def narrow_areas(current: tuple[Area, ...], candidates: list[Area]) -> tuple[Area, ...]:

@@ -2,13 +2,10 @@
 
 from collections.abc import Iterable
 from dataclasses import dataclass
-from typing import Any
-
-from sqlalchemy import Row
 
 from tsuide.geo import compute_distance_meters
 from tsuide.places.areas import Area
-from tsuide.places.models import PlaceKind
+from tsuide.places.models import PlaceKind, PlaceRow
 from tsuide.places.schemas import PlaceResponse
 
 MAX_RESULTS = 10
@@ -24,13 +21,15 @@ STATION_IN_ADDRESS_PENALTY = 100
 
 @dataclass(frozen=True)
 class Match:
-    place: Row[Any]
+    place: PlaceRow
     unmatched_length: int
     score: float
 
 
-def compute_area_penalty(place: Row[Any], area: Area) -> float | None:
-    """Return None if `place` is neither in `area` nor near it."""
+def compute_area_penalty(place: PlaceRow, area: Area) -> float | None:
+    """Return None if `place` is `area` itself, or neither in it nor near it."""
+    if place.area_path == area.path and place.kind == area.kind:
+        return None
     if place.area_path.startswith(area.path):
         return QUALIFIER_PENALTY
     if place.prefecture_code != area.prefecture_code or area.path.startswith(place.area_path):
@@ -42,7 +41,7 @@ def compute_area_penalty(place: Row[Any], area: Area) -> float | None:
 
 
 def score_match(
-    place: Row[Any], areas: tuple[Area, ...], unmatched_length: int | None
+    place: PlaceRow, areas: tuple[Area, ...], unmatched_length: int | None
 ) -> Match | None:
     """`unmatched_length` is None for a completion, whose key is longer than the query."""
     penalties = [compute_area_penalty(place, area) for area in areas] or [0]

@@ -8,7 +8,8 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from tsuide.places.areas import load_area_index
-from tsuide.places.models import IS_BUNDLED, IS_TOWN, Place, PlaceKind, PostalCode
+from tsuide.places.loading import build_area_rows
+from tsuide.places.models import IS_BUNDLED, IS_TOWN, Place, PlaceKind, PlaceRow, PostalCode
 from tsuide.places.query_parser import Interpretation, parse_query
 from tsuide.places.ranking import Match, rank_matches, score_match
 from tsuide.places.schemas import PlaceResponse
@@ -19,26 +20,32 @@ LAST_CODE_POINT = "\U0010ffff"
 POSTAL_DISTRICT_LENGTH = 5
 POSTAL_CODE_PATTERN = re.compile(r"(?:^|[〒\s,])(\d{3})[-ー‐−]?(\d{4}(?![\d-])|\d{2,3}$)", re.ASCII)
 
+PLACE_COLUMNS = [Place.__table__.columns[name] for name in PlaceRow._fields]
 IS_LEADING_KEY = Place.search_key == any_(bindparam("leading_keys", type_=ARRAY(Text)))
-IS_COMPLETION = Place.search_key.between(bindparam("first_key"), bindparam("last_key"))
+IS_COMPLETION = (Place.search_key >= bindparam("first_key")) & (
+    Place.search_key < bindparam("last_key")
+)
 IS_IN_PREFECTURES = Place.prefecture_code == any_(bindparam("prefectures", type_=ARRAY(Text)))
 IS_IN_AREAS = Place.area_path.like(any_(bindparam("area_patterns", type_=ARRAY(Text))))
 
 NATIONWIDE_QUERY = union_all(
-    select(Place)
+    select(*PLACE_COLUMNS)
     .where(IS_LEADING_KEY)
     .order_by(func.length(Place.search_key).desc(), Place.weight.desc())
     .limit(MAX_CANDIDATES),
-    select(Place)
+    select(*PLACE_COLUMNS)
     .where(IS_COMPLETION, IS_BUNDLED)
     .order_by(Place.weight.desc())
     .limit(MAX_CANDIDATES),
     # A short prefix matches tens of thousands of towns: index order avoids sorting them.
-    select(Place).where(IS_COMPLETION, IS_TOWN).order_by(Place.search_key).limit(MAX_CANDIDATES),
+    select(*PLACE_COLUMNS)
+    .where(IS_COMPLETION, IS_TOWN)
+    .order_by(Place.search_key)
+    .limit(MAX_CANDIDATES),
 )
 QUALIFIED_QUERY = union_all(
-    select(Place).where(IS_LEADING_KEY, IS_IN_PREFECTURES),
-    select(Place)
+    select(*PLACE_COLUMNS).where(IS_LEADING_KEY, IS_IN_PREFECTURES),
+    select(*PLACE_COLUMNS)
     .where(IS_COMPLETION, IS_IN_PREFECTURES, IS_IN_AREAS, Place.kind != PlaceKind.CHOME)
     .order_by(Place.weight.desc(), Place.search_key)
     .limit(MAX_CANDIDATES),
@@ -59,8 +66,12 @@ async def find_matches(connection: AsyncConnection, interpretation: Interpretati
             "area_patterns": [f"{area.path}%" for area in areas],
         },
     )
-    matches = (score_match(row, areas, unmatched_lengths.get(row.search_key)) for row in rows)
-    return [match for match in matches if match is not None]
+    matches = (
+        score_match(PlaceRow(*row), areas, unmatched_lengths.get(row.search_key)) for row in rows
+    )
+    # If the name is unknown, its area is the finest known level.
+    fallbacks = [Match(next(build_area_rows(area)), len(interpretation.name), 0) for area in areas]
+    return [match for match in matches if match is not None] + fallbacks
 
 
 async def find_places_by_name(connection: AsyncConnection, query: str) -> list[PlaceResponse]:
@@ -75,7 +86,7 @@ async def find_postal_address(connection: AsyncConnection, code: str) -> str | N
     district = code[:POSTAL_DISTRICT_LENGTH]
     result = await connection.execute(
         select(PostalCode)
-        .where(PostalCode.code.between(district, district + LAST_CODE_POINT))
+        .where(PostalCode.code >= district, PostalCode.code < district + LAST_CODE_POINT)
         .order_by(PostalCode.code != code, PostalCode.code)
         .limit(1)
     )
@@ -94,4 +105,6 @@ async def find_places(connection: AsyncConnection, query: str) -> list[PlaceResp
     if places or postal_code is None:
         return places
     address = await find_postal_address(connection, postal_code[1] + postal_code[2])
-    return await find_places_by_name(connection, address) if address else []
+    places = await find_places_by_name(connection, address) if address else []
+    # A postal code names a town, not the station that is called after it.
+    return sorted(places, key=lambda place: place.kind == PlaceKind.STATION)
