@@ -1,0 +1,3 @@
+export function MyTasksScreen() {
+  return null;
+}

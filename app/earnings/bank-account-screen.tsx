@@ -1,0 +1,3 @@
+export function BankAccountScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EarningsTotalsScreen() {
+  return null;
+}

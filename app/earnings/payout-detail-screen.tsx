@@ -1,0 +1,3 @@
+export function PayoutDetailScreen() {
+  return null;
+}

@@ -1,0 +1,20 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { PayoutsScreen } from '@/app/operator/payouts/payouts-screen';
+import { ReviewsScreen } from '@/app/operator/reviews/reviews-screen';
+import { TasksScreen } from '@/app/operator/tasks/tasks-screen';
+import { SettingsScreen } from '@/app/settings/settings-screen';
+import type { OperatorTabParams, ScreenProps } from '@/lib/navigation/routes';
+
+import { TabBar } from './tab-bar';
+
+const Tabs = createBottomTabNavigator<OperatorTabParams>();
+
+export function OperatorTabs({ navigation }: ScreenProps<'OperatorTabs'>) {
+return (<Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} onCreate={() => navigation.navigate('TaskEditor')} />}>
+<Tabs.Screen name="Tasks" component={TasksScreen} />
+<Tabs.Screen name="Reviews" component={ReviewsScreen} />
+<Tabs.Screen name="Payouts" component={PayoutsScreen} />
+<Tabs.Screen name="Settings" component={SettingsScreen} />
+</Tabs.Navigator>);
+}

@@ -1,0 +1,3 @@
+export function IdUploadScreen() {
+  return null;
+}

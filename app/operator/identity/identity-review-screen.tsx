@@ -1,0 +1,3 @@
+export function IdentityReviewScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PayoutBatchScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReportReviewScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function OperatorTaskScreen() {
+  return null;
+}

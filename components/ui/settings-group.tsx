@@ -1,0 +1,72 @@
+import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
+import type { ReactNode } from 'react';
+import { StyleSheet, Switch, View } from 'react-native';
+
+import { colors, spacing, type Tone } from '@/lib/theme';
+
+import { DividedCard } from './card';
+import type { Icon } from './icon';
+import { IconTile } from './icon-tile';
+import { Column } from './layout';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+export function SettingsGroup({ label, children }: { label?: string; children: ReactNode }) {
+  return (
+    <Column gap="sm">
+      {label ? <Text role="heading" variant="groupLabel" color="textSecondary" style={styles.groupLabel}>{label}</Text> : null}
+      <DividedCard>{children}</DividedCard>
+    </Column>
+  );
+}
+
+interface RowLabelProps {
+  icon: Icon;
+  label: string;
+  description?: string;
+  tone?: Tone;
+}
+
+function RowLabel({ icon, label, description, tone }: RowLabelProps) {
+  return (
+    <>
+      <IconTile icon={icon} tone={tone} />
+      <View style={styles.label}>
+        <Text variant="label" color={tone === 'danger' ? 'danger' : 'text'}>{label}</Text>
+        {description ? <Text variant="metadata" color="textSecondary">{description}</Text> : null}
+      </View>
+    </>
+  );
+}
+
+interface SettingsRowProps extends RowLabelProps {
+  value?: string;
+  isDisabled?: boolean;
+  onPress: () => void;
+}
+
+export function SettingsRow({ value, isDisabled, onPress, ...labelProps }: SettingsRowProps) {
+  return (
+    <Touchable label={labelProps.label} aria-valuetext={value} accessibilityHint={labelProps.description} disabled={isDisabled} onPress={() => onPress()} style={styles.row}>
+      <RowLabel {...labelProps} />
+      {value ? <Text color="textSecondary" numberOfLines={1} style={styles.value}>{value}</Text> : null}
+      {!isDisabled && <CaretRightIcon size={16} color={colors.inactiveIcon} />}
+    </Touchable>
+  );
+}
+
+export function SettingsSwitchRow({ isOn, onChange, ...labelProps }: RowLabelProps & { isOn: boolean; onChange: (isOn: boolean) => void }) {
+  return (
+    <View style={styles.row}>
+      <RowLabel {...labelProps} />
+      <Switch aria-label={labelProps.label} value={isOn} onValueChange={onChange} trackColor={{ true: colors.accent, false: colors.inputBorder }} thumbColor={colors.card} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  groupLabel: { paddingHorizontal: spacing.xs, textTransform: 'uppercase' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  label: { flex: 1, gap: 2 },
+  value: { maxWidth: '40%' },
+});

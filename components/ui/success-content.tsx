@@ -1,0 +1,42 @@
+import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
+import { type ReactNode, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { playSuccessHaptic } from '@/lib/haptics';
+import { spacing, type Tone } from '@/lib/theme';
+
+import { Footer } from './footer';
+import type { Icon } from './icon';
+import { Illustration } from './illustration';
+import { ScrollBody } from './screen';
+import { Text } from './text';
+
+interface SuccessContentProps {
+  title: string;
+  subtitle: string;
+  icon?: Icon;
+  tone?: Tone;
+  /** The buttons. */
+  children: ReactNode;
+}
+
+/** The body of a Screen that confirms a finished flow. */
+export function SuccessContent({ title, subtitle, icon = CheckIcon, tone = 'success', children }: SuccessContentProps) {
+  useEffect(() => {
+    if (tone === 'success') playSuccessHaptic();
+  }, [tone]);
+  return (
+    <ScrollBody footer={<Footer>{children}</Footer>}>
+      <View style={styles.content}>
+        <Illustration icon={icon} tone={tone} />
+        <Text role="heading" variant="pageTitle" isCentered style={styles.title}>{title}</Text>
+        <Text color="textSecondary" isCentered>{subtitle}</Text>
+      </View>
+    </ScrollBody>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm, padding: spacing.lg },
+  title: { marginTop: spacing.lg },
+});

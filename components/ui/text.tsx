@@ -1,0 +1,40 @@
+import { Text as KittenText } from '@ui-kitten/components';
+import { StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+
+import { type ColorName, colors, type TextVariant } from '@/lib/theme';
+
+const JAPANESE_PATTERN = /[\u3000-\u9fff\uff00-\uffef]/;
+const MAX_FONT_SCALE = 2;
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  isCentered?: boolean;
+}
+
+export function Text({ variant = 'body', color = 'text', isCentered, style, children, ...props }: TextProps) {
+  const isLatin = typeof children === 'string' && !JAPANESE_PATTERN.test(children);
+  return (
+    <KittenText
+      status={variant}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      lineBreakStrategyIOS="standard"
+      {...props}
+      style={[
+        { color: colors[color] },
+        !isLatin && styles.naturalSpacing,
+        variant === 'amount' && styles.tabularDigits,
+        isCentered && styles.centered,
+        style,
+      ]}
+    >
+      <>{children}</>
+    </KittenText>
+  );
+}
+
+const styles = StyleSheet.create({
+  naturalSpacing: { letterSpacing: 0 },
+  tabularDigits: { fontVariant: ['tabular-nums'] },
+  centered: { textAlign: 'center' },
+});

@@ -1,0 +1,17 @@
+<!doctype html>
+<html lang="ja">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <link rel="icon" href="data:," />
+    <title>Tsuide preview</title>
+    <style>
+      html, body, #root { height: 100%; margin: 0; overflow: hidden; }
+      #root { display: flex; }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+    <script src="/dev/preview.bundle?platform=web&dev=true&hot=false"></script>
+  </body>
+</html>

@@ -1,0 +1,12 @@
+/** The first element of every query key. Invalidating a root refreshes the whole resource. */
+export const queryRoots = {
+  me: ['me'],
+  tasks: ['tasks'],
+  places: ['places'],
+  assignments: ['assignments'],
+  earnings: ['earnings'],
+  payoutAccount: ['payout-account'],
+  operatorTasks: ['operator-tasks'],
+  reviews: ['reviews'],
+  payoutBatches: ['payout-batches'],
+} as const;

@@ -1,0 +1,14 @@
+import type { Device } from '../types';
+import { browser } from './browser';
+import { datePicker } from './date-picker';
+import { location } from './location';
+import { network } from './network';
+import { secureStore } from './secure-store';
+
+export const nativeDevice: Device = {
+  browser,
+  datePicker,
+  location,
+  network,
+  secureStore,
+};

@@ -1,0 +1,25 @@
+import * as Location from 'expo-location';
+
+import type { Position } from '@/lib/geo/distance';
+
+import type { LocationAdapter } from '../types';
+import { toPermissionStatus } from './permission';
+
+const MAX_FIX_AGE_MS = 2 * 60_000;
+
+function toPosition({ coords }: Location.LocationObject): Position {
+  return { lat: coords.latitude, lng: coords.longitude };
+}
+
+export const location: LocationAdapter = {
+  getPermission: async () => toPermissionStatus(await Location.getForegroundPermissionsAsync()),
+  requestPermission: async () =>
+    toPermissionStatus(await Location.requestForegroundPermissionsAsync()),
+  hasServicesEnabled: () => Location.hasServicesEnabledAsync(),
+  async getLastKnownPosition() {
+    const fix = await Location.getLastKnownPositionAsync({ maxAge: MAX_FIX_AGE_MS });
+    return fix && toPosition(fix);
+  },
+  getCurrentPosition: async () =>
+    toPosition(await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })),
+};

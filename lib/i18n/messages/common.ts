@@ -1,0 +1,36 @@
+import { defineMessages } from '../define-messages';
+
+export const common = defineMessages({
+  en: {
+    back: 'Back', close: 'Close', cancel: 'Cancel', done: 'Done', next: 'Next', save: 'Save', retry: 'Retry', clear: 'Clear',
+    loading: 'Loading', waiting: 'Just a moment…',
+    step: 'Step {{current}} of {{total}}',
+    showPassword: 'Show password', hidePassword: 'Hide password',
+    loadFailed: 'Couldn’t load this',
+    refreshFailed: 'Couldn’t refresh',
+    offline: { title: 'You’re offline', message: 'Showing what was last loaded.' },
+    crash: { title: 'Something went wrong', message: 'Your saved work is safe.', action: 'Reload' },
+    discard: { title: 'Discard your changes?', message: 'What you entered hasn’t been saved.', confirm: 'Discard', cancel: 'Keep editing' },
+    tabs: { Map: 'Map', MyTasks: 'My tasks', Earnings: 'Earnings', Settings: 'Settings', Tasks: 'Tasks', Reviews: 'Reviews', Payouts: 'Payouts', create: 'Create task', withUpdates: '{{label}}, {{count}} new' },
+    category: { inspection: 'Inspection', light_check: 'Light check', sweeping: 'Sweeping', cleaning: 'Cleaning', other: 'Other' },
+    assignmentStatus: { active: 'Active', reported: 'In review', approved: 'Approved', rejected: 'Rejected', cancelled: 'Cancelled', expired: 'Expired' },
+    duration: { minutes: '{{minutes}} min', hours: '{{hours}} h', hoursAndMinutes: '{{hours}} h {{minutes}} min', days_one: '{{count}} day', days_other: '{{count}} days' },
+    datePattern: { date: 'd MMM yyyy', day: 'EEE d MMM', dayAndTime: 'EEE d MMM, H:mm', dateAndTime: 'd MMM yyyy, H:mm', time: 'H:mm', month: 'MMMM yyyy' },
+  },
+  ja: {
+    back: '戻る', close: '閉じる', cancel: 'キャンセル', done: '完了', next: '次へ', save: '保存', retry: '再試行', clear: 'クリア',
+    loading: '読み込み中', waiting: '通信中です…',
+    step: 'ステップ {{current}} / {{total}}',
+    showPassword: 'パスワードを表示', hidePassword: 'パスワードを隠す',
+    loadFailed: '読み込めませんでした',
+    refreshFailed: '更新できませんでした',
+    offline: { title: 'オフラインです', message: '前回の内容を表示しています。' },
+    crash: { title: '問題が発生しました', message: '保存済みの内容は失われていません。', action: '再読み込み' },
+    discard: { title: '入力内容を破棄しますか？', message: '入力した内容はまだ保存されていません。', confirm: '破棄する', cancel: '編集を続ける' },
+    tabs: { Map: 'マップ', MyTasks: 'マイタスク', Earnings: '報酬', Settings: '設定', Tasks: 'タスク', Reviews: '審査', Payouts: '振込', create: 'タスクを作成', withUpdates: '{{label}}、新着{{count}}件' },
+    category: { inspection: '巡回点検', light_check: '電球チェック', sweeping: '掃き掃除', cleaning: '清掃', other: 'その他' },
+    assignmentStatus: { active: '進行中', reported: '確認待ち', approved: '承認済み', rejected: '非承認', cancelled: 'キャンセル', expired: '期限切れ' },
+    duration: { minutes: '{{minutes}}分', hours: '{{hours}}時間', hoursAndMinutes: '{{hours}}時間{{minutes}}分', days_one: '{{count}}日', days_other: '{{count}}日' },
+    datePattern: { date: 'yyyy年M月d日', day: 'M月d日(E)', dayAndTime: 'M月d日(E) H:mm', dateAndTime: 'yyyy年M月d日 H:mm', time: 'H:mm', month: 'yyyy年M月' },
+  },
+});

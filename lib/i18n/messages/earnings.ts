@@ -1,0 +1,6 @@
+import { defineMessages } from '../define-messages';
+
+export const earnings = defineMessages({
+  en: {},
+  ja: {},
+});

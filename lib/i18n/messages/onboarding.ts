@@ -1,0 +1,6 @@
+import { defineMessages } from '../define-messages';
+
+export const onboarding = defineMessages({
+  en: {},
+  ja: {},
+});

@@ -1,0 +1,6 @@
+import { defineMessages } from '../define-messages';
+
+export const places = defineMessages({
+  en: {},
+  ja: {},
+});

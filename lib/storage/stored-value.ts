@@ -1,0 +1,32 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+/** Sign-out removes a user's `cache` keys and keeps the others. */
+type UserScope = 'cache' | 'preferences' | 'queue';
+
+export function buildUserKey(userId: string, scope: UserScope, name: string): string {
+  return `user/${userId}/${scope}/${name}`;
+}
+
+/** A JSON value on the device. One that is unreadable or of another format version reads as null. */
+export function createStoredValue<Value>(key: string, formatVersion: number) {
+  return {
+    async read(): Promise<Value | null> {
+      try {
+        const record = JSON.parse((await AsyncStorage.getItem(key)) ?? 'null');
+        return record?.formatVersion === formatVersion ? record.value : null;
+      } catch {
+        return null;
+      }
+    },
+    write: (value: Value) => AsyncStorage.setItem(key, JSON.stringify({ formatVersion, value })),
+    remove: () => AsyncStorage.removeItem(key),
+  };
+}
+
+export async function listKeysWithPrefix(prefix: string): Promise<string[]> {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+}
+
+export async function clearUserScope(userId: string, scope: UserScope): Promise<void> {
+  await AsyncStorage.multiRemove(await listKeysWithPrefix(buildUserKey(userId, scope, '')));
+}
