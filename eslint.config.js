@@ -1,10 +1,11 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 
 const LAYERS = ['app', 'components', 'hooks', 'lib'];
 
 const ICON_BARREL = {
   name: 'phosphor-react-native',
+  allowTypeImports: true,
   message: 'Import from phosphor-react-native/src/icons/<Name>: the barrel adds 5.6 MB.',
 };
 const DATE_FNS_BARREL = { name: 'date-fns', message: 'Import from date-fns/<function>.' };
@@ -29,7 +30,10 @@ module.exports = defineConfig([
         {
           zones: [
             { target: [...LAYERS, 'index.ts'], from: ['dev', 'tests'] },
-            ...LAYERS.slice(1).map((layer, index) => ({ target: layer, from: LAYERS.slice(0, index + 1) })),
+            ...LAYERS.slice(1).map((layer, index) => ({
+              target: layer,
+              from: LAYERS.slice(0, index + 1),
+            })),
           ],
         },
       ],

@@ -18,7 +18,10 @@ function createProject(platform) {
     testMatch: ['**/*.test.ts?(x)'],
     resolver: 'react-native-worklets/jest/resolver',
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
-    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/mock-libraries.ts'],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/tests/support/mock-libraries.ts',
+    ],
     setupFilesAfterEnv: ['<rootDir>/tests/support/reset-state.ts'],
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
   };

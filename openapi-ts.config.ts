@@ -3,5 +3,9 @@ import { defineConfig } from '@hey-api/openapi-ts';
 export default defineConfig({
   input: './server/openapi.json',
   output: 'lib/api/generated',
-  plugins: [{ name: '@hey-api/client-axios', throwOnError: true }, '@hey-api/typescript', '@hey-api/sdk'],
+  plugins: [
+    { name: '@hey-api/client-axios', throwOnError: true },
+    '@hey-api/typescript',
+    '@hey-api/sdk',
+  ],
 });

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 
 function findChromium(): string | undefined {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   return ['chromium', 'chromium-browser', 'google-chrome']
     .flatMap((name) => directories.map((directory) => path.join(directory, name)))
     .find(existsSync);
@@ -30,7 +30,15 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'tests/e2e', use: { locale: 'en-US' } },
-    { name: 'screenshots-ja', testDir: 'tests/screenshots', use: { locale: 'ja-JP', deviceScaleFactor: 2 } },
-    { name: 'screenshots-en', testDir: 'tests/screenshots', use: { locale: 'en-US', deviceScaleFactor: 2 } },
+    {
+      name: 'screenshots-ja',
+      testDir: 'tests/screenshots',
+      use: { locale: 'ja-JP', deviceScaleFactor: 2 },
+    },
+    {
+      name: 'screenshots-en',
+      testDir: 'tests/screenshots',
+      use: { locale: 'en-US', deviceScaleFactor: 2 },
+    },
   ],
 });

@@ -30,7 +30,11 @@ export function App({ apiUrl, device, initialNavigationState }: AppProps) {
 
   useEffect(() => {
     configureApiClient(apiUrl);
-    void Promise.all([restoreSession(device.secureStore), restoreLanguage(), restoreServerClockOffset()]).then(() => {
+    void Promise.all([
+      restoreSession(device.secureStore),
+      restoreLanguage(),
+      restoreServerClockOffset(),
+    ]).then(() => {
       setIsRestored(true);
       hideSplashScreen();
     });
@@ -43,7 +47,10 @@ export function App({ apiUrl, device, initialNavigationState }: AppProps) {
       <ErrorBoundary>
         {isRestored && (
           <QueryProvider key={userId} userId={userId}>
-            <RootNavigator isSignedIn={userId !== undefined} initialState={initialNavigationState} />
+            <RootNavigator
+              isSignedIn={userId !== undefined}
+              initialState={initialNavigationState}
+            />
             <SlowRequestOverlay />
           </QueryProvider>
         )}

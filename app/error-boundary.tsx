@@ -22,7 +22,10 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError
           tone="danger"
           title={i18n.t('common.crash.title')}
           message={i18n.t('common.crash.message')}
-          action={{ label: i18n.t('common.crash.action'), onPress: () => this.setState({ hasError: false }) }}
+          action={{
+            label: i18n.t('common.crash.action'),
+            onPress: () => this.setState({ hasError: false }),
+          }}
         />
       </Screen>
     );

@@ -9,7 +9,10 @@ import { DeviceContext } from '@/lib/device/context';
 import type { Device } from '@/lib/device/types';
 import { evaMapping, evaTheme } from '@/lib/theme/eva';
 
-type EvaMapping = Extract<ComponentProps<typeof ApplicationProvider>, { mapping: unknown }>['mapping'];
+type EvaMapping = Extract<
+  ComponentProps<typeof ApplicationProvider>,
+  { mapping: unknown }
+>['mapping'];
 
 export function Providers({ device, children }: { device: Device; children: ReactNode }) {
   return (

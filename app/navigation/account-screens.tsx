@@ -6,9 +6,11 @@ import { ConfirmEmailScreen } from '@/app/settings/confirm-email-screen';
 import { Stack } from './stack';
 
 /** The screens that workers and operators share. */
-export const accountScreens = (<>
-<Stack.Screen name="ConfirmEmail" component={ConfirmEmailScreen} />
-<Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
-<Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
-<Stack.Screen name="About" component={AboutScreen} />
-</>);
+export const accountScreens = (
+  <>
+    <Stack.Screen name="ConfirmEmail" component={ConfirmEmailScreen} />
+    <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
+    <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+    <Stack.Screen name="About" component={AboutScreen} />
+  </>
+);

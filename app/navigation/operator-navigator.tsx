@@ -9,13 +9,15 @@ import { OperatorTabs } from './operator-tabs';
 import { Stack, STACK_SCREEN_OPTIONS } from './stack';
 
 export function OperatorNavigator() {
-return (<Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
-<Stack.Screen name="OperatorTabs" component={OperatorTabs} />
-<Stack.Screen name="OperatorTask" component={OperatorTaskScreen} />
-<Stack.Screen name="TaskEditor" component={TaskEditorScreen} />
-<Stack.Screen name="IdentityReview" component={IdentityReviewScreen} />
-<Stack.Screen name="ReportReview" component={ReportReviewScreen} />
-<Stack.Screen name="PayoutBatch" component={PayoutBatchScreen} />
-{accountScreens}
-</Stack.Navigator>);
+  return (
+    <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
+      <Stack.Screen name="OperatorTabs" component={OperatorTabs} />
+      <Stack.Screen name="OperatorTask" component={OperatorTaskScreen} />
+      <Stack.Screen name="TaskEditor" component={TaskEditorScreen} />
+      <Stack.Screen name="IdentityReview" component={IdentityReviewScreen} />
+      <Stack.Screen name="ReportReview" component={ReportReviewScreen} />
+      <Stack.Screen name="PayoutBatch" component={PayoutBatchScreen} />
+      {accountScreens}
+    </Stack.Navigator>
+  );
 }

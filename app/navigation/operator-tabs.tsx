@@ -11,10 +11,15 @@ import { TabBar } from './tab-bar';
 const Tabs = createBottomTabNavigator<OperatorTabParams>();
 
 export function OperatorTabs({ navigation }: ScreenProps<'OperatorTabs'>) {
-return (<Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} onCreate={() => navigation.navigate('TaskEditor')} />}>
-<Tabs.Screen name="Tasks" component={TasksScreen} />
-<Tabs.Screen name="Reviews" component={ReviewsScreen} />
-<Tabs.Screen name="Payouts" component={PayoutsScreen} />
-<Tabs.Screen name="Settings" component={SettingsScreen} />
-</Tabs.Navigator>);
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} onCreate={() => navigation.navigate('TaskEditor')} />}
+    >
+      <Tabs.Screen name="Tasks" component={TasksScreen} />
+      <Tabs.Screen name="Reviews" component={ReviewsScreen} />
+      <Tabs.Screen name="Payouts" component={PayoutsScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
+    </Tabs.Navigator>
+  );
 }

@@ -1,7 +1,6 @@
 import { NavigationContainer, type NavigationContainerProps } from '@react-navigation/native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-
 import { QueryContent } from '@/components/ui/query-content';
 import { Screen } from '@/components/ui/screen';
 import { useMeQuery } from '@/lib/api/me';
@@ -16,7 +15,9 @@ function SignedInNavigator({ initialState }: { initialState: InitialNavigationSt
   const meQuery = useMeQuery();
   return (
     <Screen>
-      {!meQuery.data && <SafeAreaView edges={['top']} testID={meQuery.error ? undefined : "account-loading"} />}
+      {!meQuery.data && (
+        <SafeAreaView edges={['top']} testID={meQuery.error ? undefined : 'account-loading'} />
+      )}
       <QueryContent query={meQuery}>
         {(me) => (
           <NavigationContainer initialState={initialState}>
@@ -28,7 +29,13 @@ function SignedInNavigator({ initialState }: { initialState: InitialNavigationSt
   );
 }
 
-export function RootNavigator({ isSignedIn, initialState }: { isSignedIn: boolean; initialState: InitialNavigationState }) {
+export function RootNavigator({
+  isSignedIn,
+  initialState,
+}: {
+  isSignedIn: boolean;
+  initialState: InitialNavigationState;
+}) {
   if (isSignedIn) return <SignedInNavigator initialState={initialState} />;
   return (
     <NavigationContainer initialState={initialState}>

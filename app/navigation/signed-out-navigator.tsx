@@ -6,10 +6,12 @@ import { WelcomeScreen } from '@/app/auth/welcome-screen';
 import { Stack, STACK_SCREEN_OPTIONS } from './stack';
 
 export function SignedOutNavigator() {
-return (<Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
-<Stack.Screen name="Welcome" component={WelcomeScreen} />
-<Stack.Screen name="SignUp" component={SignUpScreen} />
-<Stack.Screen name="SignIn" component={SignInScreen} />
-<Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
-</Stack.Navigator>);
+  return (
+    <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
+      <Stack.Screen name="Welcome" component={WelcomeScreen} />
+      <Stack.Screen name="SignUp" component={SignUpScreen} />
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+    </Stack.Navigator>
+  );
 }

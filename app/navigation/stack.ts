@@ -5,4 +5,7 @@ import { colors } from '@/lib/theme';
 
 export const Stack = createNativeStackNavigator<RootStackParams>();
 
-export const STACK_SCREEN_OPTIONS = { headerShown: false, contentStyle: { backgroundColor: colors.screen } };
+export const STACK_SCREEN_OPTIONS = {
+  headerShown: false,
+  contentStyle: { backgroundColor: colors.screen },
+};

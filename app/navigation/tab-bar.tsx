@@ -29,27 +29,62 @@ const TAB_ICONS: Record<TabName, Icon> = {
   Settings: GearSixIcon,
 };
 
-function Tab({ name, isFocused, count, onPress }: { name: TabName; isFocused: boolean; count: number; onPress: () => void }) {
+function Tab({
+  name,
+  isFocused,
+  count,
+  onPress,
+}: {
+  name: TabName;
+  isFocused: boolean;
+  count: number;
+  onPress: () => void;
+}) {
   const { t } = useTranslation();
   const TabIcon = TAB_ICONS[name];
   const label = t(`common.tabs.${name}`);
   return (
-    <Touchable role="tab" label={count ? t('common.tabs.withUpdates', { label, count }) : label} aria-selected={isFocused} onPress={onPress} style={styles.tab}>
+    <Touchable
+      role="tab"
+      label={count ? t('common.tabs.withUpdates', { label, count }) : label}
+      aria-selected={isFocused}
+      onPress={onPress}
+      style={styles.tab}
+    >
       <View>
-        <TabIcon size={24} weight={isFocused ? 'fill' : 'regular'} color={isFocused ? colors.accent : colors.inactiveIcon} />
+        <TabIcon
+          size={24}
+          weight={isFocused ? 'fill' : 'regular'}
+          color={isFocused ? colors.accent : colors.inactiveIcon}
+        />
         {count > 0 && (
           <View style={styles.badge}>
-            <Text variant="groupLabel" color="onAccent" allowFontScaling={false}>{Math.min(count, MAX_BADGE_COUNT)}</Text>
+            <Text variant="groupLabel" color="onAccent" allowFontScaling={false}>
+              {Math.min(count, MAX_BADGE_COUNT)}
+            </Text>
           </View>
         )}
       </View>
-      <Text variant="metadata" color={isFocused ? 'accent' : 'textSecondary'} numberOfLines={1} allowFontScaling={false}>{label}</Text>
+      <Text
+        variant="metadata"
+        color={isFocused ? 'accent' : 'textSecondary'}
+        numberOfLines={1}
+        allowFontScaling={false}
+      >
+        {label}
+      </Text>
     </Touchable>
   );
 }
 
 /** A tab's `tabBarBadge` option is its count. `onCreate` adds the raised button in the centre. */
-export function TabBar({ state, descriptors, navigation, insets, onCreate }: BottomTabBarProps & { onCreate?: () => void }) {
+export function TabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+  onCreate,
+}: BottomTabBarProps & { onCreate?: () => void }) {
   const { t } = useTranslation();
   const tabs = state.routes.map((route, index) => (
     <Tab
@@ -81,6 +116,26 @@ const styles = StyleSheet.create({
   bar: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
   tabs: { ...readableColumn, flexDirection: 'row' },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
-  badge: { position: 'absolute', top: -spacing.xs, left: spacing.lg, minWidth: 18, height: 18, alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.xs, borderRadius: radii.full, backgroundColor: colors.danger },
-  createButton: { width: CREATE_BUTTON_SIZE, height: CREATE_BUTTON_SIZE, marginTop: -spacing.lg, alignItems: 'center', justifyContent: 'center', borderRadius: radii.full, backgroundColor: colors.accent, ...floatingShadow },
+  badge: {
+    position: 'absolute',
+    top: -spacing.xs,
+    left: spacing.lg,
+    minWidth: 18,
+    height: 18,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.full,
+    backgroundColor: colors.danger,
+  },
+  createButton: {
+    width: CREATE_BUTTON_SIZE,
+    height: CREATE_BUTTON_SIZE,
+    marginTop: -spacing.lg,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    backgroundColor: colors.accent,
+    ...floatingShadow,
+  },
 });

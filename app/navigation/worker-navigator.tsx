@@ -23,20 +23,25 @@ function getInitialRouteName(me: Me) {
 }
 
 export function WorkerNavigator() {
-const me = useMe();
-return (<Stack.Navigator initialRouteName={getInitialRouteName(me)} screenOptions={STACK_SCREEN_OPTIONS}>
-<Stack.Screen name="WorkerTabs" component={WorkerTabs} />
-<Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
-<Stack.Screen name="IdUpload" component={IdUploadScreen} />
-<Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
-<Stack.Screen name="ActiveTask" component={ActiveTaskScreen} />
-<Stack.Screen name="CompletionReport" component={CompletionReportScreen} />
-<Stack.Screen name="AssignmentDetail" component={AssignmentDetailScreen} />
-<Stack.Screen name="BankAccount" component={BankAccountScreen} />
-<Stack.Screen name="PayoutDetail" component={PayoutDetailScreen} />
-<Stack.Screen name="EarningsTotals" component={EarningsTotalsScreen} />
-<Stack.Screen name="EditProfile" component={EditProfileScreen} />
-<Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-{accountScreens}
-</Stack.Navigator>);
+  const me = useMe();
+  return (
+    <Stack.Navigator
+      initialRouteName={getInitialRouteName(me)}
+      screenOptions={STACK_SCREEN_OPTIONS}
+    >
+      <Stack.Screen name="WorkerTabs" component={WorkerTabs} />
+      <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+      <Stack.Screen name="IdUpload" component={IdUploadScreen} />
+      <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
+      <Stack.Screen name="ActiveTask" component={ActiveTaskScreen} />
+      <Stack.Screen name="CompletionReport" component={CompletionReportScreen} />
+      <Stack.Screen name="AssignmentDetail" component={AssignmentDetailScreen} />
+      <Stack.Screen name="BankAccount" component={BankAccountScreen} />
+      <Stack.Screen name="PayoutDetail" component={PayoutDetailScreen} />
+      <Stack.Screen name="EarningsTotals" component={EarningsTotalsScreen} />
+      <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      {accountScreens}
+    </Stack.Navigator>
+  );
 }

@@ -11,10 +11,15 @@ import { TabBar } from './tab-bar';
 const Tabs = createBottomTabNavigator<WorkerTabParams>();
 
 export function WorkerTabs() {
-return (<Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-<Tabs.Screen name="Map" component={MapScreen} />
-<Tabs.Screen name="MyTasks" component={MyTasksScreen} />
-<Tabs.Screen name="Earnings" component={EarningsScreen} />
-<Tabs.Screen name="Settings" component={SettingsScreen} />
-</Tabs.Navigator>);
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tabs.Screen name="Map" component={MapScreen} />
+      <Tabs.Screen name="MyTasks" component={MyTasksScreen} />
+      <Tabs.Screen name="Earnings" component={EarningsScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
+    </Tabs.Navigator>
+  );
 }

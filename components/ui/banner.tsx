@@ -12,8 +12,12 @@ import { Text } from './text';
 import { Touchable } from './touchable';
 
 export const TONE_ICONS: Record<Tone, Icon> = {
-  accent: InfoIcon, info: InfoIcon, neutral: InfoIcon,
-  success: CheckCircleIcon, warning: WarningCircleIcon, danger: WarningCircleIcon,
+  accent: InfoIcon,
+  info: InfoIcon,
+  neutral: InfoIcon,
+  success: CheckCircleIcon,
+  warning: WarningCircleIcon,
+  danger: WarningCircleIcon,
 };
 
 interface BannerProps {
@@ -27,14 +31,25 @@ interface BannerProps {
 export function Banner({ tone, title, message, icon = TONE_ICONS[tone], action }: BannerProps) {
   const { text: color, fill, border } = tones[tone];
   return (
-    <View role={tone === 'danger' ? 'alert' : undefined} style={[styles.banner, { backgroundColor: fill, borderColor: border }]}>
+    <View
+      role={tone === 'danger' ? 'alert' : undefined}
+      style={[styles.banner, { backgroundColor: fill, borderColor: border }]}
+    >
       <IconTile icon={icon} tone={tone} isOnTint />
       <View style={styles.content}>
-        <Text variant="label" style={{ color }}>{title}</Text>
-        {message ? <Text variant="metadata" color="textSecondary">{message}</Text> : null}
+        <Text variant="label" style={{ color }}>
+          {title}
+        </Text>
+        {message ? (
+          <Text variant="metadata" color="textSecondary">
+            {message}
+          </Text>
+        ) : null}
         {action && (
           <Touchable label={action.label} onPress={() => action.onPress()} style={styles.action}>
-            <Text variant="label" style={[styles.actionLabel, { color }]}>{action.label}</Text>
+            <Text variant="label" style={[styles.actionLabel, { color }]}>
+              {action.label}
+            </Text>
             <CaretRightIcon size={14} weight="bold" color={color} />
           </Touchable>
         )}
@@ -44,8 +59,22 @@ export function Banner({ tone, title, message, icon = TONE_ICONS[tone], action }
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', gap: spacing.md, padding: spacing.md, borderRadius: radii.button, borderWidth: 1 },
+  banner: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.button,
+    borderWidth: 1,
+  },
   content: { flex: 1, gap: 2, justifyContent: 'center' },
-  action: { flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-start', gap: spacing.xs, minHeight: sizes.touchTarget, marginTop: -spacing.xs, marginBottom: -spacing.md },
+  action: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: spacing.xs,
+    minHeight: sizes.touchTarget,
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.md,
+  },
   actionLabel: { flexShrink: 1, fontWeight: '600' },
 });

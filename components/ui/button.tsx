@@ -21,12 +21,21 @@ export interface ButtonProps {
 }
 
 export function Button(props: ButtonProps) {
-  const { label, onPress, variant = 'primary', icon: LeadingIcon, isCompact, isDisabled, isPending } = props;
+  const {
+    label,
+    onPress,
+    variant = 'primary',
+    icon: LeadingIcon,
+    isCompact,
+    isDisabled,
+    isPending,
+  } = props;
   const labelColor = buttonColors[variant].label;
   return (
     <KittenButton
       status={variant}
-      role="button"
+      // TouchableOpacity, which UI Kitten renders, drops the newer `role` prop.
+      accessibilityRole="button"
       aria-label={props.accessibleName ?? label}
       aria-busy={isPending}
       disabled={isDisabled || isPending}
@@ -40,7 +49,12 @@ export function Button(props: ButtonProps) {
           ) : (
             LeadingIcon && <LeadingIcon size={20} color={colors[labelColor]} />
           )}
-          <Text variant={isCompact ? 'label' : 'control'} color={labelColor} isCentered style={styles.label}>
+          <Text
+            variant={isCompact ? 'label' : 'control'}
+            color={labelColor}
+            isCentered
+            style={styles.label}
+          >
             {label}
           </Text>
         </View>

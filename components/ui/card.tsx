@@ -14,8 +14,17 @@ export function Card({ children, style }: CardProps) {
   return <View style={[styles.card, style]}>{children}</View>;
 }
 
-export function PressableCard({ label, onPress, children, style }: CardProps & { label: string; onPress: () => void }) {
-  return <Touchable label={label} onPress={() => onPress()} style={[styles.card, style]}>{children}</Touchable>;
+export function PressableCard({
+  label,
+  onPress,
+  children,
+  style,
+}: CardProps & { label: string; onPress: () => void }) {
+  return (
+    <Touchable label={label} onPress={() => onPress()} style={[styles.card, style]}>
+      {children}
+    </Touchable>
+  );
 }
 
 /** A card of rows with a divider between each two. Rows bring their own vertical padding. */
@@ -37,7 +46,14 @@ export function Divider() {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.lg, gap: spacing.md, borderRadius: radii.card, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
+  card: {
+    padding: spacing.lg,
+    gap: spacing.md,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
   divided: { paddingVertical: spacing.xs, gap: 0 },
   divider: { height: 1, backgroundColor: colors.border },
 });

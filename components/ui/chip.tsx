@@ -17,13 +17,28 @@ interface ChipProps {
   isFloating?: boolean;
 }
 
-export function Chip({ label, onPress, accessibleName, icon: ChipIcon, isSelected, isRemovable, isFloating }: ChipProps) {
+export function Chip({
+  label,
+  onPress,
+  accessibleName,
+  icon: ChipIcon,
+  isSelected,
+  isRemovable,
+  isFloating,
+}: ChipProps) {
   const color = isSelected ? 'onAccent' : 'text';
   return (
-    <Touchable label={accessibleName ?? label} aria-selected={isSelected} onPress={() => onPress()} style={styles.target}>
+    <Touchable
+      label={accessibleName ?? label}
+      aria-selected={isSelected}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
       <View style={[styles.chip, isFloating && styles.floating, isSelected && styles.selected]}>
         {ChipIcon && <ChipIcon size={16} color={colors[color]} />}
-        <Text variant="label" color={color} style={styles.label}>{label}</Text>
+        <Text variant="label" color={color} style={styles.label}>
+          {label}
+        </Text>
         {isRemovable && <XIcon size={14} weight="bold" color={colors[color]} />}
       </View>
     </Touchable>
@@ -36,8 +51,23 @@ export function ChipGroup({ children }: { children: React.ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center', paddingVertical: spacing.xs },
-  chip: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.xs, paddingHorizontal: spacing.md, paddingVertical: spacing.sm, borderRadius: radii.full, backgroundColor: colors.recessed },
+  target: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+  },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.full,
+    backgroundColor: colors.recessed,
+  },
   floating: { backgroundColor: colors.card, ...floatingShadow },
   selected: { backgroundColor: colors.accent },
   label: { flexShrink: 1 },

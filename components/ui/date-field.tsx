@@ -15,7 +15,10 @@ import { Sheet } from './sheet';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-interface DateFieldProps extends FieldProps, Pick<DatePickerProps, 'mode' | 'value' | 'minimumDate' | 'maximumDate' | 'onChange'> {
+interface DateFieldProps
+  extends
+    FieldProps,
+    Pick<DatePickerProps, 'mode' | 'value' | 'minimumDate' | 'maximumDate' | 'onChange'> {
   /** Shown while `value` is empty. */
   placeholder?: string;
   /** Where the picker starts while `value` is empty. */
@@ -23,7 +26,16 @@ interface DateFieldProps extends FieldProps, Pick<DatePickerProps, 'mode' | 'val
 }
 
 export function DateField(props: DateFieldProps) {
-  const { mode, value, label, placeholder = '', initialValue = '', minimumDate, maximumDate, onChange } = props;
+  const {
+    mode,
+    value,
+    label,
+    placeholder = '',
+    initialValue = '',
+    minimumDate,
+    maximumDate,
+    onChange,
+  } = props;
   const { t, i18n } = useTranslation();
   const { Picker, presentation } = useDevice().datePicker;
   const [isOpen, setIsOpen] = useState(false);
@@ -43,17 +55,37 @@ export function DateField(props: DateFieldProps) {
   }
 
   const closePicker = () => setIsOpen(false);
-  const pickerProps = { mode, label, minimumDate, maximumDate, value: draft, locale: i18n.language, onDismiss: closePicker };
+  const pickerProps = {
+    mode,
+    label,
+    minimumDate,
+    maximumDate,
+    value: draft,
+    locale: i18n.language,
+    onDismiss: closePicker,
+  };
 
   return (
     <Field label={label} helper={props.helper} error={props.error}>
-      <Touchable label={label} aria-valuetext={text} onPress={openPicker} style={[styles.box, !!props.error && styles.invalid]}>
-        <Text variant="control" color={value ? 'text' : 'placeholder'} style={styles.text}>{text || placeholder}</Text>
+      <Touchable
+        label={label}
+        aria-valuetext={text}
+        onPress={openPicker}
+        style={[styles.box, !!props.error && styles.invalid]}
+      >
+        <Text variant="control" color={value ? 'text' : 'placeholder'} style={styles.text}>
+          {text || placeholder}
+        </Text>
         <FieldIcon size={20} color={colors.textSecondary} />
       </Touchable>
       {presentation === 'dialog' && isOpen && <Picker {...pickerProps} onChange={confirmValue} />}
       {presentation === 'inline' && (
-        <Sheet isOpen={isOpen} title={label} onClose={closePicker} footer={<Button label={t('common.done')} onPress={() => confirmValue(draft)} />}>
+        <Sheet
+          isOpen={isOpen}
+          title={label}
+          onClose={closePicker}
+          footer={<Button label={t('common.done')} onPress={() => confirmValue(draft)} />}
+        >
           <Picker {...pickerProps} onChange={setDraft} />
         </Sheet>
       )}
@@ -62,7 +94,17 @@ export function DateField(props: DateFieldProps) {
 }
 
 const styles = StyleSheet.create({
-  box: { minHeight: sizes.control, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.md, borderRadius: radii.input, borderWidth: 1, borderColor: colors.inputBorder, backgroundColor: colors.card },
+  box: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.input,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.card,
+  },
   invalid: { borderColor: colors.danger },
   text: { flex: 1, fontWeight: '400' },
 });

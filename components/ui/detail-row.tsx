@@ -5,11 +5,23 @@ import { type ColorName, spacing } from '@/lib/theme';
 import { Text } from './text';
 
 /** A label and its value, as a row of a DividedCard. */
-export function DetailRow({ label, value, color }: { label: string; value: string; color?: ColorName }) {
+export function DetailRow({
+  label,
+  value,
+  color,
+}: {
+  label: string;
+  value: string;
+  color?: ColorName;
+}) {
   return (
     <View accessible style={styles.row}>
-      <Text color="textSecondary" style={styles.label}>{label}</Text>
-      <Text variant="label" color={color} style={styles.value}>{value}</Text>
+      <Text color="textSecondary" style={styles.label}>
+        {label}
+      </Text>
+      <Text variant="label" color={color} style={styles.value}>
+        {value}
+      </Text>
     </View>
   );
 }

@@ -35,14 +35,34 @@ export function Dialog(props: DialogProps) {
         <Animated.View entering={FadeIn.duration(ENTRANCE_DURATION_MS)} style={styles.card}>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             <Column gap="sm">
-              <Text role="heading" variant="sectionTitle" isCentered>{title}</Text>
-              {message ? <Text color="textSecondary" isCentered>{message}</Text> : null}
+              <Text role="heading" variant="sectionTitle" isCentered>
+                {title}
+              </Text>
+              {message ? (
+                <Text color="textSecondary" isCentered>
+                  {message}
+                </Text>
+              ) : null}
             </Column>
             {props.children}
-            {error ? <Text role="alert" variant="metadata" color="danger" isCentered>{error}</Text> : null}
+            {error ? (
+              <Text role="alert" variant="metadata" color="danger" isCentered>
+                {error}
+              </Text>
+            ) : null}
             <Column gap="xs">
-              <Button label={props.confirmLabel} variant={props.isDestructive ? 'danger' : 'primary'} isPending={isPending} onPress={props.onConfirm} />
-              <Button label={props.cancelLabel ?? t('common.cancel')} variant="text" isDisabled={isPending} onPress={onClose} />
+              <Button
+                label={props.confirmLabel}
+                variant={props.isDestructive ? 'danger' : 'primary'}
+                isPending={isPending}
+                onPress={props.onConfirm}
+              />
+              <Button
+                label={props.cancelLabel ?? t('common.cancel')}
+                variant="text"
+                isDisabled={isPending}
+                onPress={onClose}
+              />
             </Column>
           </ScrollView>
         </Animated.View>
@@ -52,7 +72,19 @@ export function Dialog(props: DialogProps) {
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.xxl, pointerEvents: 'box-none' },
-  card: { width: '100%', maxWidth: 400, maxHeight: '85%', borderRadius: radii.sheet, backgroundColor: colors.card },
+  container: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xxl,
+    pointerEvents: 'box-none',
+  },
+  card: {
+    width: '100%',
+    maxWidth: 400,
+    maxHeight: '85%',
+    borderRadius: radii.sheet,
+    backgroundColor: colors.card,
+  },
   content: { padding: spacing.xxl, paddingBottom: spacing.md, gap: spacing.xl },
 });

@@ -14,16 +14,36 @@ export interface FieldProps {
 }
 
 /** A label above a control, and its helper or error below. */
-export function Field({ label, helper, error, annotation, children }: FieldProps & { children: ReactNode }) {
+export function Field({
+  label,
+  helper,
+  error,
+  annotation,
+  children,
+}: FieldProps & { children: ReactNode }) {
   return (
     <View style={styles.field}>
       <View style={styles.labelRow}>
-        <Text variant="label" style={styles.label}>{label}</Text>
-        {annotation ? <Text variant="metadata" color="textSecondary">{annotation}</Text> : null}
+        <Text variant="label" style={styles.label}>
+          {label}
+        </Text>
+        {annotation ? (
+          <Text variant="metadata" color="textSecondary">
+            {annotation}
+          </Text>
+        ) : null}
       </View>
       {children}
-      {error ? <Text role="alert" variant="metadata" color="danger">{error}</Text> : null}
-      {helper && !error ? <Text variant="metadata" color="textSecondary">{helper}</Text> : null}
+      {error ? (
+        <Text role="alert" variant="metadata" color="danger">
+          {error}
+        </Text>
+      ) : null}
+      {helper && !error ? (
+        <Text variant="metadata" color="textSecondary">
+          {helper}
+        </Text>
+      ) : null}
     </View>
   );
 }

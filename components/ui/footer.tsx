@@ -19,8 +19,16 @@ export function Footer({ hint, error, children }: FooterProps) {
   return (
     <View style={[styles.footer, { paddingBottom: bottom + spacing.lg }]}>
       <View style={styles.content}>
-        {error ? <Text role="alert" variant="metadata" color="danger" isCentered>{error}</Text> : null}
-        {hint && !error ? <Text aria-live="polite" variant="metadata" color="textSecondary" isCentered>{hint}</Text> : null}
+        {error ? (
+          <Text role="alert" variant="metadata" color="danger" isCentered>
+            {error}
+          </Text>
+        ) : null}
+        {hint && !error ? (
+          <Text aria-live="polite" variant="metadata" color="textSecondary" isCentered>
+            {hint}
+          </Text>
+        ) : null}
         {children}
       </View>
     </View>
@@ -28,6 +36,11 @@ export function Footer({ hint, error, children }: FooterProps) {
 }
 
 const styles = StyleSheet.create({
-  footer: { paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
+  footer: {
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.card,
+  },
   content: { ...readableColumn, paddingHorizontal: spacing.lg, gap: spacing.sm },
 });

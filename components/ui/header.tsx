@@ -31,7 +31,16 @@ export function Header({ title, action, onBack, children }: HeaderProps) {
           {goBack && <IconButton icon={ArrowLeftIcon} label={t('common.back')} onPress={goBack} />}
         </View>
         {title ? (
-          <Text role="heading" variant="sectionTitle" isCentered numberOfLines={2} maxFontSizeMultiplier={1.4} style={styles.title}>{title}</Text>
+          <Text
+            role="heading"
+            variant="sectionTitle"
+            isCentered
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+            style={styles.title}
+          >
+            {title}
+          </Text>
         ) : null}
         <View style={[styles.side, styles.trailingSide]}>{action}</View>
       </View>
@@ -40,7 +49,11 @@ export function Header({ title, action, onBack, children }: HeaderProps) {
   );
 }
 
-export function StepHeader({ current, total, ...props }: { current: number; total: number } & Pick<HeaderProps, 'action' | 'onBack'>) {
+export function StepHeader({
+  current,
+  total,
+  ...props
+}: { current: number; total: number } & Pick<HeaderProps, 'action' | 'onBack'>) {
   const { t } = useTranslation();
   const title = t('common.step', { current, total });
   return (
@@ -53,12 +66,18 @@ export function StepHeader({ current, total, ...props }: { current: number; tota
 }
 
 /** The header of a tab's root screen. `children` stay fixed below the title. */
-export function PageHeader({ title, action, children }: Omit<HeaderProps, 'onBack'> & { title: string }) {
+export function PageHeader({
+  title,
+  action,
+  children,
+}: Omit<HeaderProps, 'onBack'> & { title: string }) {
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.page, { paddingTop: top + spacing.sm }]}>
       <View style={styles.pageBar}>
-        <Text role="heading" variant="pageTitle" maxFontSizeMultiplier={1.4} style={styles.title}>{title}</Text>
+        <Text role="heading" variant="pageTitle" maxFontSizeMultiplier={1.4} style={styles.title}>
+          {title}
+        </Text>
         {action}
       </View>
       {children}
@@ -67,12 +86,32 @@ export function PageHeader({ title, action, children }: Omit<HeaderProps, 'onBac
 }
 
 const styles = StyleSheet.create({
-  titledBackground: { backgroundColor: colors.card, borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.border },
+  titledBackground: {
+    backgroundColor: colors.card,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.border,
+  },
   bar: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
-  side: { flexGrow: 1, flexShrink: 0, flexBasis: 'auto', minWidth: sizes.touchTarget, alignItems: 'flex-start' },
+  side: {
+    flexGrow: 1,
+    flexShrink: 0,
+    flexBasis: 'auto',
+    minWidth: sizes.touchTarget,
+    alignItems: 'flex-start',
+  },
   trailingSide: { alignItems: 'flex-end' },
   title: { flexShrink: 1 },
   progress: { ...readableColumn, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  page: { ...readableColumn, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs, gap: spacing.sm },
-  pageBar: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  page: {
+    ...readableColumn,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.xs,
+    gap: spacing.sm,
+  },
+  pageBar: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 });

@@ -14,15 +14,38 @@ interface IconButtonProps {
   isDisabled?: boolean;
 }
 
-export function IconButton({ icon: ButtonIcon, label, onPress, color = 'text', isFloating, isDisabled }: IconButtonProps) {
+export function IconButton({
+  icon: ButtonIcon,
+  label,
+  onPress,
+  color = 'text',
+  isFloating,
+  isDisabled,
+}: IconButtonProps) {
   return (
-    <Touchable label={label} onPress={() => onPress()} disabled={isDisabled} style={[styles.button, isFloating && styles.floating]}>
+    <Touchable
+      label={label}
+      onPress={() => onPress()}
+      disabled={isDisabled}
+      style={[styles.button, isFloating && styles.floating]}
+    >
       <ButtonIcon size={24} color={colors[color]} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { width: sizes.touchTarget, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
-  floating: { width: sizes.control, height: sizes.control, borderRadius: radii.full, backgroundColor: colors.card, ...floatingShadow },
+  button: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  floating: {
+    width: sizes.control,
+    height: sizes.control,
+    borderRadius: radii.full,
+    backgroundColor: colors.card,
+    ...floatingShadow,
+  },
 });

@@ -13,11 +13,20 @@ interface IconTextProps {
 }
 
 /** One piece of metadata, such as a distance or a duration. */
-export function IconText({ icon: TextIcon, text, color = 'textSecondary', numberOfLines }: IconTextProps) {
+export function IconText({
+  icon: TextIcon,
+  text,
+  color = 'textSecondary',
+  numberOfLines,
+}: IconTextProps) {
   return (
     <View style={styles.row}>
-      <View style={styles.icon}><TextIcon size={16} color={colors[color]} /></View>
-      <Text variant="metadata" color={color} numberOfLines={numberOfLines} style={styles.text}>{text}</Text>
+      <View style={styles.icon}>
+        <TextIcon size={16} color={colors[color]} />
+      </View>
+      <Text variant="metadata" color={color} numberOfLines={numberOfLines} style={styles.text}>
+        {text}
+      </Text>
     </View>
   );
 }

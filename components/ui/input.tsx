@@ -13,13 +13,22 @@ import { IconButton } from './icon-button';
 export type InputHandle = KittenInput;
 
 // `maxLength` breaks Japanese composition, so limits are checked on submit instead.
-export interface InputProps extends FieldProps, Omit<TextInputProps, 'maxLength' | 'style' | 'editable'> {
+export interface InputProps
+  extends FieldProps, Omit<TextInputProps, 'maxLength' | 'style' | 'editable'> {
   isPassword?: boolean;
   isDisabled?: boolean;
   ref?: Ref<InputHandle>;
 }
 
-export function Input({ label, helper, error, annotation, isPassword, isDisabled, ...props }: InputProps) {
+export function Input({
+  label,
+  helper,
+  error,
+  annotation,
+  isPassword,
+  isDisabled,
+  ...props
+}: InputProps) {
   const { t } = useTranslation();
   const [isRevealed, setIsRevealed] = useState(false);
   return (
@@ -30,9 +39,17 @@ export function Input({ label, helper, error, annotation, isPassword, isDisabled
           accessibilityHint={error ?? helper}
           status={error ? 'danger' : 'basic'}
           disabled={isDisabled}
-          {...(isPassword && { secureTextEntry: !isRevealed, autoCapitalize: 'none', autoCorrect: false })}
+          {...(isPassword && {
+            secureTextEntry: !isRevealed,
+            autoCapitalize: 'none',
+            autoCorrect: false,
+          })}
           {...props}
-          textStyle={[styles.text, props.multiline && styles.multiline, isPassword && styles.password]}
+          textStyle={[
+            styles.text,
+            props.multiline && styles.multiline,
+            isPassword && styles.password,
+          ]}
         />
         {/* Outside UI Kitten's input, whose touchable container hides its children from VoiceOver. */}
         {isPassword && (
@@ -52,7 +69,12 @@ export function Input({ label, helper, error, annotation, isPassword, isDisabled
 
 const styles = StyleSheet.create({
   text: { minHeight: sizes.touchTarget, minWidth: 0 },
-  multiline: { minHeight: 96, paddingTop: spacing.md, paddingBottom: spacing.md, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: 96,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.md,
+    textAlignVertical: 'top',
+  },
   password: { marginRight: spacing.xxxl },
   accessory: { position: 'absolute', top: 0, bottom: 0, right: 0, justifyContent: 'center' },
 });

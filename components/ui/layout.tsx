@@ -14,22 +14,50 @@ interface StackProps {
 }
 
 export function Column({ gap = 'md', isFlexible, style, children }: StackProps) {
-  return <View style={[{ gap: spacing[gap] }, isFlexible && styles.flexible, style]}>{children}</View>;
+  return (
+    <View style={[{ gap: spacing[gap] }, isFlexible && styles.flexible, style]}>{children}</View>
+  );
 }
 
-export function Row({ gap = 'sm', isFlexible, isSpread, isWrapping, style, children }: StackProps & { isSpread?: boolean; isWrapping?: boolean }) {
+export function Row({
+  gap = 'sm',
+  isFlexible,
+  isSpread,
+  isWrapping,
+  style,
+  children,
+}: StackProps & { isSpread?: boolean; isWrapping?: boolean }) {
   return (
-    <View style={[styles.row, { columnGap: spacing[gap] }, isFlexible && styles.flexible, isSpread && styles.spread, isWrapping && styles.wrapping, style]}>
+    <View
+      style={[
+        styles.row,
+        { columnGap: spacing[gap] },
+        isFlexible && styles.flexible,
+        isSpread && styles.spread,
+        isWrapping && styles.wrapping,
+        style,
+      ]}
+    >
       {children}
     </View>
   );
 }
 
-export function Section({ title, trailing, children }: { title: string; trailing?: ReactNode; children: ReactNode }) {
+export function Section({
+  title,
+  trailing,
+  children,
+}: {
+  title: string;
+  trailing?: ReactNode;
+  children: ReactNode;
+}) {
   return (
     <Column>
       <Row>
-        <Text role="heading" variant="sectionTitle" style={styles.flexible}>{title}</Text>
+        <Text role="heading" variant="sectionTitle" style={styles.flexible}>
+          {title}
+        </Text>
         {trailing}
       </Row>
       {children}

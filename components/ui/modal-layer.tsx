@@ -21,10 +21,22 @@ export function ModalLayer({ isOpen, onClose, children }: ModalLayerProps) {
   const isFirstInQueue = useModalQueue(isOpen && !isNested);
   if (!(isNested ? isOpen : isFirstInQueue)) return null;
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="none" onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="none"
+      onRequestClose={onClose}
+    >
       {/* On Android a modal is a separate window, which needs its own gesture root. */}
       <GestureHandlerRootView style={styles.root}>
-        <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={styles.backdrop}
+        />
         <View onAccessibilityEscape={onClose} style={styles.content}>
           <IsInsideModalContext value>{children}</IsInsideModalContext>
         </View>

@@ -9,5 +9,12 @@ import { Banner } from './banner';
 export function OfflineBanner({ message }: { message?: string }) {
   const { t } = useTranslation();
   if (useIsOnline()) return null;
-  return <Banner tone="warning" icon={WifiSlashIcon} title={t('common.offline.title')} message={message ?? t('common.offline.message')} />;
+  return (
+    <Banner
+      tone="warning"
+      icon={WifiSlashIcon}
+      title={t('common.offline.title')}
+      message={message ?? t('common.offline.message')}
+    />
+  );
 }

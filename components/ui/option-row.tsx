@@ -28,11 +28,22 @@ export function OptionRow({ role, label, description, icon, isChecked, onPress }
   }
 
   return (
-    <Touchable role={role} label={label} accessibilityHint={description} aria-checked={isChecked} onPress={handlePress} style={[styles.row, isChecked && styles.checked]}>
+    <Touchable
+      role={role}
+      label={label}
+      accessibilityHint={description}
+      aria-checked={isChecked}
+      onPress={handlePress}
+      style={[styles.row, isChecked && styles.checked]}
+    >
       {icon && <IconTile icon={icon} />}
       <Column gap="xs" isFlexible>
         <Text variant="label">{label}</Text>
-        {description ? <Text variant="metadata" color="textSecondary">{description}</Text> : null}
+        {description ? (
+          <Text variant="metadata" color="textSecondary">
+            {description}
+          </Text>
+        ) : null}
       </Column>
       <SelectionMark state={isChecked ? checkedState : 'empty'} />
     </Touchable>
@@ -40,6 +51,16 @@ export function OptionRow({ role, label, description, icon, isChecked, onPress }
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: sizes.control, flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md, borderRadius: radii.button, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
+  row: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.button,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
   checked: { borderColor: colors.accent },
 });

@@ -23,7 +23,13 @@ interface PagedListProps<Item> {
 }
 
 /** A FlashList of a cursor-paged query, with its loading, error, empty and offline states. */
-export function PagedList<Item extends { id: string }>({ query, renderItem, empty, header, onRefresh }: PagedListProps<Item>) {
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  empty,
+  header,
+  onRefresh,
+}: PagedListProps<Item>) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const isStale = query.data !== undefined && (!isOnline || query.isRefetchError);
@@ -56,8 +62,12 @@ export function PagedList<Item extends { id: string }>({ query, renderItem, empt
       ListEmptyComponent={<QueryContent query={query}>{() => empty}</QueryContent>}
       ListFooterComponent={
         <View style={styles.item}>
-          {query.isFetchingNextPage && <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />}
-          {query.isFetchNextPageError && <Button label={t('common.retry')} variant="secondary" onPress={loadNextPage} />}
+          {query.isFetchingNextPage && (
+            <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />
+          )}
+          {query.isFetchNextPageError && (
+            <Button label={t('common.retry')} variant="secondary" onPress={loadNextPage} />
+          )}
         </View>
       }
     />
@@ -66,5 +76,10 @@ export function PagedList<Item extends { id: string }>({ query, renderItem, empt
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  item: { ...readableColumn, paddingHorizontal: spacing.lg, paddingTop: spacing.md, gap: spacing.md },
+  item: {
+    ...readableColumn,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    gap: spacing.md,
+  },
 });

@@ -16,5 +16,13 @@ export function PullToRefresh({ onRefresh, ...props }: { onRefresh: () => Promis
     }
   }
 
-  return <RefreshControl {...props} refreshing={isRefreshing} onRefresh={refreshContent} colors={[colors.accent]} tintColor={colors.accent} />;
+  return (
+    <RefreshControl
+      {...props}
+      refreshing={isRefreshing}
+      onRefresh={refreshContent}
+      colors={[colors.accent]}
+      tintColor={colors.accent}
+    />
+  );
 }

@@ -16,18 +16,34 @@ interface QueryState<Data> {
 }
 
 /** Shows a skeleton, an error with Retry, or `children` once the query has data. */
-export function QueryContent<Data>({ query, children }: { query: QueryState<Data>; children: (data: Data) => ReactNode }) {
+export function QueryContent<Data>({
+  query,
+  children,
+}: {
+  query: QueryState<Data>;
+  children: (data: Data) => ReactNode;
+}) {
   if (query.data !== undefined) return children(query.data);
-  if (query.error && !query.isFetching) return <ErrorState error={query.error} onRetry={query.refetch} />;
+  if (query.error && !query.isFetching)
+    return <ErrorState error={query.error} onRetry={query.refetch} />;
   return <LoadingState />;
 }
 
 /** Says that the data on screen may be outdated: the app is offline or the refresh failed. */
-export function StaleDataBanner({ query }: { query: Pick<QueryState<unknown>, 'error' | 'refetch'> }) {
+export function StaleDataBanner({
+  query,
+}: {
+  query: Pick<QueryState<unknown>, 'error' | 'refetch'>;
+}) {
   const { t } = useTranslation();
   if (!useIsOnline()) return <OfflineBanner />;
   if (!query.error) return null;
   return (
-    <Banner tone="danger" title={t('common.refreshFailed')} message={getErrorMessage(query.error)} action={{ label: t('common.retry'), onPress: query.refetch }} />
+    <Banner
+      tone="danger"
+      title={t('common.refreshFailed')}
+      message={getErrorMessage(query.error)}
+      action={{ label: t('common.retry'), onPress: query.refetch }}
+    />
   );
 }

@@ -33,12 +33,21 @@ export function ScrollBody({ children, footer, onRefresh, isFullWidth }: ScrollB
         refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
         contentContainerStyle={styles.scrollContent}
       >
-        <View style={[styles.content, !isFullWidth && readableColumn, !footer && { paddingBottom: bottom + spacing.lg }]}>
+        <View
+          style={[
+            styles.content,
+            !isFullWidth && readableColumn,
+            !footer && { paddingBottom: bottom + spacing.lg },
+          ]}
+        >
           {children}
         </View>
       </KeyboardAwareScrollView>
       {footer && (
-        <KeyboardStickyView offset={{ opened: bottom }} onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+        <KeyboardStickyView
+          offset={{ opened: bottom }}
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+        >
           {footer}
         </KeyboardStickyView>
       )}

@@ -34,7 +34,12 @@ export function SearchInput({ label, ...props }: SearchInputProps) {
       />
       {props.value !== '' && (
         <View style={styles.accessory}>
-          <IconButton icon={XCircleIcon} label={t('common.clear')} color="placeholder" onPress={() => props.onChangeText('')} />
+          <IconButton
+            icon={XCircleIcon}
+            label={t('common.clear')}
+            color="placeholder"
+            onPress={() => props.onChangeText('')}
+          />
         </View>
       )}
     </View>

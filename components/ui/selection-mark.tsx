@@ -16,10 +16,22 @@ export function SelectionMark({ state }: { state: 'checked' | 'current' | 'empty
 }
 
 const styles = StyleSheet.create({
-  mark: { width: MARK_SIZE, height: MARK_SIZE, borderRadius: radii.full, borderWidth: 2, alignItems: 'center', justifyContent: 'center' },
+  mark: {
+    width: MARK_SIZE,
+    height: MARK_SIZE,
+    borderRadius: radii.full,
+    borderWidth: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   checked: { borderColor: colors.accent, backgroundColor: colors.accent },
   current: { borderColor: colors.accent, backgroundColor: colors.card },
   empty: { borderColor: colors.inputBorder, backgroundColor: colors.card },
   future: { borderColor: colors.border, backgroundColor: colors.border },
-  dot: { width: MARK_SIZE / 2, height: MARK_SIZE / 2, borderRadius: radii.full, backgroundColor: colors.accent },
+  dot: {
+    width: MARK_SIZE / 2,
+    height: MARK_SIZE / 2,
+    borderRadius: radii.full,
+    backgroundColor: colors.accent,
+  },
 });

@@ -14,7 +14,11 @@ import { Touchable } from './touchable';
 export function SettingsGroup({ label, children }: { label?: string; children: ReactNode }) {
   return (
     <Column gap="sm">
-      {label ? <Text role="heading" variant="groupLabel" color="textSecondary" style={styles.groupLabel}>{label}</Text> : null}
+      {label ? (
+        <Text role="heading" variant="groupLabel" color="textSecondary" style={styles.groupLabel}>
+          {label}
+        </Text>
+      ) : null}
       <DividedCard>{children}</DividedCard>
     </Column>
   );
@@ -32,8 +36,14 @@ function RowLabel({ icon, label, description, tone }: RowLabelProps) {
     <>
       <IconTile icon={icon} tone={tone} />
       <View style={styles.label}>
-        <Text variant="label" color={tone === 'danger' ? 'danger' : 'text'}>{label}</Text>
-        {description ? <Text variant="metadata" color="textSecondary">{description}</Text> : null}
+        <Text variant="label" color={tone === 'danger' ? 'danger' : 'text'}>
+          {label}
+        </Text>
+        {description ? (
+          <Text variant="metadata" color="textSecondary">
+            {description}
+          </Text>
+        ) : null}
       </View>
     </>
   );
@@ -47,19 +57,40 @@ interface SettingsRowProps extends RowLabelProps {
 
 export function SettingsRow({ value, isDisabled, onPress, ...labelProps }: SettingsRowProps) {
   return (
-    <Touchable label={labelProps.label} aria-valuetext={value} accessibilityHint={labelProps.description} disabled={isDisabled} onPress={() => onPress()} style={styles.row}>
+    <Touchable
+      label={labelProps.label}
+      aria-valuetext={value}
+      accessibilityHint={labelProps.description}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
       <RowLabel {...labelProps} />
-      {value ? <Text color="textSecondary" numberOfLines={1} style={styles.value}>{value}</Text> : null}
+      {value ? (
+        <Text color="textSecondary" numberOfLines={1} style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
       {!isDisabled && <CaretRightIcon size={16} color={colors.inactiveIcon} />}
     </Touchable>
   );
 }
 
-export function SettingsSwitchRow({ isOn, onChange, ...labelProps }: RowLabelProps & { isOn: boolean; onChange: (isOn: boolean) => void }) {
+export function SettingsSwitchRow({
+  isOn,
+  onChange,
+  ...labelProps
+}: RowLabelProps & { isOn: boolean; onChange: (isOn: boolean) => void }) {
   return (
     <View style={styles.row}>
       <RowLabel {...labelProps} />
-      <Switch aria-label={labelProps.label} value={isOn} onValueChange={onChange} trackColor={{ true: colors.accent, false: colors.inputBorder }} thumbColor={colors.card} />
+      <Switch
+        aria-label={labelProps.label}
+        value={isOn}
+        onValueChange={onChange}
+        trackColor={{ true: colors.accent, false: colors.inputBorder }}
+        thumbColor={colors.card}
+      />
     </View>
   );
 }

@@ -4,7 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { SlideInDown, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  SlideInDown,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -40,19 +45,29 @@ function SheetPanel({ title, onClose, children, footer }: Omit<SheetProps, 'isOp
     });
 
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={[styles.container, { paddingTop: top + spacing.xxl }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottom}
+      style={[styles.container, { paddingTop: top + spacing.xxl }]}
+    >
       <Animated.View entering={SlideInDown.duration(ENTRANCE_DURATION_MS)} style={styles.frame}>
         <Animated.View style={[styles.panel, { paddingBottom: bottom + spacing.lg }, dragStyle]}>
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false}>
               <View style={styles.handle} />
               <View style={styles.titleRow}>
-                <Text role="heading" variant="sectionTitle" style={styles.title}>{title}</Text>
+                <Text role="heading" variant="sectionTitle" style={styles.title}>
+                  {title}
+                </Text>
                 <IconButton icon={XIcon} label={t('common.close')} onPress={onClose} />
               </View>
             </View>
           </GestureDetector>
-          <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
@@ -73,9 +88,27 @@ export function Sheet({ isOpen, ...props }: SheetProps) {
 const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   frame: { ...readableColumn, flexShrink: 1 },
-  panel: { flexShrink: 1, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet, backgroundColor: colors.card },
-  handle: { alignSelf: 'center', width: 40, height: 4, marginTop: spacing.sm, borderRadius: radii.full, backgroundColor: colors.border },
-  titleRow: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingTop: spacing.xs },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.card,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginTop: spacing.sm,
+    borderRadius: radii.full,
+    backgroundColor: colors.border,
+  },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    paddingTop: spacing.xs,
+  },
   title: { flex: 1 },
   content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, gap: spacing.lg },
   footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, gap: spacing.sm },

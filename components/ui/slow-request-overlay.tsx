@@ -31,5 +31,10 @@ export function SlowRequestOverlay() {
 
 const styles = StyleSheet.create({
   container: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  card: { padding: spacing.xxl, gap: spacing.md, borderRadius: radii.sheet, backgroundColor: colors.card },
+  card: {
+    padding: spacing.xxl,
+    gap: spacing.md,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.card,
+  },
 });

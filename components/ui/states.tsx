@@ -21,7 +21,9 @@ export function LoadingState() {
     <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>
       {[1, 0.7, 0.4].map((opacity) => (
         <Card key={opacity} style={{ opacity }}>
-          {SKELETON_LINE_WIDTHS.map((width) => <View key={width} style={[styles.skeletonLine, { width }]} />)}
+          {SKELETON_LINE_WIDTHS.map((width) => (
+            <View key={width} style={[styles.skeletonLine, { width }]} />
+          ))}
         </Card>
       ))}
     </View>
@@ -41,8 +43,14 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
     <View style={styles.centered}>
       <Illustration icon={icon} tone={tone} />
       <Column gap="sm" style={styles.text}>
-        <Text variant="cardTitle" isCentered>{title}</Text>
-        {message ? <Text color="textSecondary" isCentered>{message}</Text> : null}
+        <Text variant="cardTitle" isCentered>
+          {title}
+        </Text>
+        {message ? (
+          <Text color="textSecondary" isCentered>
+            {message}
+          </Text>
+        ) : null}
       </Column>
       {action && <Button {...action} variant="secondary" style={styles.action} />}
     </View>
@@ -66,7 +74,13 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
 const styles = StyleSheet.create({
   skeleton: { ...readableColumn, padding: spacing.lg, gap: spacing.md },
   skeletonLine: { height: 16, borderRadius: radii.input, backgroundColor: colors.recessed },
-  centered: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xxl, gap: spacing.xl },
+  centered: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.xxl,
+    gap: spacing.xl,
+  },
   text: { maxWidth: 340 },
   action: { minWidth: 160 },
 });

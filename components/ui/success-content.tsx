@@ -21,7 +21,13 @@ interface SuccessContentProps {
 }
 
 /** The body of a Screen that confirms a finished flow. */
-export function SuccessContent({ title, subtitle, icon = CheckIcon, tone = 'success', children }: SuccessContentProps) {
+export function SuccessContent({
+  title,
+  subtitle,
+  icon = CheckIcon,
+  tone = 'success',
+  children,
+}: SuccessContentProps) {
   useEffect(() => {
     if (tone === 'success') playSuccessHaptic();
   }, [tone]);
@@ -29,14 +35,24 @@ export function SuccessContent({ title, subtitle, icon = CheckIcon, tone = 'succ
     <ScrollBody footer={<Footer>{children}</Footer>}>
       <View style={styles.content}>
         <Illustration icon={icon} tone={tone} />
-        <Text role="heading" variant="pageTitle" isCentered style={styles.title}>{title}</Text>
-        <Text color="textSecondary" isCentered>{subtitle}</Text>
+        <Text role="heading" variant="pageTitle" isCentered style={styles.title}>
+          {title}
+        </Text>
+        <Text color="textSecondary" isCentered>
+          {subtitle}
+        </Text>
       </View>
     </ScrollBody>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm, padding: spacing.lg },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.lg,
+  },
   title: { marginTop: spacing.lg },
 });

@@ -12,7 +12,14 @@ export interface TextProps extends NativeTextProps {
   isCentered?: boolean;
 }
 
-export function Text({ variant = 'body', color = 'text', isCentered, style, children, ...props }: TextProps) {
+export function Text({
+  variant = 'body',
+  color = 'text',
+  isCentered,
+  style,
+  children,
+  ...props
+}: TextProps) {
   const isLatin = typeof children === 'string' && !JAPANESE_PATTERN.test(children);
   return (
     <KittenText

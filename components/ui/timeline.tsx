@@ -17,7 +17,9 @@ export function TimelineItem({ state, isLast, children }: TimelineItemProps) {
     <View style={styles.item}>
       <View style={styles.rail}>
         <SelectionMark state={state} />
-        {!isLast && <View style={[styles.connector, state === 'checked' && styles.doneConnector]} />}
+        {!isLast && (
+          <View style={[styles.connector, state === 'checked' && styles.doneConnector]} />
+        )}
       </View>
       <View style={[styles.content, !isLast && styles.spacedContent]}>{children}</View>
     </View>

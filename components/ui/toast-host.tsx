@@ -21,7 +21,10 @@ export function ToastHost() {
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(hideToast, toast.onPress ? ACTIONABLE_TOAST_DURATION_MS : TOAST_DURATION_MS);
+    const timer = setTimeout(
+      hideToast,
+      toast.onPress ? ACTIONABLE_TOAST_DURATION_MS : TOAST_DURATION_MS,
+    );
     return () => clearTimeout(timer);
   }, [toast]);
 
@@ -38,7 +41,9 @@ export function ToastHost() {
       <Animated.View key={message} entering={FadeInUp.duration(180)} style={readableColumn}>
         <Touchable label={message} onPress={handlePress} style={styles.toast}>
           <IconTile icon={TONE_ICONS[tone]} tone={tone} />
-          <Text variant="label" style={styles.message}>{message}</Text>
+          <Text variant="label" style={styles.message}>
+            {message}
+          </Text>
         </Touchable>
       </Animated.View>
     </View>
@@ -46,7 +51,20 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', left: spacing.lg, right: spacing.lg, pointerEvents: 'box-none' },
-  toast: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md, borderRadius: radii.card, backgroundColor: colors.card, ...floatingShadow },
+  container: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.card,
+    ...floatingShadow,
+  },
   message: { flex: 1 },
 });

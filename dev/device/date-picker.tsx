@@ -1,7 +1,14 @@
 import type { DatePickerAdapter, DatePickerProps } from '@/lib/device/types';
 import { FONT_FAMILY, spacing, typography } from '@/lib/theme';
 
-function BrowserDatePicker({ mode, value, minimumDate, maximumDate, label, onChange }: DatePickerProps) {
+function BrowserDatePicker({
+  mode,
+  value,
+  minimumDate,
+  maximumDate,
+  label,
+  onChange,
+}: DatePickerProps) {
   return (
     <input
       type={mode}
@@ -11,7 +18,11 @@ function BrowserDatePicker({ mode, value, minimumDate, maximumDate, label, onCha
       min={minimumDate}
       max={maximumDate}
       onChange={(event) => event.target.value && onChange(event.target.value)}
-      style={{ fontFamily: FONT_FAMILY, fontSize: typography.control.fontSize, padding: spacing.md }}
+      style={{
+        fontFamily: FONT_FAMILY,
+        fontSize: typography.control.fontSize,
+        padding: spacing.md,
+      }}
     />
   );
 }

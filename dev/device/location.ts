@@ -1,7 +1,11 @@
 import type { LocationAdapter, PermissionStatus } from '@/lib/device/types';
 import type { Position } from '@/lib/geo/distance';
 
-const PERMISSION_STATUSES = { granted: 'granted', prompt: 'undetermined', denied: 'blocked' } as const;
+const PERMISSION_STATUSES = {
+  granted: 'granted',
+  prompt: 'undetermined',
+  denied: 'blocked',
+} as const;
 
 async function getPermission(): Promise<PermissionStatus> {
   const { state } = await navigator.permissions.query({ name: 'geolocation' });
@@ -20,7 +24,11 @@ function getCurrentPosition(): Promise<Position> {
 export const location: LocationAdapter = {
   getPermission,
   // A browser asks for the permission at the first request for a position.
-  requestPermission: () => getCurrentPosition().then(() => 'granted', () => 'blocked'),
+  requestPermission: () =>
+    getCurrentPosition().then(
+      () => 'granted',
+      () => 'blocked',
+    ),
   hasServicesEnabled: async () => true,
   getLastKnownPosition: async () => null,
   getCurrentPosition,

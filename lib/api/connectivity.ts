@@ -13,7 +13,9 @@ const OFFLINE_PROBE_INTERVAL_MS = 5000;
  * every request also reports its outcome, and the server is probed while the app seems offline.
  */
 export function watchConnectivity(network: NetworkAdapter): () => void {
-  const unsubscribeFromNetwork = network.subscribe((isConnected) => onlineManager.setOnline(isConnected));
+  const unsubscribeFromNetwork = network.subscribe((isConnected) =>
+    onlineManager.setOnline(isConnected),
+  );
   const appStateSubscription = AppState.addEventListener('change', (state) =>
     focusManager.setFocused(state === 'active'),
   );

@@ -22,7 +22,8 @@ export class ApiError extends Error {
 
 export function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
-  if (!isAxiosError<Partial<ErrorResponse> | null>(error)) return new ApiError('unknown', String(error));
+  if (!isAxiosError<Partial<ErrorResponse> | null>(error))
+    return new ApiError('unknown', String(error));
   if (!error.response) {
     const isTimeout = error.code === AxiosError.ECONNABORTED || error.code === AxiosError.ETIMEDOUT;
     return new ApiError(isTimeout ? 'timeout' : 'network', error.message);

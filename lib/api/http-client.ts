@@ -1,5 +1,11 @@
 import { onlineManager } from '@tanstack/react-query';
-import { type AxiosResponse, create, type InternalAxiosRequestConfig, isAxiosError, isCancel } from 'axios';
+import {
+  type AxiosResponse,
+  create,
+  type InternalAxiosRequestConfig,
+  isAxiosError,
+  isCancel,
+} from 'axios';
 
 import { useSessionStore } from '@/lib/auth/session-store';
 import { refreshAccessToken } from '@/lib/auth/token-refresh';

@@ -25,10 +25,16 @@ function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
       // Requests are always attempted, because the system's network state can be wrong.
-      queries: { networkMode: 'always', refetchOnReconnect: true, retry: false, staleTime: STALE_TIME_MS },
+      queries: {
+        networkMode: 'always',
+        refetchOnReconnect: true,
+        retry: false,
+        staleTime: STALE_TIME_MS,
+      },
       mutations: { networkMode: 'always', gcTime: 0 },
       dehydrate: {
-        shouldDehydrateQuery: (query) => query.meta?.isPersisted === true && query.state.data !== undefined,
+        shouldDehydrateQuery: (query) =>
+          query.meta?.isPersisted === true && query.state.data !== undefined,
       },
       hydrate: { queries: { gcTime: Infinity } },
     },
@@ -45,7 +51,8 @@ function createPersister(userId: string | undefined) {
       removeItem: (key) => AsyncStorage.removeItem(key),
       // Writes are throttled, so one could otherwise land after sign-out has cleared the cache.
       async setItem(key, value) {
-        if (useSessionStore.getState().session?.userId === userId) await AsyncStorage.setItem(key, value);
+        if (useSessionStore.getState().session?.userId === userId)
+          await AsyncStorage.setItem(key, value);
       },
     },
   });

@@ -19,7 +19,9 @@ let secureStore: SecureStoreAdapter;
 export async function restoreSession(adapter: SecureStoreAdapter): Promise<void> {
   secureStore = adapter;
   try {
-    useSessionStore.setState({ session: JSON.parse((await adapter.getItem(SESSION_KEY)) ?? 'null') });
+    useSessionStore.setState({
+      session: JSON.parse((await adapter.getItem(SESSION_KEY)) ?? 'null'),
+    });
   } catch {
     // After a restore from backup the keystore cannot decrypt the value; the user signs in again.
     useSessionStore.setState({ session: null });

@@ -15,7 +15,9 @@ export function formatDistance(meters: number): string {
 
 /** Reads `５００`, `1,200`, `¥500` and `500円` as integers, as the server does. */
 export function parseTypedInteger(text: string): number | null {
-  const match = /^[¥\\]?\s*(\d{1,3}(?:,\d{3})+|\d+)\s*[円分枚]?$/.exec(text.normalize('NFKC').trim());
+  const match = /^[¥\\]?\s*(\d{1,3}(?:,\d{3})+|\d+)\s*[円分枚]?$/.exec(
+    text.normalize('NFKC').trim(),
+  );
   return match?.[1] ? Number(match[1].replaceAll(',', '')) : null;
 }
 

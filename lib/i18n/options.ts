@@ -14,7 +14,23 @@ import { places } from './messages/places';
 import { reviews } from './messages/reviews';
 import { tasks } from './messages/tasks';
 
-const areas = { accounts, assignments, common, earnings, errors, identityReview, live, map, onboarding, operatorTasks, payouts, photos, places, reviews, tasks };
+const areas = {
+  accounts,
+  assignments,
+  common,
+  earnings,
+  errors,
+  identityReview,
+  live,
+  map,
+  onboarding,
+  operatorTasks,
+  payouts,
+  photos,
+  places,
+  reviews,
+  tasks,
+};
 
 export type Language = 'ja' | 'en';
 type Messages = { [Area in keyof typeof areas]: (typeof areas)[Area]['en'] };

@@ -51,7 +51,10 @@ export type RootStackParams = {
   PayoutBatch: { batchId: string };
 };
 
-export type ScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<RootStackParams, Name>;
+export type ScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<
+  RootStackParams,
+  Name
+>;
 
 declare global {
   namespace ReactNavigation {

@@ -6,12 +6,18 @@ from typing import Annotated, cast
 from fastapi import APIRouter, Body
 
 from dev.clock import FakeClock
+from dev.seed.logins import TEST_CREDENTIALS, TestCredential
 from tsuide.dependencies import ResourcesDep
 from tsuide.errors import NotFoundError
 from tsuide.jobs import JOBS
 from tsuide.scheduler import run_job
 
 router = APIRouter(prefix="/dev")
+
+
+@router.get("/test-credentials")
+async def list_test_credentials() -> list[TestCredential]:
+    return TEST_CREDENTIALS
 
 
 @router.post("/clock/advance", status_code=204)

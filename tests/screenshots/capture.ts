@@ -3,16 +3,23 @@ import type { Page } from '@playwright/test';
 import { test } from '@/tests/e2e/support/fixtures';
 
 const PHONE = { width: 390, height: 844 };
-const OTHER_VIEWPORTS = { small: { width: 320, height: 568 }, tablet: { width: 820, height: 1180 } };
+const OTHER_VIEWPORTS = {
+  small: { width: 320, height: 568 },
+  tablet: { width: 820, height: 1180 },
+};
 
 function isLayoutSettled() {
-  return document.fonts.status === 'loaded' && [...document.images].every((image) => image.complete);
+  return (
+    document.fonts.status === 'loaded' && [...document.images].every((image) => image.complete)
+  );
 }
 
 async function saveScreenshot(page: Page, name: string) {
   const language = test.info().project.name.replace('screenshots-', '');
   await page.waitForFunction(isLayoutSettled);
-  await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))));
+  await page.evaluate(
+    () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+  );
   await page.screenshot({ path: `screenshots/${language}/${name}.png`, animations: 'disabled' });
 }
 

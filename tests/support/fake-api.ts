@@ -70,10 +70,18 @@ class FakeApi {
     };
     this.requests.push(request);
 
-    const handler = this.handlers.get(request.route) ?? createErrorResponse(503, 'service_unavailable');
+    const handler =
+      this.handlers.get(request.route) ?? createErrorResponse(503, 'service_unavailable');
     const reply = typeof handler === 'function' ? await handler(request) : handler;
-    const { status, data, headers } = reply instanceof FakeResponse ? reply : new FakeResponse(200, reply);
-    const response = { status, statusText: '', data, config, headers: { 'x-server-time': new Date().toISOString(), ...headers } };
+    const { status, data, headers } =
+      reply instanceof FakeResponse ? reply : new FakeResponse(200, reply);
+    const response = {
+      status,
+      statusText: '',
+      data,
+      config,
+      headers: { 'x-server-time': new Date().toISOString(), ...headers },
+    };
     if (status >= 400) throw new AxiosError(`status ${status}`, undefined, config, null, response);
     return response;
   }

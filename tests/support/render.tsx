@@ -27,7 +27,8 @@ export async function signIn(device: FakeDevice, user: Me) {
 }
 
 function buildNavigationState(name: string, params: object | undefined, user: Me | null) {
-  if (!user) return { routes: name === 'Welcome' ? [{ name }] : [{ name: 'Welcome' }, { name, params }] };
+  if (!user)
+    return { routes: name === 'Welcome' ? [{ name }] : [{ name: 'Welcome' }, { name, params }] };
   const tabsName = user.role === 'operator' ? 'OperatorTabs' : 'WorkerTabs';
   const createTabs = (tab: object) => ({ name: tabsName, state: { routes: [tab] } });
   // Settings makes no requests of its own, so it is the screen under the one being tested.
@@ -49,7 +50,11 @@ export async function renderScreen(name?: string, options: RenderOptions = {}) {
 
 /** Renders a component that needs no navigator. */
 export async function renderComponent(element: ReactElement, device = createFakeDevice()) {
-  render(<Providers device={device}><QueryProvider>{element}</QueryProvider></Providers>);
+  render(
+    <Providers device={device}>
+      <QueryProvider>{element}</QueryProvider>
+    </Providers>,
+  );
   await act(async () => {});
   return { device };
 }

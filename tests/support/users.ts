@@ -20,5 +20,11 @@ export function buildWorker(overrides: Partial<Me> = {}): Me {
 }
 
 export function buildOperator(overrides: Partial<Me> = {}): Me {
-  return buildWorker({ id: 'operator-1', role: 'operator', email: 'operator@example.com', identity_status: null, ...overrides });
+  return buildWorker({
+    id: 'operator-1',
+    role: 'operator',
+    email: 'operator@example.com',
+    identity_status: null,
+    ...overrides,
+  });
 }

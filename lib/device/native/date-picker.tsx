@@ -22,7 +22,9 @@ function NativeDatePicker(props: DatePickerProps) {
       value={isDate ? parseJapanTime(value, '12:00') : parseJapanTime(TIME_MODE_DATE, value)}
       minimumDate={minimumDate ? parseJapanTime(minimumDate) : undefined}
       maximumDate={maximumDate ? parseJapanTime(maximumDate, '23:59') : undefined}
-      onValueChange={(_, date) => onChange(isDate ? toJapanDate(date) : toJapanDateTime(date).slice(11))}
+      onValueChange={(_, date) =>
+        onChange(isDate ? toJapanDate(date) : toJapanDateTime(date).slice(11))
+      }
       onDismiss={onDismiss}
     />
   );

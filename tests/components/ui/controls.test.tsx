@@ -38,7 +38,9 @@ it('passes the picked date to onChange', async () => {
 it('shows one of two open modals at a time', async () => {
   await renderComponent(
     <>
-      <Sheet isOpen title="First" onClose={jest.fn()}><Text>Content</Text></Sheet>
+      <Sheet isOpen title="First" onClose={jest.fn()}>
+        <Text>Content</Text>
+      </Sheet>
       <Dialog isOpen title="Second" confirmLabel="OK" onConfirm={jest.fn()} onClose={jest.fn()} />
     </>,
   );

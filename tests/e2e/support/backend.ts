@@ -36,7 +36,12 @@ export class Backend {
 
   private async authenticate(route: string, email: string, password: string): Promise<Account> {
     const tokens = await this.callApi(null, route, { email, password });
-    const account = { id: '', email, accessToken: tokens.access_token, refreshToken: tokens.refresh_token };
+    const account = {
+      id: '',
+      email,
+      accessToken: tokens.access_token,
+      refreshToken: tokens.refresh_token,
+    };
     return { ...account, id: (await this.callApi(account, 'GET /me')).id };
   }
 
@@ -53,23 +58,42 @@ export class Backend {
 
   /** Creates a worker who has finished onboarding up to `stage`. */
   async createWorker(stage: 'signed_up' | 'profile' | 'pending' | 'approved' = 'approved') {
-    const worker = await this.authenticate('POST /auth/signup', `worker-${randomUUID().slice(0, 8)}@example.com`, PASSWORD);
+    const worker = await this.authenticate(
+      'POST /auth/signup',
+      `worker-${randomUUID().slice(0, 8)}@example.com`,
+      PASSWORD,
+    );
     if (stage === 'signed_up') return worker;
-    await this.callApi(worker, 'PUT /me/profile', { full_name: '山田 花子', kana_name: 'ヤマダ ハナコ', birth_date: '1990-04-01', phone: '09012345678' });
+    await this.callApi(worker, 'PUT /me/profile', {
+      full_name: '山田 花子',
+      kana_name: 'ヤマダ ハナコ',
+      birth_date: '1990-04-01',
+      phone: '09012345678',
+    });
     if (stage === 'profile') return worker;
     const document = await this.submitIdentityDocument(worker);
     if (stage === 'pending') return worker;
-    await this.callApi(await this.signInOperator(), `POST /operator/identity-documents/${document.id}/approve`);
+    await this.callApi(
+      await this.signInOperator(),
+      `POST /operator/identity-documents/${document.id}/approve`,
+    );
     return worker;
   }
 
   async submitIdentityDocument(worker: Account) {
-    return this.callApi(worker, 'POST /me/identity-documents', { doc_type: 'passport', front_path: await this.uploadPhoto(worker, 'identity_document') });
+    return this.callApi(worker, 'POST /me/identity-documents', {
+      doc_type: 'passport',
+      front_path: await this.uploadPhoto(worker, 'identity_document'),
+    });
   }
 
   async uploadPhoto(owner: Account, purpose: string): Promise<string> {
     const data = readFileSync(SAMPLE_PHOTO_PATH);
-    const target = await this.callApi(owner, 'POST /uploads', { purpose, content_type: 'image/jpeg', size_bytes: data.length });
+    const target = await this.callApi(owner, 'POST /uploads', {
+      purpose,
+      content_type: 'image/jpeg',
+      size_bytes: data.length,
+    });
     await this.request.put(target.url, { headers: target.headers, data, failOnStatusCode: true });
     return target.path;
   }
@@ -85,7 +109,10 @@ export class Backend {
       est_minutes: 15,
       reward_yen: 500,
       min_photos: 2,
-      manual_steps: ['Check the entrance', 'Check the stairs'].map((text, index) => ({ order: index + 1, text })),
+      manual_steps: ['Check the entrance', 'Check the stairs'].map((text, index) => ({
+        order: index + 1,
+        text,
+      })),
       available_from: new Date(Date.now() - DAY_MS).toISOString(),
       available_until: new Date(Date.now() + 30 * DAY_MS).toISOString(),
       ...overrides,
@@ -98,7 +125,9 @@ export class Backend {
   }
 
   async submitReport(worker: Account, assignment: any, overrides: object = {}) {
-    const photoUploads = Array.from({ length: assignment.min_photos }, () => this.uploadPhoto(worker, 'report_photo'));
+    const photoUploads = Array.from({ length: assignment.min_photos }, () =>
+      this.uploadPhoto(worker, 'report_photo'),
+    );
     return this.callApi(worker, `POST /assignments/${assignment.id}/report`, {
       id: randomUUID(),
       checklist: assignment.manual_steps.map(({ order }) => ({ step: order, done: true })),

@@ -30,15 +30,26 @@ interface Fixtures {
 
 /** Serves the built preview from disk, so that it loads offline as an installed app does. */
 async function servePreview(context: BrowserContext, origin: string) {
-  await context.route(`${origin}/preview.html`, (route) => route.fulfill({ path: path.join(PROJECT_DIRECTORY, 'dev/public/preview.html') }));
-  await context.route(`${origin}/dev/preview.bundle*`, (route) => route.fulfill({ path: path.join(PREVIEW_DIRECTORY, 'preview.js') }));
-  await context.route(`${origin}/assets/**`, (route) => route.fulfill({ path: path.join(PREVIEW_DIRECTORY, decodeURI(new URL(route.request().url()).pathname)) }));
+  await context.route(`${origin}/preview.html`, (route) =>
+    route.fulfill({ path: path.join(PROJECT_DIRECTORY, 'dev/public/preview.html') }),
+  );
+  await context.route(`${origin}/dev/preview.bundle*`, (route) =>
+    route.fulfill({ path: path.join(PREVIEW_DIRECTORY, 'preview.js') }),
+  );
+  await context.route(`${origin}/assets/**`, (route) =>
+    route.fulfill({
+      path: path.join(PREVIEW_DIRECTORY, decodeURI(new URL(route.request().url()).pathname)),
+    }),
+  );
 }
 
 function buildStorageState(origin: string, account?: Account | null) {
   if (!account) return undefined;
   const { id: userId, accessToken, refreshToken } = account;
-  const session = { name: 'secure/session.v1', value: JSON.stringify({ userId, accessToken, refreshToken }) };
+  const session = {
+    name: 'secure/session.v1',
+    value: JSON.stringify({ userId, accessToken, refreshToken }),
+  };
   return { cookies: [], origins: [{ origin, localStorage: [session] }] };
 }
 
