@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
   side: {
     flexGrow: 1,
     flexShrink: 0,
-    flexBasis: 'auto',
+    flexBasis: 0,
     minWidth: sizes.touchTarget,
     alignItems: 'flex-start',
   },
