@@ -65,6 +65,7 @@ export const common = defineMessages({
       dateAndTime: 'd MMM yyyy, H:mm',
       time: 'H:mm',
       month: 'MMMM yyyy',
+      monthName: 'MMM',
     },
   },
   ja: {
@@ -135,6 +136,7 @@ export const common = defineMessages({
       dateAndTime: 'yyyy年M月d日 H:mm',
       time: 'H:mm',
       month: 'yyyy年M月',
+      monthName: 'M月',
     },
   },
 });
