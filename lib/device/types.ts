@@ -2,6 +2,8 @@ import type { ComponentType } from 'react';
 
 import type { Position } from '@/lib/geo/distance';
 
+import type { MapViewProps } from './map';
+
 export interface SecureStoreAdapter {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
@@ -59,6 +61,7 @@ export interface Device {
   secureStore: SecureStoreAdapter;
   network: NetworkAdapter;
   location: LocationAdapter;
+  MapView: ComponentType<MapViewProps>;
   browser: BrowserAdapter;
   datePicker: DatePickerAdapter;
 }

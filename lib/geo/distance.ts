@@ -5,7 +5,7 @@ export interface Position {
 
 const EARTH_RADIUS_METERS = 6_371_000;
 
-function toRadians(degrees: number): number {
+export function toRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
 }
 

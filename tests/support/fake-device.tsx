@@ -2,6 +2,8 @@ import { TextInput } from 'react-native';
 
 import type { Device } from '@/lib/device/types';
 
+import { FakeMapView } from './fake-map-view';
+
 export const DEVICE_POSITION = { lat: 35.6812, lng: 139.7671 };
 
 function createFakeSecureStore() {
@@ -40,6 +42,7 @@ export function createFakeDevice() {
       getLastKnownPosition: jest.fn().mockResolvedValue(null),
       getCurrentPosition: jest.fn().mockResolvedValue(DEVICE_POSITION),
     },
+    MapView: FakeMapView,
     browser: {
       openPage: jest.fn().mockResolvedValue(undefined),
       openPageUntilReturn: jest.fn().mockResolvedValue(undefined),

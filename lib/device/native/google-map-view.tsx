@@ -1,0 +1,124 @@
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import MapView, {
+  type MapPressEvent,
+  type MapStyleElement,
+  Marker,
+  PROVIDER_GOOGLE,
+  type Region,
+} from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import type { MapMarker, MapViewProps } from '@/lib/device/map';
+import { type Bounds, getBoundsCenter } from '@/lib/geo/bounds';
+
+const ANIMATION_DURATION_MS = 350;
+const MARKER_DRAW_DELAY_MS = 300;
+const MARKER_ANCHORS = { bottom: { x: 0.5, y: 1 }, center: { x: 0.5, y: 0.5 } };
+// Google's shop icons look like pins and would compete with the markers.
+const MAP_STYLE: MapStyleElement[] = [
+  { featureType: 'poi.business', stylers: [{ visibility: 'off' }] },
+];
+
+function convertToRegion(bounds: Bounds): Region {
+  const center = getBoundsCenter(bounds);
+  return {
+    latitude: center.lat,
+    longitude: center.lng,
+    latitudeDelta: bounds.north - bounds.south,
+    longitudeDelta: bounds.east - bounds.west,
+  };
+}
+
+function convertToBounds(region: Region): Bounds {
+  // Across the date line, Android reports east minus west, which is negative.
+  const longitudeDelta =
+    region.longitudeDelta < 0 ? region.longitudeDelta + 360 : region.longitudeDelta;
+  return {
+    west: region.longitude - longitudeDelta / 2,
+    south: region.latitude - region.latitudeDelta / 2,
+    east: region.longitude + longitudeDelta / 2,
+    north: region.latitude + region.latitudeDelta / 2,
+  };
+}
+
+export function GoogleMapView({
+  targetBounds,
+  markers,
+  accessibilityLabel,
+  isInteractive = true,
+  onBoundsChange,
+  onPress,
+}: MapViewProps) {
+  const mapRef = useRef<MapView>(null);
+  const [initialBounds] = useState(targetBounds);
+  const [isReady, setIsReady] = useState(false);
+  const durationMs = useReducedMotion() ? 0 : ANIMATION_DURATION_MS;
+
+  useEffect(() => {
+    // The library drops a camera command that arrives before the map is ready.
+    if (isReady && targetBounds !== initialBounds) {
+      mapRef.current?.animateToRegion(convertToRegion(targetBounds), durationMs);
+    }
+  }, [isReady, targetBounds, initialBounds, durationMs]);
+
+  function reportPress({ nativeEvent: { action, coordinate } }: MapPressEvent) {
+    // A marker's press bubbles to the map.
+    if (action !== 'marker-press')
+      onPress?.({ lat: coordinate.latitude, lng: coordinate.longitude });
+  }
+
+  return (
+    <MapView
+      ref={mapRef}
+      provider={PROVIDER_GOOGLE}
+      style={StyleSheet.absoluteFill}
+      accessibilityLabel={accessibilityLabel}
+      initialRegion={convertToRegion(initialBounds)}
+      customMapStyle={MAP_STYLE}
+      userInterfaceStyle="light"
+      pointerEvents={isInteractive ? 'auto' : 'none'}
+      scrollEnabled={isInteractive}
+      zoomEnabled={isInteractive}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      showsIndoors={false}
+      onMapReady={() => setIsReady(true)}
+      onRegionChangeComplete={(region, { isGesture = false }) =>
+        onBoundsChange?.(convertToBounds(region), { isGesture })
+      }
+      onPress={reportPress}
+    >
+      {markers.map((marker) => (
+        <StaticMarker key={marker.id} marker={marker} />
+      ))}
+    </MapView>
+  );
+}
+
+/** While `tracksViewChanges` is on, the library redraws the marker's bitmap continuously. */
+function StaticMarker({ marker }: { marker: MapMarker }) {
+  const [isDrawn, setIsDrawn] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsDrawn(true), MARKER_DRAW_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <Marker
+      coordinate={{ latitude: marker.position.lat, longitude: marker.position.lng }}
+      anchor={MARKER_ANCHORS[marker.anchor]}
+      zIndex={marker.zIndex}
+      tracksViewChanges={!isDrawn}
+      accessibilityRole={marker.onPress ? 'button' : 'image'}
+      accessibilityLabel={marker.accessibilityLabel}
+      onPress={marker.onPress}
+    >
+      {/* Android sizes the bitmap from the first child, so that child must not be flattened. */}
+      <View collapsable={false}>{marker.content}</View>
+    </Marker>
+  );
+}
