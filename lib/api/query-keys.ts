@@ -8,5 +8,6 @@ export const queryRoots = {
   payoutAccount: ['payout-account'],
   operatorTasks: ['operator-tasks'],
   reviews: ['reviews'],
+  identityDocuments: ['identity-documents'],
   payoutBatches: ['payout-batches'],
 } as const;

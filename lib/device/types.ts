@@ -3,6 +3,8 @@ import type { ComponentType } from 'react';
 import type { Position } from '@/lib/geo/distance';
 
 import type { MapViewProps } from './map';
+import type { CameraAdapter, GalleryAdapter, PhotoFiles } from './photo-adapters';
+
 
 export interface SecureStoreAdapter {
   getItem(key: string): Promise<string | null>;
@@ -63,5 +65,8 @@ export interface Device {
   location: LocationAdapter;
   MapView: ComponentType<MapViewProps>;
   browser: BrowserAdapter;
+  camera: CameraAdapter;
+  gallery: GalleryAdapter;
+  photoFiles: PhotoFiles;
   datePicker: DatePickerAdapter;
 }

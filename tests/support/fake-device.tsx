@@ -3,6 +3,8 @@ import { TextInput } from 'react-native';
 import type { Device } from '@/lib/device/types';
 
 import { FakeMapView } from './fake-map-view';
+import { createFakeCamera, createFakeGallery, createFakePhotoFiles } from './fake-photo-adapters';
+
 
 export const DEVICE_POSITION = { lat: 35.6812, lng: 139.7671 };
 
@@ -35,6 +37,9 @@ export function createFakeDevice() {
   return {
     secureStore: createFakeSecureStore(),
     network: createFakeNetwork(),
+    camera: createFakeCamera(),
+    gallery: createFakeGallery(),
+    photoFiles: createFakePhotoFiles(),
     location: {
       getPermission: jest.fn().mockResolvedValue('granted'),
       requestPermission: jest.fn().mockResolvedValue('granted'),
