@@ -3,12 +3,14 @@ import { IdentityReviewScreen } from '@/app/operator/identity/identity-review-sc
 import { PayoutBatchScreen } from '@/app/operator/payouts/payout-batch-screen';
 import { ReportReviewScreen } from '@/app/operator/reviews/report-review-screen';
 import { OperatorTaskScreen } from '@/app/operator/tasks/operator-task-screen';
+import { useLiveConnection } from '@/lib/live/use-live-connection';
 
 import { accountScreens } from './account-screens';
 import { OperatorTabs } from './operator-tabs';
 import { Stack, STACK_SCREEN_OPTIONS } from './stack';
 
 export function OperatorNavigator() {
+  useLiveConnection();
   return (
     <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Screen name="OperatorTabs" component={OperatorTabs} />

@@ -11,6 +11,7 @@ import { DeleteAccountScreen } from '@/app/settings/delete-account-screen';
 import { EditProfileScreen } from '@/app/settings/edit-profile-screen';
 import type { Me } from '@/lib/api/generated';
 import { useMe } from '@/lib/api/me';
+import { useLiveConnection } from '@/lib/live/use-live-connection';
 
 import { accountScreens } from './account-screens';
 import { Stack, STACK_SCREEN_OPTIONS } from './stack';
@@ -24,6 +25,7 @@ function getInitialRouteName(me: Me) {
 
 export function WorkerNavigator() {
   const me = useMe();
+  useLiveConnection();
   return (
     <Stack.Navigator
       initialRouteName={getInitialRouteName(me)}

@@ -1,3 +1,4 @@
+import { webSocket } from '@/lib/device/native/web-socket';
 import type { Device } from '@/lib/device/types';
 
 import { browser } from './browser';
@@ -20,4 +21,5 @@ export const browserDevice: Device = {
   network,
   photoFiles,
   secureStore,
+  webSocket,
 };

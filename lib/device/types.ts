@@ -4,7 +4,7 @@ import type { Position } from '@/lib/geo/distance';
 
 import type { MapViewProps } from './map';
 import type { CameraAdapter, GalleryAdapter, PhotoFiles } from './photo-adapters';
-
+import type { WebSocketAdapter } from './web-socket';
 
 export interface SecureStoreAdapter {
   getItem(key: string): Promise<string | null>;
@@ -62,6 +62,7 @@ export interface DatePickerAdapter {
 export interface Device {
   secureStore: SecureStoreAdapter;
   network: NetworkAdapter;
+  webSocket: WebSocketAdapter;
   location: LocationAdapter;
   MapView: ComponentType<MapViewProps>;
   browser: BrowserAdapter;

@@ -4,7 +4,7 @@ import type { Device } from '@/lib/device/types';
 
 import { FakeMapView } from './fake-map-view';
 import { createFakeCamera, createFakeGallery, createFakePhotoFiles } from './fake-photo-adapters';
-
+import { createFakeWebSocket } from './fake-web-socket';
 
 export const DEVICE_POSITION = { lat: 35.6812, lng: 139.7671 };
 
@@ -37,6 +37,7 @@ export function createFakeDevice() {
   return {
     secureStore: createFakeSecureStore(),
     network: createFakeNetwork(),
+    webSocket: createFakeWebSocket(),
     camera: createFakeCamera(),
     gallery: createFakeGallery(),
     photoFiles: createFakePhotoFiles(),

@@ -8,6 +8,7 @@ import { location } from './location';
 import { network } from './network';
 import { photoFiles } from './photo-files';
 import { secureStore } from './secure-store';
+import { webSocket } from './web-socket';
 
 export const nativeDevice: Device = {
   browser,
@@ -19,4 +20,5 @@ export const nativeDevice: Device = {
   network,
   photoFiles,
   secureStore,
+  webSocket,
 };

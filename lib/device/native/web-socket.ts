@@ -1,0 +1,19 @@
+import type { WebSocketAdapter } from '../web-socket';
+
+export const webSocket: WebSocketAdapter = {
+  connect(url, handlers) {
+    const socket = new WebSocket(url);
+    socket.onopen = () => handlers.onOpen();
+    socket.onmessage = (event) => handlers.onMessage(event.data);
+    socket.onclose = (event) => handlers.onClose(event.code);
+    return {
+      send: (text) => socket.send(text),
+      close() {
+        socket.onopen = null;
+        socket.onmessage = null;
+        socket.onclose = null;
+        socket.close();
+      },
+    };
+  },
+};
