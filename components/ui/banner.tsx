@@ -2,11 +2,14 @@ import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
+import { XIcon } from 'phosphor-react-native/src/icons/X';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing, type Tone, tones } from '@/lib/theme';
 
 import type { Icon } from './icon';
+import { IconButton } from './icon-button';
 import { IconTile } from './icon-tile';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -26,9 +29,18 @@ interface BannerProps {
   message?: string;
   icon?: Icon;
   action?: { label: string; onPress: () => void };
+  onDismiss?: () => void;
 }
 
-export function Banner({ tone, title, message, icon = TONE_ICONS[tone], action }: BannerProps) {
+export function Banner({
+  tone,
+  title,
+  message,
+  icon = TONE_ICONS[tone],
+  action,
+  onDismiss,
+}: BannerProps) {
+  const { t } = useTranslation();
   const { text: color, fill, border } = tones[tone];
   return (
     <View
@@ -54,6 +66,16 @@ export function Banner({ tone, title, message, icon = TONE_ICONS[tone], action }
           </Touchable>
         )}
       </View>
+      {onDismiss && (
+        <View style={styles.dismiss}>
+          <IconButton
+            icon={XIcon}
+            label={t('common.close')}
+            color="textSecondary"
+            onPress={onDismiss}
+          />
+        </View>
+      )}
     </View>
   );
 }
@@ -76,5 +98,6 @@ const styles = StyleSheet.create({
     marginTop: -spacing.xs,
     marginBottom: -spacing.md,
   },
+  dismiss: { margin: -spacing.md },
   actionLabel: { flexShrink: 1, fontWeight: '600' },
 });

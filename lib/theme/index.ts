@@ -19,6 +19,8 @@ export const colors = {
   warning: '#b45309',
   danger: '#b01515',
   info: '#1d4ed8',
+  accentHalo: 'rgba(108, 59, 255, 0.22)',
+  infoHalo: 'rgba(29, 78, 216, 0.14)',
   backdrop: 'rgba(17, 17, 34, 0.4)',
   transparent: 'transparent',
 } as const;
