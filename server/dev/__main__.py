@@ -10,7 +10,7 @@ from uuid import uuid4
 import typer
 import uvicorn
 
-from dev.application import create_dev_app, create_dev_resources
+from dev.application import DevResources, create_dev_app, create_dev_resources
 from dev.clock import FakeClock
 from dev.database import (
     create_database_if_missing,
@@ -36,17 +36,23 @@ def delete_all_data(database_url: str) -> None:
     shutil.rmtree(get_state_directory(database_url), ignore_errors=True)
 
 
+async def prepare_data(resources: DevResources, *, has_sample_data: bool) -> None:
+    await load_gazetteer_if_missing(resources.settings.database_url)
+    await seed_database(resources, has_sample_data=has_sample_data)
+    # The pooled connections belong to this event loop, and uvicorn starts another.
+    await resources.engine.dispose()
+
+
 def serve_api(database_url: str, *, has_sample_data: bool) -> None:
     host = os.environ.get("DEV_HOST", "127.0.0.1")
     port = int(os.environ.get("PORT", "8000"))
     configure_application_logs()
     create_database_if_missing(database_url)
     migrate_database(database_url)
-    asyncio.run(load_gazetteer_if_missing(database_url))
     resources = create_dev_resources(
         database_url, f"http://{host}:{port}", get_state_directory(database_url), FakeClock()
     )
-    asyncio.run(seed_database(resources, has_sample_data=has_sample_data))
+    asyncio.run(prepare_data(resources, has_sample_data=has_sample_data))
     uvicorn.run(create_dev_app(resources), host=host, port=port, access_log=False)
 
 
