@@ -3,10 +3,15 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import and_, case, select
+from sqlalchemy import case, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tsuide.assignments.models import Assignment, AssignmentStatus, CompletionReport
+from tsuide.assignments.models import (
+    Assignment,
+    AssignmentStatus,
+    CompletionReport,
+    build_overdue_condition,
+)
 from tsuide.tasks.manual import sign_manual_steps
 from tsuide.tasks.models import Task
 from tsuide.tasks.operator_list import build_task_summary
@@ -21,7 +26,7 @@ MAX_HISTORY_LENGTH = 100
 async def list_assignment_history(
     session: AsyncSession, task_id: UUID, now: datetime
 ) -> list[TaskAssignmentRecord]:
-    is_overdue = and_(Assignment.status == AssignmentStatus.ACTIVE, Assignment.deadline_at < now)
+    is_overdue = build_overdue_condition(now)
     latest_report_id = (
         select(CompletionReport.id)
         .where(CompletionReport.assignment_id == Assignment.id)

@@ -5,8 +5,7 @@ from datetime import datetime
 from sqlalchemy import ColumnElement, and_, any_, exists, func, literal, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tsuide.assignments.models import Assignment, CompletionReport, ReportStatus
-from tsuide.identity.models import IdentityDocument, IdentityStatus
+from tsuide.assignments.models import Assignment
 from tsuide.pagination import Page, PageRequest, fetch_page
 from tsuide.schemas import MIN_INSTANT
 from tsuide.tasks.actions import find_action_blockers
@@ -23,18 +22,14 @@ RECENT_SCAN_ROW_COUNT = 10_000
 Condition = ColumnElement[bool]
 
 
-def inline_value(value: str) -> ColumnElement[str]:
-    """A prepared statement uses a partial index only if its predicate is a literal."""
-    return literal(str(value), literal_execute=True)
-
-
 def build_status_condition(status: TaskStatusFilter | None) -> Condition:
     if status is None:
         return true()
     if status == TaskStatusFilter.WINDOW_CLOSED:
         is_withdrawn = build_status_condition(TaskStatusFilter.WITHDRAWN)
         return and_(is_withdrawn, Task.withdrawn_at.is_(None))
-    return Task.status == inline_value(status)
+    # A prepared statement uses a partial index only if its predicate is a literal.
+    return Task.status == literal(status.value, literal_execute=True)
 
 
 def build_term_condition(term: str) -> Condition:
@@ -110,14 +105,13 @@ async def search_operator_tasks(
     return await fetch_task_page(session, conditions, page_request, now)
 
 
+async def count_tasks(session: AsyncSession, status: TaskStatusFilter) -> int:
+    result = await session.execute(select(func.count()).where(build_status_condition(status)))
+    return result.scalar_one()
+
+
 async def count_attention_items(session: AsyncSession) -> AttentionCounts:
-    conditions = {
-        "pending_identity_count": IdentityDocument.status == inline_value(IdentityStatus.PENDING),
-        "pending_report_count": CompletionReport.status == inline_value(ReportStatus.PENDING),
-        "draft_count": build_status_condition(TaskStatusFilter.DRAFT),
-        "window_closed_count": build_status_condition(TaskStatusFilter.WINDOW_CLOSED),
-    }
-    counts = [
-        select(func.count()).where(condition).label(name) for name, condition in conditions.items()
-    ]
-    return AttentionCounts.model_validate((await session.execute(select(*counts))).one())
+    return AttentionCounts(
+        draft_count=await count_tasks(session, TaskStatusFilter.DRAFT),
+        window_closed_count=await count_tasks(session, TaskStatusFilter.WINDOW_CLOSED),
+    )

@@ -151,7 +151,7 @@ class OperatorTask(OperatorTaskSummary):
 
 
 class AttentionCounts(ResponseModel):
-    pending_identity_count: int
-    pending_report_count: int
+    """The review queues' counts are at GET /operator/review-counts."""
+
     draft_count: int
     window_closed_count: int
