@@ -11,6 +11,7 @@ import { restoreServerClockOffset } from '@/lib/api/server-clock';
 import { restoreSession, useSessionStore } from '@/lib/auth/session-store';
 import type { Device } from '@/lib/device/types';
 import { restoreLanguage } from '@/lib/i18n';
+import { OfflineStoreProvider } from '@/lib/offline-queue/offline-store-provider';
 
 import { ErrorBoundary } from './error-boundary';
 import { type InitialNavigationState, RootNavigator } from './navigation/root-navigator';
@@ -47,10 +48,12 @@ export function App({ apiUrl, device, initialNavigationState }: AppProps) {
       <ErrorBoundary>
         {isRestored && (
           <QueryProvider key={userId} userId={userId}>
-            <RootNavigator
-              isSignedIn={userId !== undefined}
-              initialState={initialNavigationState}
-            />
+            <OfflineStoreProvider userId={userId}>
+              <RootNavigator
+                isSignedIn={userId !== undefined}
+                initialState={initialNavigationState}
+              />
+            </OfflineStoreProvider>
             <SlowRequestOverlay />
           </QueryProvider>
         )}

@@ -11,6 +11,7 @@ import { DeleteAccountScreen } from '@/app/settings/delete-account-screen';
 import { EditProfileScreen } from '@/app/settings/edit-profile-screen';
 import type { Me } from '@/lib/api/generated';
 import { useMe } from '@/lib/api/me';
+import { useOfflineSync } from '@/lib/offline-queue/use-offline-sync';
 import { useLiveConnection } from '@/lib/live/use-live-connection';
 
 import { accountScreens } from './account-screens';
@@ -25,6 +26,7 @@ function getInitialRouteName(me: Me) {
 
 export function WorkerNavigator() {
   const me = useMe();
+  useOfflineSync();
   useLiveConnection();
   return (
     <Stack.Navigator

@@ -1,5 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+export type KeyValueStorage = Pick<
+  typeof AsyncStorage,
+  'getAllKeys' | 'getItem' | 'setItem' | 'removeItem'
+>;
+
 /** Sign-out removes a user's `cache` keys and keeps the others. */
 type UserScope = 'cache' | 'preferences' | 'queue';
 
@@ -8,23 +13,30 @@ export function buildUserKey(userId: string, scope: UserScope, name: string): st
 }
 
 /** A JSON value on the device. One that is unreadable or of another format version reads as null. */
-export function createStoredValue<Value>(key: string, formatVersion: number) {
+export function createStoredValue<Value>(
+  key: string,
+  formatVersion: number,
+  storage: KeyValueStorage = AsyncStorage,
+) {
   return {
     async read(): Promise<Value | null> {
       try {
-        const record = JSON.parse((await AsyncStorage.getItem(key)) ?? 'null');
+        const record = JSON.parse((await storage.getItem(key)) ?? 'null');
         return record?.formatVersion === formatVersion ? record.value : null;
       } catch {
         return null;
       }
     },
-    write: (value: Value) => AsyncStorage.setItem(key, JSON.stringify({ formatVersion, value })),
-    remove: () => AsyncStorage.removeItem(key),
+    write: (value: Value) => storage.setItem(key, JSON.stringify({ formatVersion, value })),
+    remove: () => storage.removeItem(key),
   };
 }
 
-export async function listKeysWithPrefix(prefix: string): Promise<string[]> {
-  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+export async function listKeysWithPrefix(
+  prefix: string,
+  storage: KeyValueStorage = AsyncStorage,
+): Promise<string[]> {
+  return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
 }
 
 export async function clearUserScope(userId: string, scope: UserScope): Promise<void> {

@@ -1,0 +1,65 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { AssignmentDetail } from '@/lib/api/generated';
+import type { PhotoFiles } from '@/lib/device/photo-adapters';
+
+import type { RecordStore } from './record-store';
+import type { SavedAssignment } from './records';
+
+interface SaveState {
+  isSaving: boolean;
+  error?: unknown;
+}
+
+/** Held assignments with their manual images, so that the work can be done without a network. */
+export class SavedAssignments {
+  readonly saveStates = createStore<Record<string, SaveState>>(() => ({}));
+
+  constructor(
+    readonly records: RecordStore<SavedAssignment>,
+    private readonly photoFiles: PhotoFiles,
+  ) {}
+
+  /** Never rejects: a failure is published in `saveStates`. */
+  async saveAssignment(assignment: AssignmentDetail): Promise<void> {
+    const { id } = assignment;
+    const imageNames = this.records.getRecord(id)?.imageNames ?? {};
+    try {
+      await this.records.updateRecord(id, { assignment, imageNames });
+      if (this.saveStates.getState()[id]?.isSaving) return;
+      this.saveStates.setState({ [id]: { isSaving: true } });
+      if (assignment.status === 'active') await this.downloadMissingImages(assignment);
+      this.saveStates.setState({ [id]: { isSaving: false } });
+    } catch (error) {
+      this.saveStates.setState({ [id]: { isSaving: false, error } });
+    }
+  }
+
+  /** Returns undefined if the image was not saved or its file is missing. */
+  getImageUri(assignmentId: string, imagePath: string): string | undefined {
+    const name = this.records.getRecord(assignmentId)?.imageNames[imagePath];
+    return name && this.photoFiles.getPhotoSize(name)
+      ? this.photoFiles.getPhotoUri(name)
+      : undefined;
+  }
+
+  async removeAssignment(assignmentId: string): Promise<void> {
+    const imageNames = Object.values(this.records.getRecord(assignmentId)?.imageNames ?? {});
+    for (const name of imageNames) await this.photoFiles.deletePhoto(name);
+    await this.records.removeRecord(assignmentId);
+  }
+
+  private async downloadMissingImages({ id, manual_steps }: AssignmentDetail): Promise<void> {
+    for (const { image_path: path, image_url: url } of manual_steps) {
+      if (!path || !url || this.getImageUri(id, path)) continue;
+      const name = await this.photoFiles.downloadPhoto(url);
+      const saved = this.records.getRecord(id);
+      // The assignment may have ended during the download.
+      if (!saved) return this.photoFiles.deletePhoto(name);
+      await this.records.updateRecord(id, {
+        ...saved,
+        imageNames: { ...saved.imageNames, [path]: name },
+      });
+    }
+  }
+}
