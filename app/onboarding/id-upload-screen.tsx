@@ -1,3 +1,43 @@
-export function IdUploadScreen() {
-  return null;
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { Header, StepHeader } from '@/components/ui/header';
+import { Screen } from '@/components/ui/screen';
+import { useMe } from '@/lib/api/me';
+import type { ScreenProps } from '@/lib/navigation/routes';
+
+import { IdentityForm } from './identity-form';
+import { IdentityStatus } from './identity-status';
+
+export function IdUploadScreen({ navigation }: ScreenProps<'IdUpload'>) {
+  const { t } = useTranslation();
+  const { identity_status: status } = useMe();
+  // As the first route, the screen is replaced; otherwise the stack returns to the tabs.
+  const openMap = () => navigation.popTo('WorkerTabs', { screen: 'Map' });
+
+  return (
+    <Screen>
+      {status === null ? (
+        <StepHeader
+          current={3}
+          total={3}
+          action={
+            <Button
+              label={t('onboarding.identity.later')}
+              variant="text"
+              isCompact
+              onPress={openMap}
+            />
+          }
+        />
+      ) : (
+        <Header title={t('onboarding.identity.header')} />
+      )}
+      {status === 'pending' || status === 'approved' ? (
+        <IdentityStatus status={status} onFindTasks={openMap} />
+      ) : (
+        <IdentityForm />
+      )}
+    </Screen>
+  );
 }
