@@ -1,4 +1,5 @@
-import { queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { type QueryClient, queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { Image } from 'expo-image';
 
 import { getReportReview, getReviewCounts, listReportQueue } from './generated';
 import { CURSOR_PAGINATION } from './pagination';
@@ -25,4 +26,12 @@ export function buildReportReviewQuery(reportId: string) {
     queryKey: [...queryRoots.reviews, 'report', reportId],
     queryFn: async () => (await getReportReview({ path: { report_id: reportId } })).data,
   });
+}
+
+/** Loads a report and its photos ahead of time. After a failure the screen loads them itself. */
+export async function preloadReportReview(queryClient: QueryClient, reportId: string) {
+  const query = buildReportReviewQuery(reportId);
+  await queryClient.prefetchQuery(query);
+  const photos = queryClient.getQueryData(query.queryKey)?.report.photos ?? [];
+  if (photos.length > 0) await Image.prefetch(photos.map((photo) => photo.url));
 }
