@@ -33,8 +33,16 @@ function listMunicipalitiesAndWards(sources) {
       const path = `${city.path}${code}/`;
       areas.set(code, { ...base, kind: 'ward', path, city, name: ward[2], reading: wardReading });
     } else if (county) {
-      const [, countyReading, townReading] = /^(.+?グン|.+?ジマ(?=ミヤケ|ハチジョウ))(.+)$/.exec(reading);
-      areas.set(code, { ...base, name: county[2], reading: townReading, county: county[1], countyReading });
+      const [, countyReading, townReading] = /^(.+?グン|.+?ジマ(?=ミヤケ|ハチジョウ))(.+)$/.exec(
+        reading,
+      );
+      areas.set(code, {
+        ...base,
+        name: county[2],
+        reading: townReading,
+        county: county[1],
+        countyReading,
+      });
     } else {
       areas.set(code, { ...base, name, reading });
     }
@@ -43,13 +51,28 @@ function listMunicipalitiesAndWards(sources) {
 }
 
 function findGeonames(area, sources) {
-  const foldLatin = (text) => text.toLowerCase().replace(/[^a-z]/g, '').replace(/(?<=[ou])u|(?<=o)o/g, '');
-  const latinNames = [area.reading, area.reading.replace(SUFFIX_READING_PATTERN, '')].map((reading) =>
-    foldLatin(sources.wanakana.toRomaji(reading)),
+  const foldLatin = (text) =>
+    text
+      .toLowerCase()
+      .replace(/[^a-z]/g, '')
+      .replace(/(?<=[ou])u|(?<=o)o/g, '');
+  const latinNames = [area.reading, area.reading.replace(SUFFIX_READING_PATTERN, '')].map(
+    (reading) => foldLatin(sources.wanakana.toRomaji(reading)),
   );
   return sources.geonames.filter(
     (place) => place.aliases.includes(area.name) || latinNames.includes(foldLatin(place.latinName)),
   );
+}
+
+function isOfficeStation(stationName, area) {
+  return stationName === `${area.name}役所` || stationName === `${area.name}役所前`;
+}
+
+/** How far the town import may move the area towards its towns, from 0 to 1. */
+function computeUncertainty(area, position, hasOsmPosition) {
+  // OpenStreetMap's middle of a Tokyo ward may be in the bay.
+  if (hasOsmPosition) return area.name.endsWith('区') ? 0.5 : 0;
+  return position?.population > 0 || isOfficeStation(position?.name, area) ? 0 : 1;
 }
 
 /** Without a source position, an area is at the stations that are named after it or its towns. */
@@ -57,11 +80,15 @@ function estimatePosition(area, stations, townsByArea, origin, maxDistanceKm) {
   const townNames = (townsByArea.get(area.code) ?? []).map((town) => town.name);
   const nearby = stations.filter((station) => computeDistanceKm(origin, station) <= maxDistanceKm);
   const stem = area.name.slice(0, -1);
-  const namesakes = nearby.filter((station) =>
-    [`${area.name}役所`, `${area.name}役所前`, stem.length > 1 && stem !== '中央' && stem].includes(station.name),
+  const offices = nearby.filter(({ name }) => isOfficeStation(name, area));
+  // Every city has a 中央 or a 北, so such a stem says nothing about the ward.
+  const namesakes = nearby.filter(
+    ({ name }) => name === stem && stem.length > 1 && stem !== '中央',
   );
-  const inTowns = nearby.filter(({ name }) => name.length > 1 && townNames.some((town) => town.startsWith(name)));
-  return findMedoid(namesakes) ?? findMedoid(inTowns);
+  const inTowns = nearby.filter(
+    ({ name }) => name.length > 1 && townNames.some((town) => town.startsWith(name)),
+  );
+  return findMedoid(offices) ?? findMedoid(namesakes) ?? findMedoid(inTowns);
 }
 
 /** GeoNames marks the town centre; OpenStreetMap often marks the middle of the territory. */
@@ -72,7 +99,9 @@ function choosePosition(area, osmPosition, geonames, stations) {
     return findNearest(namesakes, osmPosition, MAX_SOURCE_DISAGREEMENT_KM) ?? osmPosition;
   }
   // Many GeoNames positions are rounded to an arc minute, about 2 km.
-  const isRounded = [centre.lat, centre.lng].every((degrees) => Math.abs(degrees * 60 - Math.round(degrees * 60)) < 0.001);
+  const isRounded = [centre.lat, centre.lng].every(
+    (degrees) => Math.abs(degrees * 60 - Math.round(degrees * 60)) < 0.001,
+  );
   const isOsmNearCentre = computeDistanceKm(centre, osmPosition) <= MAX_ROUNDING_ERROR_KM;
   return isRounded && isOsmNearCentre ? { ...centre, ...osmPosition } : centre;
 }
@@ -83,7 +112,8 @@ export function buildAreas(sources, stations) {
   let previous;
   for (const area of areas) {
     const osm = sources.osmPlaces.find(
-      (place) => !area.city && place.state_ja === area.prefectureName && place.city_ja === area.name,
+      (place) =>
+        !area.city && place.state_ja === area.prefectureName && place.city_ja === area.name,
     );
     const osmPosition = osm && { lat: osm.latitude, lng: osm.longitude };
     const geonames = findGeonames(area, sources);
@@ -102,9 +132,8 @@ export function buildAreas(sources, stations) {
     if (!position) console.warn(`No position for ${area.city?.name ?? ''}${area.name}`);
     const fallback = area.city ?? previous;
     const { lat, lng, population = 0 } = position ?? { lat: fallback.lat, lng: fallback.lng };
-    // OpenStreetMap's middle of a Tokyo ward may be in the bay.
-    const isEstimated = area.name.endsWith('区') || (!osmPosition && population === 0);
-    Object.assign(area, { lat, lng, population, isEstimated });
+    const uncertainty = computeUncertainty(area, position, osm !== undefined);
+    Object.assign(area, { lat, lng, population, uncertainty });
     previous = area;
   }
   return [...buildPrefectures(sources, areas), ...areas];
@@ -118,6 +147,14 @@ function buildPrefectures(sources, areas) {
     .map((place) => findNearest(municipalities, place));
   return Object.entries(sources.prefectures).map(([code, [name, reading]]) => {
     const { lat, lng } = capitals.find((area) => area.prefectureName === name);
-    return { kind: 'prefecture', path: `${code}/`, name, reading: reading.normalize('NFKC'), lat, lng, population: 0 };
+    return {
+      kind: 'prefecture',
+      path: `${code}/`,
+      name,
+      reading: reading.normalize('NFKC'),
+      lat,
+      lng,
+      population: 0,
+    };
   });
 }

@@ -33,7 +33,7 @@ writeTable(
     county_reading: area.countyReading ?? '',
     lat: area.lat.toFixed(5),
     lng: area.lng.toFixed(5),
-    is_estimated: area.isEstimated ? 1 : 0,
+    position_uncertainty: area.uncertainty ?? 0,
     population: area.population,
   })),
 );
@@ -54,5 +54,9 @@ writeTable(
 const townsByCode = new Map(sources.towns.toReversed().map((town) => [town.code, town]));
 writeTable(
   'postal_codes.tsv.gz',
-  [...townsByCode.values()].map((town) => ({ code: town.code, area_code: town.areaCode, town: town.name })),
+  [...townsByCode.values()].map((town) => ({
+    code: town.code,
+    area_code: town.areaCode,
+    town: town.name,
+  })),
 );

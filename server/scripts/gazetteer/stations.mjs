@@ -5,14 +5,44 @@ import { computeDistanceKm, findMedoid, findNearest, groupBy } from './geometry.
 const MAX_TOWN_DISTANCE_KM = 10;
 const NEIGHBOUR_RADIUS_KM = 3;
 const MAX_COMPOUND_LENGTH = 6;
-const SUFFIX_READINGS = { 川: ['カワ', 'ガワ'], 橋: ['ハシ', 'バシ'], 口: ['クチ', 'グチ'], 坂: ['サカ', 'ザカ'], 沢: ['サワ', 'ザワ'], 島: ['シマ', 'ジマ'], 山: ['ヤマ', 'サン'], 台: ['ダイ'], 前: ['マエ'], 市: ['シ'], 寺: ['ジ', 'デラ'], 町: ['マチ'] };
-const PREFIX_READINGS = { 新: 'シン', 東: 'ヒガシ', 西: 'ニシ', 南: 'ミナミ', 北: 'キタ', 上: 'カミ', 下: 'シモ', 中: 'ナカ', 元: 'モト', JR: 'JR' };
+const SUFFIX_READINGS = {
+  川: ['カワ', 'ガワ'],
+  橋: ['ハシ', 'バシ'],
+  口: ['クチ', 'グチ'],
+  坂: ['サカ', 'ザカ'],
+  沢: ['サワ', 'ザワ'],
+  島: ['シマ', 'ジマ'],
+  山: ['ヤマ', 'サン'],
+  台: ['ダイ'],
+  前: ['マエ'],
+  市: ['シ'],
+  寺: ['ジ', 'デラ'],
+  町: ['マチ'],
+};
+const PREFIX_READINGS = {
+  新: 'シン',
+  東: 'ヒガシ',
+  西: 'ニシ',
+  南: 'ミナミ',
+  北: 'キタ',
+  上: 'カミ',
+  下: 'シモ',
+  中: 'ナカ',
+  元: 'モト',
+  JR: 'JR',
+};
 
 /** The source repeats a station for each line, and for each prefecture that the line enters. */
 export function mergeStations(trainStations) {
   const rows = trainStations.map((row) => {
     const [name, alias] = row.name.ja.normalize('NFKC').split(/[(〈)〉]/);
-    return { row, name: name.replace(/駅$/, ''), alias, lat: row.location.lat, lng: row.location.lng };
+    return {
+      row,
+      name: name.replace(/駅$/, ''),
+      alias,
+      lat: row.location.lat,
+      lng: row.location.lng,
+    };
   });
   return [...groupBy(rows, ({ row, name }) => `${row.gid} ${name}`).values()].map((group) => {
     const { row, name, lat, lng } = findMedoid(group);
@@ -62,7 +92,8 @@ function listCompoundReadings(name, tokenizer) {
   for (let index = 2; index < name.length && name.length <= MAX_COMPOUND_LENGTH; index += 1) {
     for (const head of listPlaceNameReadings(name.slice(0, index), tokenizer)) {
       const rest = name.slice(index);
-      const tails = rest.length > 1 ? listDictionaryReadings(rest, tokenizer) : (SUFFIX_READINGS[rest] ?? []);
+      const tails =
+        rest.length > 1 ? listDictionaryReadings(rest, tokenizer) : (SUFFIX_READINGS[rest] ?? []);
       readings.push(...tails.map((tail) => head + tail));
     }
   }
@@ -72,7 +103,9 @@ function listCompoundReadings(name, tokenizer) {
 function listReadings(name, sources, areasByStem) {
   const readings = [
     ...listDictionaryReadings(name, sources.tokenizer),
-    ...(areasByStem.get(name) ?? []).map((area) => area.reading.replace(/(シ|ク|マチ|チョウ|ムラ|ソン)$/, '')),
+    ...(areasByStem.get(name) ?? []).map((area) =>
+      area.reading.replace(/(シ|ク|マチ|チョウ|ムラ|ソン)$/, ''),
+    ),
   ];
   readings.push(...listCompoundReadings(name, sources.tokenizer));
   for (const [prefix, prefixReading] of Object.entries(PREFIX_READINGS)) {
@@ -83,7 +116,12 @@ function listReadings(name, sources, areasByStem) {
   }
   // 町 is read either way, and only local usage decides.
   if (name.endsWith('町')) {
-    readings.push(...readings.flatMap((text) => [text.replace(/マチ$/, 'チョウ'), text.replace(/チョウ$/, 'マチ')]));
+    readings.push(
+      ...readings.flatMap((text) => [
+        text.replace(/マチ$/, 'チョウ'),
+        text.replace(/チョウ$/, 'マチ'),
+      ]),
+    );
   }
   return [...new Set(readings)].filter((reading) => !/\p{sc=Han}/u.test(reading));
 }
@@ -99,13 +137,23 @@ export function completeStations(stations, areas, sources) {
   const markers = localAreas.map((area) => ({ ...area, area }));
   for (const station of stations) {
     const towns = townsByName.get(station.name.replace(/町$/, '')) ?? [];
-    const namesakes = [...towns.map((town) => areasByCode.get(town.areaCode)), ...(areasByStem.get(station.name) ?? [])];
-    const area = findNearest(namesakes.filter((item) => isOnRoute(station, item)), station, MAX_TOWN_DISTANCE_KM);
+    const namesakes = [
+      ...towns.map((town) => areasByCode.get(town.areaCode)),
+      ...(areasByStem.get(station.name) ?? []),
+    ];
+    const area = findNearest(
+      namesakes.filter((item) => isOnRoute(station, item)),
+      station,
+      MAX_TOWN_DISTANCE_KM,
+    );
     if (area) markers.push({ lat: station.lat, lng: station.lng, area });
   }
 
   return stations.map((station) => {
-    const { area } = findNearest(markers.filter((marker) => isOnRoute(station, marker.area)), station);
+    const { area } = findNearest(
+      markers.filter((marker) => isOnRoute(station, marker.area)),
+      station,
+    );
     const geonames = sources.geonames.filter((place) => place.aliases.includes(station.name));
     const namesake = findNearest(geonames, station, MAX_TOWN_DISTANCE_KM);
     const names = [station.name, ...station.aliases];
@@ -113,8 +161,12 @@ export function completeStations(stations, areas, sources) {
     return {
       ...station,
       areaPath: area.path,
-      spellings: [...new Set([...station.aliases, ...readings, ...(namesake ? [namesake.latinName] : [])])],
-      neighbourCount: stations.filter((other) => computeDistanceKm(station, other) <= NEIGHBOUR_RADIUS_KM).length - 1,
+      spellings: [
+        ...new Set([...station.aliases, ...readings, ...(namesake ? [namesake.latinName] : [])]),
+      ],
+      neighbourCount:
+        stations.filter((other) => computeDistanceKm(station, other) <= NEIGHBOUR_RADIUS_KM)
+          .length - 1,
     };
   });
 }

@@ -36,7 +36,8 @@ class Area:
     county_reading: str
     lat: float
     lng: float
-    is_position_estimated: bool
+    # From 0, a position at the town centre, to 1, a guess.
+    position_uncertainty: float
     population: int
 
     @property
@@ -90,7 +91,7 @@ def load_area_index() -> AreaIndex:
             county_reading=row["county_reading"],
             lat=float(row["lat"]),
             lng=float(row["lng"]),
-            is_position_estimated=row["is_estimated"] == "1",
+            position_uncertainty=float(row["position_uncertainty"]),
             population=int(row["population"]),
         )
         by_code[area.path.split("/")[-2]] = area

@@ -118,16 +118,16 @@ def build_town_rows(town: Town, points: list[TownPoint]) -> Iterator[PlaceRow]:
             )
 
 
-async def correct_estimated_areas(
-    session: AsyncSession, towns: dict[Town, list[TownPoint]]
-) -> None:
-    """Move each area whose bundled position is an estimate to the median of its towns."""
+async def correct_area_positions(session: AsyncSession, towns: dict[Town, list[TownPoint]]) -> None:
+    """Move each area whose bundled position is uncertain towards the median of its towns."""
     points_by_area: dict[Area, list[TownPoint]] = defaultdict(list)
     for town, points in towns.items():
-        if town.area.is_position_estimated:
+        if town.area.position_uncertainty > 0:
             # A chōme counts once, however many smaller sections the file lists for it.
             points_by_area[town.area] += {point.chome: point for point in points}.values()
     for area, points in points_by_area.items():
+        median_lat = median(point.lat for point in points)
+        median_lng = median(point.lng for point in points)
         await session.execute(
             update(Place)
             .where(
@@ -136,7 +136,8 @@ async def correct_estimated_areas(
                 Place.kind == area.kind,
             )
             .values(
-                lat=median(point.lat for point in points), lng=median(point.lng for point in points)
+                lat=area.lat + (median_lat - area.lat) * area.position_uncertainty,
+                lng=area.lng + (median_lng - area.lng) * area.position_uncertainty,
             )
         )
 
@@ -151,5 +152,5 @@ async def import_geolonia_towns(session: AsyncSession, file_path: Path) -> int:
     await session.execute(delete(Place).where(Place.kind.in_([PlaceKind.TOWN, PlaceKind.CHOME])))
     rows = (row for town, points in towns.items() for row in build_town_rows(town, points))
     await copy_rows(session, Place.__tablename__, PlaceRow._fields, rows)
-    await correct_estimated_areas(session, towns)
+    await correct_area_positions(session, towns)
     return len(towns)

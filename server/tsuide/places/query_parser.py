@@ -3,12 +3,15 @@
 import re
 from collections.abc import Iterator
 from dataclasses import dataclass
+from itertools import islice
 
 from tsuide.places.areas import Area, load_area_index
 from tsuide.places.search_keys import KANJI, fold_text, normalize_text
 
 MAX_NAME_LENGTH = 32
 MAX_INTERPRETATIONS = 8
+# Bounds the work for a query that repeats an area's name many times.
+MAX_SPLIT_INTERPRETATIONS = 16
 
 WORD_SEPARATOR_PATTERN = re.compile(r"[\s,、。〒#()]+")
 COUNTRY_PATTERN = re.compile(r"^日本国? |\bjapan\b")
@@ -20,6 +23,7 @@ RAILWAY_PATTERN = re.compile(
 # A Kyoto address gives directions from a crossing before the town's name.
 KYOTO_DIRECTIONS_PATTERN = re.compile(r"^.+通.*([上下][るル]|[東西]入[るル]?) ?")
 LEADING_BLOCK_NUMBER_PATTERN = re.compile(r"^(\d[\d-]*) ([a-z][a-z -]*)$")
+BLOCK_NUMBER_PATTERN = re.compile(r"\d+(-|番|$)")
 LATIN_LETTERS_PATTERN = re.compile("[a-z]{2}")
 KANJI_PATTERN = re.compile(f"[{KANJI}]")
 
@@ -51,7 +55,9 @@ def can_split_text(text: str, index: int) -> bool:
 
 def can_end_name(text: str, index: int) -> bool:
     """One character is a name only before a block number."""
-    return can_split_text(text, index) and (index > 1 or text[index].isdigit())
+    return can_split_text(text, index) and (
+        index > 1 or BLOCK_NUMBER_PATTERN.match(text, index) is not None
+    )
 
 
 def narrow_areas(current: tuple[Area, ...], candidates: list[Area]) -> tuple[Area, ...]:
@@ -109,7 +115,7 @@ def parse_query(query: str) -> list[Interpretation]:
     text = normalize_query(query)
     found = [Interpretation(text)]
     # The list grows during the loop, so that each result is split further.
-    for interpretation in found:
+    for interpretation in islice(found, MAX_SPLIT_INTERPRETATIONS):
         for candidates, remainder in list_qualifier_splits(interpretation.name):
             areas = narrow_areas(interpretation.areas, candidates)
             if areas and (qualified := Interpretation(remainder, areas)) not in found:
