@@ -12,6 +12,7 @@ import { payouts } from './messages/payouts';
 import { photos } from './messages/photos';
 import { places } from './messages/places';
 import { reviews } from './messages/reviews';
+import { taskEditor } from './messages/task-editor';
 import { tasks } from './messages/tasks';
 
 const areas = {
@@ -29,6 +30,7 @@ const areas = {
   photos,
   places,
   reviews,
+  taskEditor,
   tasks,
 };
 

@@ -1,0 +1,141 @@
+import { LockIcon } from 'phosphor-react-native/src/icons/Lock';
+import { MinusIcon } from 'phosphor-react-native/src/icons/Minus';
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/components/ui/banner';
+import { Chip, ChipGroup } from '@/components/ui/chip';
+import { Field } from '@/components/ui/field';
+import { FormInput } from '@/components/ui/form-input';
+import { IconButton } from '@/components/ui/icon-button';
+import { Column, Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import type { TaskCategory } from '@/lib/api/generated';
+import { formatYen, parseTypedInteger } from '@/lib/format/numbers';
+import { TASK_LIMITS } from '@/lib/task-editor/schema';
+import { colors, radii } from '@/lib/theme';
+
+import { StepIntro } from './step-intro';
+import type { TaskFormControl } from './steps';
+
+const CATEGORIES: TaskCategory[] = ['inspection', 'light_check', 'sweeping', 'cleaning', 'other'];
+
+function CategoryField({ control }: { control: TaskFormControl }) {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name: 'category' });
+  return (
+    <Field label={t('taskEditor.basics.category')} error={fieldState.error?.message}>
+      <ChipGroup>
+        {CATEGORIES.map((category) => (
+          <Chip
+            key={category}
+            label={t(`common.category.${category}`)}
+            isSelected={category === field.value}
+            onPress={() => field.onChange(category)}
+          />
+        ))}
+      </ChipGroup>
+    </Field>
+  );
+}
+
+function PhotoCountField({ control }: { control: TaskFormControl }) {
+  const { t } = useTranslation();
+  const { value: count, onChange } = useController({ control, name: 'min_photos' }).field;
+  return (
+    <Row>
+      <Column gap="xs" isFlexible>
+        <Text variant="label">{t('taskEditor.basics.photos')}</Text>
+        <Text variant="metadata" color="textSecondary">
+          {t('taskEditor.basics.photosHint')}
+        </Text>
+      </Column>
+      <View style={styles.stepper}>
+        <IconButton
+          icon={MinusIcon}
+          label={t('taskEditor.basics.fewerPhotos')}
+          color="accent"
+          isDisabled={count === 0}
+          onPress={() => onChange(count - 1)}
+        />
+        <Text aria-live="polite" variant="cardTitle" isCentered style={styles.count}>
+          {count}
+        </Text>
+        <IconButton
+          icon={PlusIcon}
+          label={t('taskEditor.basics.morePhotos')}
+          color="accent"
+          isDisabled={count === TASK_LIMITS.photoCount}
+          onPress={() => onChange(count + 1)}
+        />
+      </View>
+    </Row>
+  );
+}
+
+export function BasicsStep({ control, isLocked }: { control: TaskFormControl; isLocked: boolean }) {
+  const { t } = useTranslation();
+  const typedNumbers = useWatch({ control, name: ['est_minutes', 'reward_yen'] });
+  const [minutes, rewardYen] = typedNumbers.map(parseTypedInteger);
+  const hourlyRate =
+    minutes && rewardYen
+      ? t('taskEditor.basics.hourlyRate', { amount: formatYen((rewardYen * 60) / minutes) })
+      : undefined;
+
+  return (
+    <>
+      <StepIntro title={t('taskEditor.basics.title')} subtitle={t('taskEditor.basics.subtitle')} />
+      {isLocked && (
+        <Banner
+          tone="info"
+          icon={LockIcon}
+          title={t('taskEditor.locked.title')}
+          message={t('taskEditor.locked.message')}
+        />
+      )}
+      <FormInput
+        control={control}
+        name="title"
+        label={t('taskEditor.basics.taskTitle')}
+        placeholder={t('taskEditor.basics.titleExample')}
+      />
+      <CategoryField control={control} />
+      <Row gap="md" style={styles.numbers}>
+        <Column isFlexible>
+          <FormInput
+            control={control}
+            name="est_minutes"
+            label={t('taskEditor.basics.minutes')}
+            keyboardType="number-pad"
+          />
+        </Column>
+        <Column isFlexible>
+          <FormInput
+            control={control}
+            name="reward_yen"
+            label={t('taskEditor.basics.reward')}
+            helper={hourlyRate}
+            keyboardType="number-pad"
+            isDisabled={isLocked}
+          />
+        </Column>
+      </Row>
+      <PhotoCountField control={control} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  numbers: { alignItems: 'flex-start' },
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.input,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.card,
+  },
+  count: { minWidth: 28 },
+});

@@ -1,0 +1,114 @@
+import { XIcon } from 'phosphor-react-native/src/icons/X';
+import { useNavigation } from '@react-navigation/native';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Footer } from '@/components/ui/footer';
+import { StepHeader } from '@/components/ui/header';
+import { IconButton } from '@/components/ui/icon-button';
+import { Row } from '@/components/ui/layout';
+import { ScrollBody } from '@/components/ui/screen';
+import { buildTaskFormSchema } from '@/lib/task-editor/schema';
+
+import { AvailabilityStep } from './availability-step';
+import { BasicsStep } from './basics-step';
+import { LocationStep } from './location-step';
+import { ManualStep } from './manual-step';
+import { PreviewFooter } from './preview-footer';
+import { PreviewStep } from './preview-step';
+import { EDITOR_STEPS, STEP_FIELDS, type TaskForm } from './steps';
+import { useEditorSteps } from './use-editor-steps';
+import type { useTaskSave } from './use-task-save';
+
+interface EditorStepsProps {
+  form: TaskForm;
+  isPrefilled: boolean;
+  saving: ReturnType<typeof useTaskSave>;
+}
+
+export function EditorSteps({ form, isPrefilled, saving }: EditorStepsProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { control } = form;
+  const { errors } = useFormState({ control });
+  const { step, stepNumber, previousStep, nextStep, canSkipToPreview, openStep } = useEditorSteps(
+    form,
+    isPrefilled,
+  );
+  const isLocked = saving.storedTask?.status === 'assigned';
+
+  function renderStep() {
+    if (!nextStep) {
+      const values = buildTaskFormSchema().parse(form.getValues());
+      const footer = (
+        <PreviewFooter
+          values={values}
+          storedTask={saving.storedTask}
+          pendingIntent={saving.pendingIntent}
+          error={saving.errorMessage}
+          onSave={saving.save}
+        />
+      );
+      return (
+        <ScrollBody footer={footer}>
+          <PreviewStep values={values} onOpenStep={openStep} />
+        </ScrollBody>
+      );
+    }
+
+    const hasErrors = STEP_FIELDS[step].some((name) => errors[name]);
+    const footer = (
+      <Footer hint={hasErrors ? t('taskEditor.fixErrors') : undefined}>
+        <Row>
+          {canSkipToPreview && nextStep !== 'preview' && (
+            <Button
+              variant="secondary"
+              label={t('taskEditor.skipToPreview')}
+              onPress={() => openStep('preview')}
+              style={styles.flexible}
+            />
+          )}
+          <Button
+            label={t('common.next')}
+            onPress={() => openStep(nextStep)}
+            style={styles.flexible}
+          />
+        </Row>
+      </Footer>
+    );
+    if (step === 'manual') return <ManualStep form={form} footer={footer} />;
+    return (
+      <ScrollBody footer={footer}>
+        {step === 'basics' && <BasicsStep control={control} isLocked={isLocked} />}
+        {step === 'location' && <LocationStep control={control} isLocked={isLocked} />}
+        {step === 'availability' && <AvailabilityStep control={control} />}
+      </ScrollBody>
+    );
+  }
+
+  // A save resets the form, which would discard anything typed while it runs.
+  return (
+    <View style={[styles.flexible, saving.pendingIntent && styles.inert]}>
+      <StepHeader
+        current={stepNumber}
+        total={EDITOR_STEPS.length}
+        onBack={previousStep && (() => openStep(previousStep))}
+        action={
+          previousStep && (
+            <IconButton icon={XIcon} label={t('common.close')} onPress={navigation.goBack} />
+          )
+        }
+      />
+      <View key={step} style={styles.flexible}>
+        {renderStep()}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  flexible: { flex: 1 },
+  inert: { pointerEvents: 'none' },
+});

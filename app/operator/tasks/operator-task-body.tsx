@@ -1,0 +1,73 @@
+import { KeyIcon } from 'phosphor-react-native/src/icons/Key';
+import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import { useTranslation } from 'react-i18next';
+
+import { CategoryBadge } from '@/components/tasks/category-badge';
+import { LocationMap } from '@/components/tasks/location-map';
+import { ManualPreview } from '@/components/tasks/manual-preview';
+import { Banner } from '@/components/ui/banner';
+import { Card, DividedCard } from '@/components/ui/card';
+import { DetailRow } from '@/components/ui/detail-row';
+import { IconText } from '@/components/ui/icon-text';
+import { Column, Row, Section } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import type { OperatorTask } from '@/lib/api/generated';
+import { formatDate, formatMinutes } from '@/lib/format/dates';
+import { formatYen } from '@/lib/format/numbers';
+
+import { AssignmentHistory } from './assignment-history';
+import { getDisplayStatus, TaskStatusBadge } from './task-status-badge';
+
+export function OperatorTaskBody({ task }: { task: OperatorTask }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Column>
+        <Row isWrapping>
+          <TaskStatusBadge task={task} />
+          <CategoryBadge category={task.category} />
+        </Row>
+        <Text role="heading" variant="pageTitle">
+          {task.title}
+        </Text>
+        {getDisplayStatus(task) === 'window_closed' && (
+          <Banner
+            tone="warning"
+            title={t('operatorTasks.view.windowClosedTitle')}
+            message={t('operatorTasks.view.windowClosedMessage')}
+          />
+        )}
+        <DividedCard>
+          <DetailRow label={t('operatorTasks.view.reward')} value={formatYen(task.reward_yen)} />
+          <DetailRow
+            label={t('operatorTasks.view.duration')}
+            value={formatMinutes(task.est_minutes)}
+          />
+          <DetailRow
+            label={t('taskEditor.basics.photos')}
+            value={t('operatorTasks.view.photoCount', { count: task.min_photos })}
+          />
+          <DetailRow
+            label={t('taskEditor.availability.from')}
+            value={formatDate(task.available_from, 'dateAndTime')}
+          />
+          <DetailRow
+            label={t('taskEditor.availability.until')}
+            value={formatDate(task.available_until, 'dateAndTime')}
+          />
+        </DividedCard>
+      </Column>
+      <Section title={t('operatorTasks.view.history')}>
+        <AssignmentHistory assignments={task.assignments} />
+      </Section>
+      <Section title={t('operatorTasks.view.location')}>
+        <Card>
+          <LocationMap position={task} />
+          <IconText icon={MapPinIcon} text={task.address} color="text" />
+          {task.access_notes && <IconText icon={KeyIcon} text={task.access_notes} />}
+        </Card>
+      </Section>
+      <ManualPreview steps={task.manual_steps} stepCount={task.manual_steps.length} />
+    </>
+  );
+}
