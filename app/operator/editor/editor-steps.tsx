@@ -1,5 +1,5 @@
-import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useNavigation } from '@react-navigation/native';
+import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -24,8 +24,8 @@ export function OperatorTaskBody({ task }: { task: OperatorTask }) {
     <>
       <Column>
         <Row isWrapping>
-          <TaskStatusBadge task={task} />
           <CategoryBadge category={task.category} />
+          <TaskStatusBadge task={task} />
         </Row>
         <Text role="heading" variant="pageTitle">
           {task.title}

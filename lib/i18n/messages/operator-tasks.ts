@@ -126,7 +126,7 @@ export const operatorTasks = defineMessages({
     },
     actionHint: {
       edit: '内容やマニュアル、期間を変更します。',
-      duplicate: 'この内容をもとに新しいタスクを作ります。',
+      duplicate: '同じ内容で新しく作成します。',
       publish: 'ワーカーのマップに表示します。',
       withdraw: '記録を残したまま募集をやめます。',
       delete: 'タスクを完全に削除します。',

@@ -137,7 +137,7 @@ export const taskEditor = defineMessages({
     },
     location: {
       title: '場所はどこですか？',
-      subtitle: 'ワーカーはピンを目指します。入口に合わせてください。',
+      subtitle: '建物の入口にピンを合わせてください。',
       address: '住所',
       addressExample: '例：東京都渋谷区恵比寿1-9-3',
       pin: 'ピンの位置',

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   createErrorResponse,
@@ -26,11 +26,14 @@ async function renderEditor(mode: 'edit' | 'duplicate', reply: object = buildOpe
 }
 
 async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByLabelText(name);
+  await act(async () => fireEvent.press(button));
 }
 
 async function typeText(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  const input = await screen.findByLabelText(label);
+  // The form validates asynchronously before it reports the change.
+  await act(async () => fireEvent.changeText(input, text));
 }
 
 async function advanceToStep(stepNumber: number) {
