@@ -11,6 +11,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { getServerNow } from '@/lib/api/server-clock';
 import { DAY_MS } from '@/lib/format/dates';
 import { buildWindow, parseDateTime, splitDateTime } from '@/lib/task-editor/values';
+import { spacing } from '@/lib/theme';
 
 import { StepIntro } from './step-intro';
 import type { TaskFormControl } from './steps';
@@ -28,7 +29,7 @@ function DateTimeFields({ bound, value, error, onChange }: DateTimeFieldsProps) 
   const { t } = useTranslation();
   const { date, time } = splitDateTime(value);
   return (
-    <Row gap="md" style={styles.fields}>
+    <Row gap="md" isWrapping style={styles.fields}>
       <Column style={styles.date}>
         <DateField
           mode="date"
@@ -102,7 +103,7 @@ export function AvailabilityStep({ control }: { control: TaskFormControl }) {
 }
 
 const styles = StyleSheet.create({
-  fields: { alignItems: 'flex-start' },
-  date: { flex: 3 },
-  time: { flex: 2 },
+  fields: { alignItems: 'flex-start', rowGap: spacing.md },
+  date: { flexGrow: 3, flexBasis: 200 },
+  time: { flexGrow: 1, flexBasis: 110 },
 });

@@ -12,6 +12,7 @@ import { Screen } from '@/components/ui/screen';
 import { SearchInput } from '@/components/ui/search-input';
 import { EmptyState } from '@/components/ui/states';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import type { OperatorTaskSummary } from '@/lib/api/generated';
 import { useOperatorTasksQuery } from '@/lib/api/operator-tasks';
 
 import { AttentionTiles } from './attention-tiles';
@@ -27,22 +28,23 @@ export function TasksScreen() {
   const queryClient = useQueryClient();
   const [segment, setSegment] = useState<StatusSegment>('all');
   const [typedText, setTypedText] = useState('');
-  const [sheetTaskId, setSheetTaskId] = useState<string | null>(null);
+  const [selectedTask, setSelectedTask] = useState<OperatorTaskSummary>();
   const searchText = useDebouncedValue(typedText.trim(), SEARCH_DELAY_MS);
   const query = useOperatorTasksQuery(segment === 'all' ? undefined : segment, searchText);
   const isFiltered = segment !== 'all' || searchText !== '';
-  const sheetTask = query.data?.pages
-    .flatMap((page) => page.items)
-    .find((task) => task.id === sheetTaskId);
+  // The sheet follows live updates, and stays open if its task leaves the filtered list.
+  const sheetTask =
+    query.data?.pages.flatMap((page) => page.items).find(({ id }) => id === selectedTask?.id) ??
+    selectedTask;
 
   function clearFilters() {
     setSegment('all');
     setTypedText('');
   }
 
-  function openActions(taskId: string) {
+  function openActions(task: OperatorTaskSummary) {
     Keyboard.dismiss();
-    setSheetTaskId(taskId);
+    setSelectedTask(task);
   }
 
   const empty = isFiltered ? (
@@ -81,11 +83,11 @@ export function TasksScreen() {
         header={!isFiltered && <AttentionTiles onFilter={setSegment} />}
         empty={empty}
         renderItem={(task) => (
-          <OperatorTaskCard task={task} onOpenActions={() => openActions(task.id)} />
+          <OperatorTaskCard task={task} onOpenActions={() => openActions(task)} />
         )}
         onRefresh={() => queryClient.invalidateQueries()}
       />
-      <TaskActionSheet task={sheetTask} onClose={() => setSheetTaskId(null)} />
+      <TaskActionSheet task={sheetTask} onClose={() => setSelectedTask(undefined)} />
     </Screen>
   );
 }

@@ -90,7 +90,7 @@ export const operatorTasks = defineMessages({
     search: 'タイトル・住所で検索',
     attention: {
       label: '{{label}}：{{total}}件',
-      reports: '報告の確認待ち',
+      reports: '未確認の報告',
       identity: '本人確認待ち',
       drafts: '下書き',
       windowClosed: '未実施で終了',
