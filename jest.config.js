@@ -27,4 +27,14 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+// These run against the real server and draw nothing, so one platform is enough.
+const integrationProject = {
+  ...createProject('ios'),
+  displayName: 'integration',
+  testMatch: ['**/*.integration.ts'],
+};
+
+module.exports = {
+  projects: [...['ios', 'android'].map(createProject), integrationProject],
+  testTimeout: 60_000,
+};

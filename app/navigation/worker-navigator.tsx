@@ -1,5 +1,4 @@
-import { ActiveTaskScreen } from '@/app/assignments/active-task-screen';
-import { AssignmentDetailScreen } from '@/app/assignments/assignment-detail-screen';
+import { AssignmentScreen } from '@/app/assignments/assignment-screen';
 import { CompletionReportScreen } from '@/app/assignments/completion-report-screen';
 import { BankAccountScreen } from '@/app/earnings/bank-account-screen';
 import { EarningsTotalsScreen } from '@/app/earnings/earnings-totals-screen';
@@ -37,9 +36,9 @@ export function WorkerNavigator() {
       <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
       <Stack.Screen name="IdUpload" component={IdUploadScreen} />
       <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
-      <Stack.Screen name="ActiveTask" component={ActiveTaskScreen} />
+      <Stack.Screen name="ActiveTask" component={AssignmentScreen} />
       <Stack.Screen name="CompletionReport" component={CompletionReportScreen} />
-      <Stack.Screen name="AssignmentDetail" component={AssignmentDetailScreen} />
+      <Stack.Screen name="AssignmentDetail" component={AssignmentScreen} />
       <Stack.Screen name="BankAccount" component={BankAccountScreen} />
       <Stack.Screen name="PayoutDetail" component={PayoutDetailScreen} />
       <Stack.Screen name="EarningsTotals" component={EarningsTotalsScreen} />

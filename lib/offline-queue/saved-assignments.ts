@@ -43,6 +43,13 @@ export class SavedAssignments {
       : undefined;
   }
 
+  hasAllImages(assignmentId: string): boolean {
+    const steps = this.records.getRecord(assignmentId)?.assignment.manual_steps;
+    return (
+      steps?.every(({ image_path: path }) => !path || this.getImageUri(assignmentId, path)) ?? false
+    );
+  }
+
   async removeAssignment(assignmentId: string): Promise<void> {
     const imageNames = Object.values(this.records.getRecord(assignmentId)?.imageNames ?? {});
     for (const name of imageNames) await this.photoFiles.deletePhoto(name);

@@ -93,7 +93,6 @@ export const assignments = defineMessages({
     },
     queue: {
       waiting: 'Waiting to send',
-      sending: 'Sending',
       refused: 'Not accepted',
       notSent: 'Not sent yet',
       openOnlineBy: 'Open the app online by {{time}}.',
@@ -251,7 +250,6 @@ export const assignments = defineMessages({
     },
     queue: {
       waiting: '送信待ち',
-      sending: '送信中',
       refused: '受付不可',
       notSent: 'まだ送信されていません',
       openOnlineBy: '{{time}}までに、電波のある場所でアプリを開いてください。',

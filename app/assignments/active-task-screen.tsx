@@ -1,3 +1,0 @@
-export function ActiveTaskScreen() {
-  return null;
-}

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { PhotoCapture } from '@/components/photos/photo-capture';
+import { Button } from '@/components/ui/button';
+import { Footer } from '@/components/ui/footer';
+import { Row } from '@/components/ui/layout';
+import type { AssignmentDetail } from '@/lib/api/generated';
+import { MAX_REPORT_PHOTOS } from '@/lib/assignments/report-rules';
+import { spacing } from '@/lib/theme';
+
+import { formatCount } from '../count-badge';
+import { useDraftEditor } from '../use-draft-editor';
+import { StartButton } from './start-button';
+
+/** Start is optional, so Report completion is offered before it too. */
+export function ActiveTaskFooter({ assignment }: { assignment: AssignmentDetail }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { draft, pickerId, addPhoto } = useDraftEditor(assignment.id);
+  const [isCameraOpen, setIsCameraOpen] = useState(false);
+  const isStarted = assignment.started_at !== null;
+  const remainingPhotoCount = MAX_REPORT_PHOTOS - draft.photoNames.length;
+  const progress = t('assignments.active.progress', {
+    steps: formatCount(draft.checkedSteps.length, assignment.manual_steps.length),
+    photos: formatCount(draft.photoNames.length, assignment.min_photos),
+  });
+
+  return (
+    <Footer hint={isStarted ? progress : t('assignments.active.startHint')}>
+      <Row isWrapping style={styles.buttons}>
+        {!isStarted && <StartButton assignment={assignment} style={styles.button} />}
+        {isStarted && remainingPhotoCount > 0 && (
+          <Button
+            variant="secondary"
+            icon={CameraIcon}
+            label={t('assignments.active.takePhoto')}
+            onPress={() => setIsCameraOpen(true)}
+            style={styles.button}
+          />
+        )}
+        <Button
+          variant={isStarted ? 'primary' : 'secondary'}
+          label={t('assignments.active.report')}
+          onPress={() => navigation.navigate('CompletionReport', { assignmentId: assignment.id })}
+          style={styles.button}
+        />
+      </Row>
+      <PhotoCapture
+        pickerId={`${pickerId}:footer`}
+        isOpen={isCameraOpen}
+        maxCount={remainingPhotoCount}
+        onPhoto={addPhoto}
+        onClose={() => setIsCameraOpen(false)}
+      />
+    </Footer>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { rowGap: spacing.sm },
+  button: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,51 @@
+import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
+import { useTranslation } from 'react-i18next';
+
+import { SupportLink } from '@/components/support/support-link';
+import { IconText } from '@/components/ui/icon-text';
+import { Column } from '@/components/ui/layout';
+import { OfflineBanner } from '@/components/ui/offline-banner';
+import { ScrollBody } from '@/components/ui/screen';
+import type { AssignmentDetail } from '@/lib/api/generated';
+import { formatDate } from '@/lib/format/dates';
+
+import { AssignmentHeading } from '../assignment-heading';
+import { DraftPhotos } from '../draft-photos';
+import { ActiveTaskFooter } from './active-task-footer';
+import { AddressCard } from './address-card';
+import { CancelButton } from './cancel-button';
+import { Countdown } from './countdown';
+import { ManualTimeline } from './manual-timeline';
+import { OfflineCopyStatus } from './offline-copy-status';
+
+export function ActiveTask({ assignment }: { assignment: AssignmentDetail }) {
+  const { t } = useTranslation();
+  return (
+    <ScrollBody footer={<ActiveTaskFooter assignment={assignment} />}>
+      <Column gap="lg">
+        <OfflineBanner message={t('assignments.active.offline')} />
+        <AssignmentHeading assignment={assignment}>
+          {assignment.started_at && (
+            <IconText
+              icon={PlayIcon}
+              text={t('assignments.active.startedAt', {
+                time: formatDate(assignment.started_at, 'time'),
+              })}
+            />
+          )}
+        </AssignmentHeading>
+        <Column>
+          <Countdown deadline={assignment.deadline_at} />
+          <AddressCard assignment={assignment} />
+          <OfflineCopyStatus assignmentId={assignment.id} />
+        </Column>
+      </Column>
+      <ManualTimeline assignment={assignment} />
+      <DraftPhotos assignment={assignment} />
+      <Column gap="xs">
+        <SupportLink />
+        <CancelButton assignment={assignment} />
+      </Column>
+    </ScrollBody>
+  );
+}

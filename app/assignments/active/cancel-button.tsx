@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { Dialog } from '@/components/ui/dialog';
+import type { AssignmentDetail } from '@/lib/api/generated';
+import { useApiMutation } from '@/lib/api/use-api-mutation';
+import { useOfflineStore } from '@/lib/offline-queue/hooks';
+import { getPhotoErrorMessage } from '@/lib/photos/error-message';
+import { showToast } from '@/lib/toast-store';
+
+import { useOpenMyTasks } from '../use-open-my-tasks';
+
+export function CancelButton({ assignment }: { assignment: AssignmentDetail }) {
+  const { t } = useTranslation();
+  const { queue } = useOfflineStore();
+  const openMyTasks = useOpenMyTasks();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const cancellation = useApiMutation({
+    mutationFn: () => queue.enqueueCancellation(assignment),
+    onSuccess() {
+      showToast({ message: t('assignments.active.cancelled') });
+      openMyTasks('closed');
+    },
+  });
+
+  return (
+    <>
+      <Button
+        variant="dangerText"
+        label={t('assignments.active.cancel')}
+        onPress={() => setIsConfirming(true)}
+      />
+      <Dialog
+        isOpen={isConfirming}
+        isDestructive
+        title={t('assignments.active.cancelDialog.title')}
+        message={t('assignments.active.cancelDialog.message')}
+        confirmLabel={t('assignments.active.cancelDialog.confirm')}
+        cancelLabel={t('assignments.active.cancelDialog.cancel')}
+        isPending={cancellation.isPending}
+        error={cancellation.error ? getPhotoErrorMessage(cancellation.error) : undefined}
+        onConfirm={cancellation.mutate}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

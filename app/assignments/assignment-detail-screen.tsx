@@ -1,3 +1,0 @@
-export function AssignmentDetailScreen() {
-  return null;
-}

@@ -1,0 +1,9 @@
+import { useHasPassed } from '@/hooks/use-has-passed';
+import type { AssignmentDetail } from '@/lib/api/generated';
+import { applyLocalState } from '@/lib/assignments/local-state';
+import { useQueuedActions } from '@/lib/offline-queue/hooks';
+
+/** Returns the assignment with this device's queued actions and clock applied. */
+export function useLocalAssignment(assignment: AssignmentDetail): AssignmentDetail {
+  return applyLocalState(assignment, useQueuedActions(), useHasPassed(assignment.deadline_at));
+}
