@@ -8,9 +8,8 @@ from uuid import UUID
 
 from fastapi import Depends, Query
 from pydantic import TypeAdapter
-from sqlalchemy import Row, Select, tuple_
+from sqlalchemy import Row, Select, SQLColumnExpression, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import QueryableAttribute
 
 from tsuide.errors import InvalidFieldError
 from tsuide.schemas import Instant, ResponseModel
@@ -62,8 +61,8 @@ async def fetch_page(
     query: Select[*tuple[Any, ...]],
     page_request: PageRequest,
     *,
-    sort_time: QueryableAttribute[Any],
-    sort_id: QueryableAttribute[UUID],
+    sort_time: SQLColumnExpression[Any],
+    sort_id: SQLColumnExpression[UUID],
     newest_first: bool,
 ) -> tuple[list[Row[*tuple[Any, ...]]], str | None]:
     """Return one page of rows and the next cursor. Each row ends with the two sort columns."""

@@ -53,7 +53,7 @@ class PayoutSettings(BaseSettings):
     payout_provider_url: HttpUrl
     payout_provider_key: Secret
     # The provider's limit is 100 live and 25 in test mode; the rest is left for other processes.
-    payout_requests_per_second: float = Field(default=80, gt=0, le=90)
+    payout_requests_per_second: float = Field(default=80, gt=0, le=80)
     payout_retry_delay_seconds: float = Field(default=0.5, ge=0)
 
 

@@ -95,9 +95,3 @@ def index_earnings() -> None:
         postgresql_include=["status", "amount_yen"],
         postgresql_where=sa.text("paid_at IS NULL"),
     )
-    op.create_index(
-        "ix_earnings_unpaid_age",
-        "earnings",
-        ["created_at", "id"],
-        postgresql_where=sa.text("paid_at IS NULL"),
-    )

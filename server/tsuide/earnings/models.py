@@ -34,9 +34,6 @@ class Earning(Base):
             postgresql_include=["status", "amount_yen"],
             postgresql_where=text("paid_at IS NULL"),
         ),
-        Index(
-            "ix_earnings_unpaid_age", "created_at", "id", postgresql_where=text("paid_at IS NULL")
-        ),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)

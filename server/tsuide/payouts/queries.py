@@ -3,9 +3,8 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import exists, func, select, tuple_
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased
 
 from tsuide.earnings.models import IS_UNPAID, Earning
 from tsuide.earnings.queries import fetch_payout_earnings
@@ -29,8 +28,21 @@ from tsuide.payouts.schemas import (
 )
 from tsuide.users.models import User
 
-# For an outer join, in which a worker may have no account row.
+UNPAID_TOTALS = (
+    select(
+        Earning.worker_id,
+        func.sum(Earning.amount_yen).label("unpaid_yen"),
+        func.min(Earning.created_at).label("waiting_since"),
+    )
+    .where(IS_UNPAID)
+    .group_by(Earning.worker_id)
+    .subquery()
+)
+UNPAID_WORKERS = UNPAID_TOTALS.outerjoin(
+    PayoutAccount, PayoutAccount.user_id == UNPAID_TOTALS.c.worker_id
+)
 ACCOUNT_STATUS = func.coalesce(PayoutAccount.status, PayoutAccountStatus.NONE)
+IS_ENABLED = ACCOUNT_STATUS == PayoutAccountStatus.ENABLED
 
 
 async def fetch_payouts_page(
@@ -60,20 +72,13 @@ async def fetch_payout_detail(
 async def fetch_payout_preview(
     session: AsyncSession, now: datetime, balance_yen: int | None
 ) -> PayoutPreview:
-    workers = (
-        select(Earning.worker_id, func.sum(Earning.amount_yen).label("unpaid_yen"))
-        .where(IS_UNPAID)
-        .group_by(Earning.worker_id)
-        .subquery()
-    )
-    is_due = ACCOUNT_STATUS == PayoutAccountStatus.ENABLED
     totals = await session.execute(
         select(
-            func.sum(workers.c.unpaid_yen).filter(is_due),
-            func.count().filter(is_due),
-            func.sum(workers.c.unpaid_yen).filter(~is_due),
-            func.count().filter(~is_due),
-        ).outerjoin_from(workers, PayoutAccount, PayoutAccount.user_id == workers.c.worker_id)
+            func.sum(UNPAID_TOTALS.c.unpaid_yen).filter(IS_ENABLED),
+            func.count().filter(IS_ENABLED),
+            func.sum(UNPAID_TOTALS.c.unpaid_yen).filter(~IS_ENABLED),
+            func.count().filter(~IS_ENABLED),
+        ).select_from(UNPAID_WORKERS)
     )
     due_yen, due_worker_count, waiting_yen, waiting_worker_count = totals.one()
 
@@ -99,34 +104,26 @@ async def fetch_payout_preview(
 async def fetch_waiting_workers_page(
     session: AsyncSession, page_request: PageRequest
 ) -> Page[WaitingWorker]:
-    """Page through each worker's oldest unpaid earning, so that one page sums only its workers."""
-    other = aliased(Earning)
-    is_unpaid_for_same_worker = (other.worker_id == Earning.worker_id) & other.paid_at.is_(None)
-    is_older = tuple_(other.created_at, other.id) < tuple_(Earning.created_at, Earning.id)
-    unpaid_yen = select(func.sum(other.amount_yen)).where(is_unpaid_for_same_worker)
+    # As subqueries, the user columns are read for the rows of one page only.
+    is_worker = User.id == UNPAID_TOTALS.c.worker_id
     query = (
         select(
-            User.id,
-            User.full_name,
-            User.email,
+            UNPAID_TOTALS.c.worker_id.label("id"),
+            UNPAID_TOTALS.c.unpaid_yen,
+            UNPAID_TOTALS.c.waiting_since,
             ACCOUNT_STATUS.label("account_status"),
-            unpaid_yen.scalar_subquery().label("unpaid_yen"),
-            Earning.created_at.label("waiting_since"),
+            select(User.full_name).where(is_worker).label("full_name"),
+            select(User.email).where(is_worker).label("email"),
         )
-        .join(User, User.id == Earning.worker_id)
-        .outerjoin(PayoutAccount, PayoutAccount.user_id == Earning.worker_id)
-        .where(
-            IS_UNPAID,
-            ACCOUNT_STATUS != PayoutAccountStatus.ENABLED,
-            ~exists().where(is_unpaid_for_same_worker, is_older),
-        )
+        .select_from(UNPAID_WORKERS)
+        .where(~IS_ENABLED)
     )
     rows, next_cursor = await fetch_page(
         session,
         query,
         page_request,
-        sort_time=Earning.created_at,
-        sort_id=Earning.id,
+        sort_time=UNPAID_TOTALS.c.waiting_since,
+        sort_id=UNPAID_TOTALS.c.worker_id,
         newest_first=False,
     )
     return Page(items=[WaitingWorker.model_validate(row) for row in rows], next_cursor=next_cursor)

@@ -1,6 +1,10 @@
 import asyncio
 import time
 
+# Requests that a busy event loop delayed may catch up by this much, which keeps the average rate
+# and bounds any one second to 110% of it, plus two requests.
+MAX_CATCH_UP_SECONDS = 0.1
+
 
 class RequestRateLimiter:
     """Spaces requests evenly, in order of arrival."""
@@ -13,8 +17,7 @@ class RequestRateLimiter:
     async def acquire_permit(self) -> None:
         async with self._lock:
             await asyncio.sleep(self._next_request_time - time.monotonic())
-            # Counting from the planned time keeps timer overshoot from lowering the rate.
-            # The lower bound limits the burst after an idle period or a stall to two requests.
             self._next_request_time = max(
-                self._next_request_time + self._interval_seconds, time.monotonic()
+                self._next_request_time + self._interval_seconds,
+                time.monotonic() - MAX_CATCH_UP_SECONDS,
             )

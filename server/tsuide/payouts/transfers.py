@@ -69,7 +69,7 @@ async def pay_worker(
 
 
 async def list_unpaid_payouts(resources: Resources, worker_id: UUID) -> Sequence[Payout]:
-    async with resources.session_factory() as session:
+    async with resources.session_factory.begin() as session:
         payouts = await session.scalars(
             select(Payout)
             .where(Payout.worker_id == worker_id, Payout.status != PayoutStatus.PAID)
@@ -101,13 +101,20 @@ async def record_transfer(
 ) -> None:
     now = resources.clock.get_current_time()
     async with resources.session_factory.begin() as session:
-        payout = await session.get_one(Payout, payout_id, with_for_update=True)
-        if payout.status == PayoutStatus.PAID:
+        result = await session.execute(
+            update(Payout)
+            .where(Payout.id == payout_id, Payout.status != PayoutStatus.PAID)
+            .values(
+                status=PayoutStatus.PAID,
+                provider_transfer_id=transfer_id,
+                paid_at=now,
+                retryable_at=None,
+            )
+            .returning(Payout.worker_id, Payout.amount_yen)
+        )
+        payout = result.one_or_none()
+        if payout is None:
             return
-        payout.status = PayoutStatus.PAID
-        payout.provider_transfer_id = transfer_id
-        payout.paid_at = now
-        payout.retryable_at = None
         await mark_earnings_paid(session, payout_id, now)
         await publish_event(
             session,
