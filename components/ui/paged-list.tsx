@@ -3,6 +3,7 @@ import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsOnline } from '@/lib/api/connectivity';
 import { colors, readableColumn, spacing } from '@/lib/theme';
@@ -31,6 +32,7 @@ export function PagedList<Item extends { id: string }>({
   onRefresh,
 }: PagedListProps<Item>) {
   const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
   const isOnline = useIsOnline();
   const isStale = query.data !== undefined && (!isOnline || query.isRefetchError);
 
@@ -61,7 +63,7 @@ export function PagedList<Item extends { id: string }>({
       }
       ListEmptyComponent={<QueryContent query={query}>{() => empty}</QueryContent>}
       ListFooterComponent={
-        <View style={styles.item}>
+        <View style={[styles.item, { paddingBottom: bottom }]}>
           {query.isFetchingNextPage && (
             <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />
           )}
