@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { Dialog } from '@/components/ui/dialog';
+import { Column } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { useIsOnline } from '@/lib/api/connectivity';
+import { getErrorMessage } from '@/lib/api/errors';
+import type { PayoutPreview } from '@/lib/api/generated';
+import { useStartPayoutBatchMutation } from '@/lib/api/payout-batches';
+import { formatYen } from '@/lib/format/numbers';
+
+import { BalanceWarning } from './payout-overview';
+
+interface RunBatchButtonProps {
+  preview: PayoutPreview;
+  isBatchRunning: boolean;
+}
+
+function getDisabledReason({ preview, isBatchRunning }: RunBatchButtonProps, isOnline: boolean) {
+  if (!isOnline) return 'offline';
+  if (isBatchRunning) return 'running';
+  return preview.due_yen === 0 ? 'nothingDue' : null;
+}
+
+export function RunBatchButton(props: RunBatchButtonProps) {
+  const { preview } = props;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const start = useStartPayoutBatchMutation();
+  const disabledReason = getDisabledReason(props, useIsOnline());
+
+  function openConfirmation() {
+    start.reset();
+    setIsConfirming(true);
+  }
+
+  function startBatch() {
+    start.mutate(undefined, {
+      onSuccess(batch) {
+        setIsConfirming(false);
+        navigation.navigate('PayoutBatch', { batchId: batch.id });
+      },
+    });
+  }
+
+  return (
+    <Column gap="sm">
+      {disabledReason && (
+        <Text variant="metadata" color="textSecondary" isCentered>
+          {t(`payouts.run.disabled.${disabledReason}`)}
+        </Text>
+      )}
+      <Button
+        label={t('payouts.run.action')}
+        isDisabled={disabledReason !== null}
+        onPress={openConfirmation}
+      />
+      <Dialog
+        isOpen={isConfirming}
+        title={t('payouts.run.title', { amount: formatYen(preview.due_yen) })}
+        message={t('payouts.run.message', { count: preview.due_worker_count })}
+        confirmLabel={t('payouts.run.confirm')}
+        isPending={start.isPending}
+        error={start.error ? getErrorMessage(start.error) : undefined}
+        onConfirm={startBatch}
+        onClose={() => setIsConfirming(false)}
+      >
+        <BalanceWarning preview={preview} />
+      </Dialog>
+    </Column>
+  );
+}
