@@ -28,7 +28,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
   useEffect(() => {
     if (!savedMe) return;
     showToast({ tone: 'success', message: t('accounts.profile.saved') });
-    if (savedMe.identity_status === 'superseded') navigation.replace('IdUpload');
+    if (savedMe.identity_status === 'superseded') navigation.popTo('IdUpload');
     else navigation.goBack();
   }, [savedMe, navigation, t]);
 
