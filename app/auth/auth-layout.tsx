@@ -22,7 +22,7 @@ interface AuthLayoutProps {
 export function AuthLayout({ title, subtitle, error, alternative, children }: AuthLayoutProps) {
   return (
     <Screen>
-      <Header action={<SupportLink />} />
+      <Header action={<SupportLink isIconOnly />} />
       <ScrollBody>
         <Column gap="sm">
           <Text role="heading" variant="pageTitle">

@@ -79,6 +79,13 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
 }
 
 const styles = StyleSheet.create({
-  introduction: { flexGrow: 1, justifyContent: 'center', gap: spacing.xxl },
+  introduction: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: 420,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    gap: spacing.xl,
+  },
   benefit: { flex: 1 },
 });

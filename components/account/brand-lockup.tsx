@@ -4,23 +4,22 @@ import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { colors } from '@/lib/theme';
 
-/** The app's mark and name. */
+/** The app's mark, as drawn in assets/mark.svg, and its name. */
 export function BrandLockup() {
   return (
     <Row>
-      <Svg aria-hidden width={36} height={36} viewBox="0 0 36 36">
-        <Rect width={36} height={36} rx={10} fill={colors.accent} />
+      <Svg aria-hidden width={40} height={40} viewBox="0 0 100 100">
+        <Rect width={100} height={100} rx={26} fill={colors.accent} />
         <Path
-          d="M18 30c-3.5-4-9-8.5-9-14.5a9 9 0 0 1 18 0c0 6-5.5 10.5-9 14.5z"
+          d="M50 82C40 71 25 58 25 42a25 25 0 0 1 50 0c0 16-15 29-25 40z"
           fill={colors.onAccent}
         />
         <Path
-          d="M14 15.8l3 3 5.2-5.8"
+          d="M37 39c9-4 27-7 26 3-.6 6-8 9.5-16 10"
           fill="none"
           stroke={colors.accent}
-          strokeWidth={2.4}
+          strokeWidth={6.5}
           strokeLinecap="round"
-          strokeLinejoin="round"
         />
       </Svg>
       <Text variant="pageTitle">Tsuide</Text>

@@ -220,7 +220,7 @@ export const accounts = defineMessages({
     },
     signUp: {
       title: 'アカウントを作成',
-      subtitle: '登録は無料。プロフィールと本人確認が済めば、すぐに働けます。',
+      subtitle: '本人確認が済めば、すぐに働けます。',
       action: '新規登録',
       hasAccount: '登録済みの方は',
       consent: '登録すると、以下に同意したものとみなされます。',
