@@ -16,6 +16,9 @@ import { useLiveConnection } from '@/lib/live/use-live-connection';
 import { accountScreens } from './account-screens';
 import { Stack, STACK_SCREEN_OPTIONS } from './stack';
 import { WorkerTabs } from './worker-tabs';
+import { useWorkerTabBadges } from '@/lib/live/tab-badges';
+import { useAccountBanners } from '@/lib/live/use-account-banners';
+import { useDeadlineBanners } from '@/lib/live/use-deadline-banners';
 
 /** Onboarding resumes at the first step that the worker has not finished. */
 function getInitialRouteName(me: Me) {
@@ -27,6 +30,10 @@ export function WorkerNavigator() {
   const me = useMe();
   useOfflineSync();
   useLiveConnection();
+  useAccountBanners();
+  useDeadlineBanners();
+  // Records what has been seen during onboarding too, before the tabs are mounted.
+  useWorkerTabBadges();
   return (
     <Stack.Navigator
       initialRouteName={getInitialRouteName(me)}

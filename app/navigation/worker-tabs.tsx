@@ -4,22 +4,38 @@ import { MyTasksScreen } from '@/app/assignments/my-tasks-screen';
 import { EarningsScreen } from '@/app/earnings/earnings-screen';
 import { MapScreen } from '@/app/map/map-screen';
 import { SettingsScreen } from '@/app/settings/settings-screen';
-import type { WorkerTabParams } from '@/lib/navigation/routes';
+import type { ScreenProps, WorkerTabParams } from '@/lib/navigation/routes';
 
 import { TabBar } from './tab-bar';
+import { getFocusedRouteNameFromRoute, useIsFocused } from '@react-navigation/native';
+import { useWorkerTabBadges } from '@/lib/live/tab-badges';
 
 const Tabs = createBottomTabNavigator<WorkerTabParams>();
 
-export function WorkerTabs() {
+export function WorkerTabs({ route }: ScreenProps<'WorkerTabs'>) {
+  const isFocused = useIsFocused();
+  const badges = useWorkerTabBadges(isFocused ? getFocusedRouteNameFromRoute(route) : undefined);
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen name="Map" component={MapScreen} />
-      <Tabs.Screen name="MyTasks" component={MyTasksScreen} />
-      <Tabs.Screen name="Earnings" component={EarningsScreen} />
-      <Tabs.Screen name="Settings" component={SettingsScreen} />
+      <Tabs.Screen
+        name="MyTasks"
+        component={MyTasksScreen}
+        options={{ tabBarBadge: badges.MyTasks }}
+      />
+      <Tabs.Screen
+        name="Earnings"
+        component={EarningsScreen}
+        options={{ tabBarBadge: badges.Earnings }}
+      />
+      <Tabs.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={{ tabBarBadge: badges.Settings }}
+      />
     </Tabs.Navigator>
   );
 }

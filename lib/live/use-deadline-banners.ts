@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useRef } from 'react';
+
+import { useActiveAssignments } from '@/lib/api/assignments';
+import { useMe } from '@/lib/api/me';
+import { getServerNow } from '@/lib/api/server-clock';
+import { formatMinutes, HOUR_MS, MINUTE_MS } from '@/lib/format/dates';
+import { i18n } from '@/lib/i18n';
+import { showToast } from '@/lib/toast-store';
+
+const CHECK_INTERVAL_MS = 30_000;
+const THRESHOLDS = [
+  { remainingMs: HOUR_MS, tone: 'danger' },
+  { remainingMs: 3 * HOUR_MS, tone: 'warning' },
+] as const;
+
+/** Warns once a launch for each assignment and threshold, if the worker's preference is on. */
+export function useDeadlineBanners(): void {
+  const isEnabled = useMe().notifications_enabled;
+  const assignments = useActiveAssignments();
+  const navigation = useNavigation();
+  const shownKeys = useRef(new Set<string>());
+
+  // Shows one banner a call, nearest deadline first: a second would replace it.
+  const showNextBanner = useEffectEvent(() => {
+    if (!isEnabled || !focusManager.isFocused()) return;
+    for (const { id, title, deadline_at } of assignments) {
+      const remainingMs = Date.parse(deadline_at) - getServerNow();
+      const threshold = THRESHOLDS.find((item) => remainingMs <= item.remainingMs);
+      const key = `${id}/${threshold?.tone}`;
+      if (!threshold || remainingMs <= 0 || shownKeys.current.has(key)) continue;
+      shownKeys.current.add(key);
+      const duration = formatMinutes(Math.max(1, Math.floor(remainingMs / MINUTE_MS)));
+      return showToast({
+        tone: threshold.tone,
+        message: i18n.t('live.deadlineNear', { title, duration }),
+        onPress: () => navigation.navigate('ActiveTask', { assignmentId: id }),
+      });
+    }
+  });
+
+  const hasAssignments = assignments.length > 0;
+  useEffect(() => {
+    if (!hasAssignments) return;
+    showNextBanner();
+    const timer = setInterval(() => showNextBanner(), CHECK_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [hasAssignments]);
+}
