@@ -16,6 +16,14 @@
       #root {
         display: flex;
       }
+      /* A phone draws neither the browser's focus ring nor react-native-web's teal switch thumb. */
+      input,
+      textarea {
+        outline: none;
+      }
+      div:has(+ input[role='switch']) {
+        background-color: #fff !important;
+      }
     </style>
   </head>
   <body>
