@@ -1,3 +1,5 @@
+import type { Route } from '@playwright/test';
+
 import { expect, test } from '@/tests/e2e/support/fixtures';
 import { addPhoto } from '@/tests/e2e/support/photos';
 import { TaskEditorPage } from '@/tests/e2e/support/task-editor';
@@ -79,6 +81,34 @@ test('operator home without content', async ({ backend, openApp, t }) => {
   await selectSegment('draft');
   await page.getByText(t('errors.network')).waitFor();
   await captureScreen(page, 'operator-home-offline');
+});
+
+test('task view without content', async ({ backend, openApp, t }) => {
+  const task = await backend.publishTask({ title: TITLE });
+  const taskUrl = `**/operator/tasks/${task.id}`;
+  const page = await openApp(await backend.signInOperator());
+  const retryButton = page.getByRole('button', { name: t('common.retry') });
+
+  const heldRoute = new Promise<Route>((resolve) => void page.route(taskUrl, resolve));
+  await page.getByRole('button', { name: new RegExp(`^${TITLE},`) }).click();
+  await page.getByRole('progressbar').waitFor();
+  await captureScreen(page, 'operator-task-loading');
+  await page.route(taskUrl, (route) =>
+    route.fulfill({ status: 500, json: { code: 'internal_error' } }),
+  );
+  await (await heldRoute).fulfill({ status: 500, json: { code: 'internal_error' } });
+  await retryButton.waitFor();
+  await captureScreen(page, 'operator-task-error');
+  await page.unroute(taskUrl);
+  await retryButton.click();
+  await page.getByText(t('operatorTasks.view.noHistory')).waitFor();
+  await page.context().setOffline(true);
+  await page.getByText(t('common.offline.title')).last().waitFor();
+  await captureScreen(page, 'operator-task-offline');
+  await backend.callApi(await backend.signInOperator(), `DELETE /operator/tasks/${task.id}`);
+  await page.context().setOffline(false);
+  await page.getByText(t('operatorTasks.view.deletedTitle')).waitFor();
+  await captureScreen(page, 'operator-task-deleted');
 });
 
 test('task editor', async ({ backend, openApp, t }) => {
