@@ -10,15 +10,15 @@ import { DeleteAccountScreen } from '@/app/settings/delete-account-screen';
 import { EditProfileScreen } from '@/app/settings/edit-profile-screen';
 import type { Me } from '@/lib/api/generated';
 import { useMe } from '@/lib/api/me';
-import { useOfflineSync } from '@/lib/offline-queue/use-offline-sync';
+import { useWorkerTabBadges } from '@/lib/live/tab-badges';
+import { useAccountBanners } from '@/lib/live/use-account-banners';
+import { useDeadlineBanners } from '@/lib/live/use-deadline-banners';
 import { useLiveConnection } from '@/lib/live/use-live-connection';
+import { useOfflineSync } from '@/lib/offline-queue/use-offline-sync';
 
 import { accountScreens } from './account-screens';
 import { Stack, STACK_SCREEN_OPTIONS } from './stack';
 import { WorkerTabs } from './worker-tabs';
-import { useWorkerTabBadges } from '@/lib/live/tab-badges';
-import { useAccountBanners } from '@/lib/live/use-account-banners';
-import { useDeadlineBanners } from '@/lib/live/use-deadline-banners';
 
 /** Onboarding resumes at the first step that the worker has not finished. */
 function getInitialRouteName(me: Me) {

@@ -1,14 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { getFocusedRouteNameFromRoute, useIsFocused } from '@react-navigation/native';
 
 import { MyTasksScreen } from '@/app/assignments/my-tasks-screen';
 import { EarningsScreen } from '@/app/earnings/earnings-screen';
 import { MapScreen } from '@/app/map/map-screen';
 import { SettingsScreen } from '@/app/settings/settings-screen';
+import { useWorkerTabBadges } from '@/lib/live/tab-badges';
 import type { ScreenProps, WorkerTabParams } from '@/lib/navigation/routes';
 
 import { TabBar } from './tab-bar';
-import { getFocusedRouteNameFromRoute, useIsFocused } from '@react-navigation/native';
-import { useWorkerTabBadges } from '@/lib/live/tab-badges';
 
 const Tabs = createBottomTabNavigator<WorkerTabParams>();
 

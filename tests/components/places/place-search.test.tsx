@@ -3,8 +3,8 @@ import { Text } from 'react-native';
 
 import { PlaceSearchModal } from '@/components/places/place-search-modal';
 import { PlaceSuggestions } from '@/components/places/place-suggestions';
-import type { PlaceResponse } from '@/lib/api/generated';
 import { getErrorMessage, ApiError } from '@/lib/api/errors';
+import type { PlaceResponse } from '@/lib/api/generated';
 import { fakeApi, neverRespond } from '@/tests/support/fake-api';
 import { renderComponent } from '@/tests/support/render';
 
