@@ -14,30 +14,19 @@ export function IdUploadScreen({ navigation }: ScreenProps<'IdUpload'>) {
   const { identity_status: status } = useMe();
   // As the first route, the screen is replaced; otherwise the stack returns to the tabs.
   const openMap = () => navigation.popTo('WorkerTabs', { screen: 'Map' });
+  const isSubmitted = status === 'pending' || status === 'approved';
+  const laterButton = !isSubmitted && (
+    <Button label={t('onboarding.identity.later')} variant="text" isCompact onPress={openMap} />
+  );
 
   return (
     <Screen>
       {status === null ? (
-        <StepHeader
-          current={3}
-          total={3}
-          action={
-            <Button
-              label={t('onboarding.identity.later')}
-              variant="text"
-              isCompact
-              onPress={openMap}
-            />
-          }
-        />
+        <StepHeader current={3} total={3} action={laterButton} />
       ) : (
-        <Header title={t('onboarding.identity.header')} />
+        <Header title={t('onboarding.identity.header')} action={laterButton} />
       )}
-      {status === 'pending' || status === 'approved' ? (
-        <IdentityStatus status={status} onFindTasks={openMap} />
-      ) : (
-        <IdentityForm />
-      )}
+      {isSubmitted ? <IdentityStatus status={status} onFindTasks={openMap} /> : <IdentityForm />}
     </Screen>
   );
 }

@@ -28,15 +28,13 @@ export function useIdentityDraft(userId: string) {
   useEffect(() => {
     const keepIfExists = (name?: string) =>
       name && photoFiles.getPhotoSize(name) ? name : undefined;
-    void storedDraft
-      .read()
-      .then((stored) =>
-        setDraft({
-          docType: stored?.docType,
-          front: keepIfExists(stored?.front),
-          back: keepIfExists(stored?.back),
-        }),
-      );
+    void storedDraft.read().then((stored) =>
+      setDraft({
+        docType: stored?.docType,
+        front: keepIfExists(stored?.front),
+        back: keepIfExists(stored?.back),
+      }),
+    );
   }, [photoFiles, storedDraft]);
 
   function deletePhotosExcept(nextDraft: IdentityDraft) {

@@ -14,7 +14,13 @@ export function FramingGuide({ aspectRatio, hint }: FramingGuideProps) {
   return (
     <View style={styles.overlay}>
       <View style={[styles.outline, { aspectRatio }]} />
-      <Text variant="label" color="onAccent" isCentered maxFontSizeMultiplier={1.4}>
+      <Text
+        variant="label"
+        color="onAccent"
+        isCentered
+        maxFontSizeMultiplier={1.4}
+        style={styles.hint}
+      >
         {hint}
       </Text>
     </View>
@@ -26,10 +32,11 @@ const styles = StyleSheet.create({
     ...StyleSheet.absoluteFill,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.lg,
     padding: spacing.xl,
     pointerEvents: 'none',
   },
+  // Out of the flow, so that the outline is at the centre of the photo.
+  hint: { position: 'absolute', left: spacing.xl, right: spacing.xl, bottom: spacing.lg },
   outline: {
     width: '100%',
     maxWidth: 480,

@@ -45,6 +45,7 @@ function PhotoPager({
   const { width } = useWindowDimensions();
   const scrollRef = useRef<ScrollView>(null);
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
+  const [pageHeight, setPageHeight] = useState(0);
   const [zoomedIndex, setZoomedIndex] = useState<number | null>(null);
   const formatPosition = (index: number) =>
     t('photos.position', { number: index + 1, total: uris.length });
@@ -69,10 +70,15 @@ function PhotoPager({
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}
         onScroll={handleScroll}
+        onLayout={(event) => setPageHeight(event.nativeEvent.layout.height)}
         onContentSizeChange={() => showPhoto(currentIndex)}
       >
         {uris.map((uri, index) => (
-          <View key={index} aria-hidden={index !== currentIndex} style={{ width }}>
+          <View
+            key={index}
+            aria-hidden={index !== currentIndex}
+            style={{ width, height: pageHeight }}
+          >
             {/* Only neighbours are mounted, which bounds the memory of full-size images. */}
             {Math.abs(index - currentIndex) <= 1 && (
               <ZoomablePhoto

@@ -63,7 +63,7 @@ export const identityReview = defineMessages({
   ja: {
     empty: {
       title: '審査待ちの書類はありません',
-      message: '新しく提出された書類は、古い順にここに並びます。',
+      message: '提出された書類が、古い順に並びます。',
     },
     title: '本人確認の審査',
     fullName: '氏名',

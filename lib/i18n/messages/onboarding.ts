@@ -4,7 +4,7 @@ export const onboarding = defineMessages({
   en: {
     profile: {
       title: 'About you',
-      subtitle: 'Enter your name and birth date exactly as they appear on your ID.',
+      subtitle: 'We use this to check your ID and to pay you.',
       signOut: 'Sign out',
     },
     documentType: {
@@ -83,7 +83,7 @@ export const onboarding = defineMessages({
   ja: {
     profile: {
       title: 'プロフィールの登録',
-      subtitle: 'お名前と生年月日は、本人確認書類のとおりに入力してください。',
+      subtitle: '本人確認と報酬のお支払いに使います。',
       signOut: 'ログアウト',
     },
     documentType: {
@@ -98,19 +98,19 @@ export const onboarding = defineMessages({
       later: 'あとで',
       first: {
         title: '本人確認書類の提出',
-        message: '顔写真付きの書類を撮影するだけ。面接はありません。',
+        message: '書類を撮影するだけ。面接はありません。',
       },
       documentHeading: '書類を選ぶ',
       sides: { required: '表面と裏面', refused: '表面のみ', optional: '顔写真のページ' },
       notice: {
         my_number_card: {
           title: '裏面は撮影しないでください',
-          message: '裏面の個人番号は、法律によりお預かりできません。',
+          message: '個人番号は法律上お預かりできません。',
         },
         residence_card: {
           title: 'マイナンバーカードと一体型の方',
           message: 'マイナンバーカードとして、表面のみ提出してください。',
-          action: 'マイナンバーカードに切り替える',
+          action: '種類を切り替える',
         },
       },
       photosHeading: '写真を撮る',
@@ -125,7 +125,7 @@ export const onboarding = defineMessages({
       profileHeading: '書類と同じかご確認ください',
       editProfile: '変更',
       editProfileName: '氏名・生年月日を変更',
-      privacy: '写真は審査担当者だけが確認し、審査の30日後に削除します。',
+      privacy: '写真を見るのは審査担当者だけです。審査から30日が過ぎると、自動で削除します。',
       hint: {
         docType: '提出する書類を選んでください。',
         front: '表面の写真を追加してください。',
