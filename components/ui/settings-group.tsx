@@ -1,6 +1,7 @@
+import { Toggle } from '@ui-kitten/components';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing, type Tone } from '@/lib/theme';
 
@@ -82,16 +83,19 @@ export function SettingsSwitchRow({
   ...labelProps
 }: RowLabelProps & { isOn: boolean; onChange: (isOn: boolean) => void }) {
   return (
-    <View style={styles.row}>
+    <Touchable
+      role="switch"
+      label={labelProps.label}
+      accessibilityHint={labelProps.description}
+      aria-checked={isOn}
+      onPress={() => onChange(!isOn)}
+      style={styles.row}
+    >
       <RowLabel {...labelProps} />
-      <Switch
-        aria-label={labelProps.label}
-        value={isOn}
-        onValueChange={onChange}
-        trackColor={{ true: colors.accent, false: colors.inputBorder }}
-        thumbColor={colors.card}
-      />
-    </View>
+      <View aria-hidden style={styles.toggle}>
+        <Toggle status="basic" checked={isOn} focusable={false} />
+      </View>
+    </Touchable>
   );
 }
 
@@ -99,5 +103,6 @@ const styles = StyleSheet.create({
   groupLabel: { paddingHorizontal: spacing.xs, textTransform: 'uppercase' },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   label: { flex: 1, gap: 2 },
+  toggle: { pointerEvents: 'none' },
   value: { maxWidth: '40%' },
 });

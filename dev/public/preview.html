@@ -24,6 +24,10 @@
       div:has(+ input[role='switch']) {
         background-color: #fff !important;
       }
+      input,
+      textarea {
+        outline: none;
+      }
     </style>
   </head>
   <body>

@@ -67,13 +67,30 @@ export const evaMapping = {
           disabled: { opacity: opacities.disabled },
         },
       },
+      mapValues(buttonColors, ({ fill, border }) => ({
+        backgroundColor: fill,
+        borderColor: border,
+      })),
+      ['hover', 'focused', 'active', 'disabled'],
+    ),
+    Toggle: defineComponent(
       {
-        ...mapValues(buttonColors, ({ fill, border }) => ({
-          backgroundColor: fill,
-          borderColor: border,
-        })),
+        width: 51,
+        height: 31,
+        borderRadius: radii.full,
+        borderWidth: 2,
+        borderColor: colors.inputBorder,
+        backgroundColor: colors.inputBorder,
+        thumbWidth: 27,
+        thumbHeight: 27,
+        thumbBorderRadius: radii.full,
+        thumbBackgroundColor: colors.card,
+        iconWidth: 0,
+        iconHeight: 0,
+        state: { checked: { borderColor: colors.accent, backgroundColor: colors.accent } },
       },
-      ['active', 'disabled'],
+      { basic: {} },
+      ['checked'],
     ),
     Input: defineComponent(
       {
@@ -106,7 +123,7 @@ export const evaMapping = {
           borderColor: colors.recessed,
         },
       },
-      ['focused', 'disabled'],
+      ['hover', 'focused', 'disabled'],
     ),
   },
 };

@@ -6,7 +6,7 @@ import { renderScreen, setOnline } from '@/tests/support/render';
 import { buildOperator, buildWorker } from '@/tests/support/users';
 
 function switchNotificationsOff() {
-  fireEvent(screen.getByLabelText('Notifications'), 'valueChange', false);
+  fireEvent.press(screen.getByLabelText('Notifications'));
 }
 
 describe('account summary', () => {
@@ -48,7 +48,7 @@ describe('preferences', () => {
 
     switchNotificationsOff();
 
-    await waitFor(() => expect(screen.getByLabelText('Notifications')).toHaveProp('value', false));
+    await waitFor(() => expect(screen.getByLabelText('Notifications')).not.toBeChecked());
     expect(fakeApi.getRequests('PATCH /me/preferences')[0]?.body).toEqual({
       notifications_enabled: false,
     });
@@ -60,7 +60,7 @@ describe('preferences', () => {
     switchNotificationsOff();
 
     await screen.findByText('The service is busy. Try again in a moment.');
-    await waitFor(() => expect(screen.getByLabelText('Notifications')).toHaveProp('value', true));
+    await waitFor(() => expect(screen.getByLabelText('Notifications')).toBeChecked());
   });
 
   it('changes the language of the app and of mail', async () => {
