@@ -9,8 +9,10 @@ const OTHER_VIEWPORTS = {
 };
 
 function isLayoutSettled() {
+  // A lazily loaded image on a covered screen never completes.
   return (
-    document.fonts.status === 'loaded' && [...document.images].every((image) => image.complete)
+    document.fonts.status === 'loaded' &&
+    [...document.images].every((image) => image.complete || !image.checkVisibility())
   );
 }
 

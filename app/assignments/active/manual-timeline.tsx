@@ -88,7 +88,7 @@ export function ManualTimeline({ assignment }: { assignment: AssignmentDetail })
                     onPress={() => setViewerIndex(images.indexOf(image))}
                     style={styles.imageButton}
                   >
-                    <PhotoImage uri={image.uri} style={styles.image} />
+                    <PhotoImage uri={image.uri} contentFit="contain" style={styles.image} />
                     <View style={styles.zoomMark}>
                       <IconTile icon={MagnifyingGlassPlusIcon} tone="neutral" isOnTint />
                     </View>
@@ -117,6 +117,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   imageButton: { marginTop: spacing.xs, maxWidth: 400 },
-  image: { aspectRatio: 3 / 2, borderRadius: radii.button },
+  image: { aspectRatio: 4 / 3, borderRadius: radii.button },
   zoomMark: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
 });

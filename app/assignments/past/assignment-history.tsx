@@ -6,9 +6,12 @@ import { Section } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { TimelineItem } from '@/components/ui/timeline';
 import type { AssignmentDetail } from '@/lib/api/generated';
-import { listAssignmentEvents } from '@/lib/assignments/history';
+import { type AssignmentEvent, listAssignmentEvents } from '@/lib/assignments/history';
 import { formatDate } from '@/lib/format/dates';
 import { formatDistance } from '@/lib/format/numbers';
+
+/** A tick beside these would read as a success, so they take the grey circle. */
+const UNPAID_ENDINGS: AssignmentEvent['name'][] = ['rejected', 'cancelled', 'expired'];
 
 export function AssignmentHistory({
   assignment,
@@ -29,7 +32,7 @@ export function AssignmentHistory({
           {events.map(({ name, time }, index) => (
             <TimelineItem
               key={name}
-              state="checked"
+              state={UNPAID_ENDINGS.includes(name) ? 'future' : 'checked'}
               isLast={!isInReview && index === events.length - 1}
             >
               <Text variant="label">{t(`assignments.past.events.${name}`)}</Text>

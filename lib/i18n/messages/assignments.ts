@@ -194,7 +194,7 @@ export const assignments = defineMessages({
       noMapApp: '地図アプリを開けませんでした。',
       accessNotes: '入館方法・暗証番号',
       manual: 'マニュアル',
-      manualHelp: '終わった手順をタップすると、完了報告に反映されます。',
+      manualHelp: '終わった手順をタップすると報告に反映されます。',
       stepNumber: '手順{{number}}',
       enlargeImage: '手順{{number}}の画像を拡大',
       takePhoto: '写真を撮る',
@@ -304,7 +304,7 @@ export const assignments = defineMessages({
         },
         approved: {
           title: '報告が承認されました',
-          message: '{{reward}}が報酬に加算されました。お疲れさまでした。',
+          message: '{{reward}}が報酬に加算されました。',
         },
         rejected: {
           title: '報告は承認されませんでした',
