@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
+import { hasErrorCode } from '@/lib/api/errors';
 import { formatDate } from '@/lib/format/dates';
 import { useOfflineStore, useSendState } from '@/lib/offline-queue/hooks';
 import type { QueuedReport } from '@/lib/offline-queue/records';
@@ -28,6 +29,7 @@ function PendingSendStatus({ report: { assignment, photos } }: { report: QueuedR
   const { t } = useTranslation();
   const { queue } = useOfflineStore();
   const { progress, error } = useSendState(assignment.id);
+  const isOffline = hasErrorCode(error, 'network');
   const uploadedCount = photos.filter(({ path }) => path !== null).length;
   const progressText = t('assignments.queue.photoProgress', {
     uploaded: uploadedCount,
@@ -56,8 +58,8 @@ function PendingSendStatus({ report: { assignment, photos } }: { report: QueuedR
         </Column>
       )}
       {error ? (
-        <Text variant="metadata" color="danger">
-          {getPhotoErrorMessage(error)}
+        <Text variant="metadata" color={isOffline ? 'textSecondary' : 'danger'}>
+          {isOffline ? t('assignments.queue.noConnection') : getPhotoErrorMessage(error)}
         </Text>
       ) : null}
       <Button

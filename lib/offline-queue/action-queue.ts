@@ -159,6 +159,13 @@ export class ActionQueue {
     return this.records.listRecords().filter((action) => !isRefused(action));
   }
 
+  /** The last error stays during the next attempt, so that the card does not jump on each retry. */
+  private setProgress(assignmentId: string, progress: number): void {
+    this.sendStates.setState((states) => ({
+      [assignmentId]: { ...states[assignmentId], progress },
+    }));
+  }
+
   private scheduleRetry(): void {
     clearTimeout(this.retryTimer);
     if (!this.session || this.listPendingActions().length === 0) return;
@@ -170,7 +177,7 @@ export class ActionQueue {
     this.hasNewActions = false;
     const assignmentIds = new Set(this.listPendingActions().map(({ assignment }) => assignment.id));
     for (const assignmentId of assignmentIds) {
-      this.sendStates.setState({ [assignmentId]: { progress: 0 } });
+      this.setProgress(assignmentId, 0);
       const error = await this.sendAssignmentActions(assignmentId);
       this.sendStates.setState({ [assignmentId]: { progress: null, error } });
     }
@@ -212,8 +219,7 @@ export class ActionQueue {
         api: this.dependencies.api,
         signal,
         saveReport: (report) => this.saveReport(report),
-        onProgress: (progress) =>
-          this.sendStates.setState({ [action.assignment.id]: { progress } }),
+        onProgress: (progress) => this.setProgress(action.assignment.id, progress),
       });
       if (signal.aborted) return;
       listener.onConfirmed(action, assignment);

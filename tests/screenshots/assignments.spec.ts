@@ -107,7 +107,7 @@ test('working offline', async ({ backend, openApp, t }) => {
   await captureScreen(page, 'assignments-report-complete');
 
   await pressSubmit(page, t);
-  await page.getByText(t('errors.network')).waitFor();
+  await page.getByText(t('assignments.queue.noConnection')).waitFor();
   await captureScreen(page, 'assignments-queued', { isDense: true });
   await getCard(page, t('assignments.queue.waiting')).click();
   await page.getByText(t('assignments.past.events.queued')).waitFor();

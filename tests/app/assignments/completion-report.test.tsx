@@ -85,7 +85,10 @@ it('offers no eleventh photo', async () => {
 it('takes a photo from the gallery when the camera is denied', async () => {
   device.camera.getPermission.mockResolvedValue('blocked');
   await openReport();
-  await addPhotoFromGallery();
+  press('Add photo');
+  await screen.findByText('Camera access is off');
+  press('Choose from gallery');
+  await screen.findByLabelText('View photo 1');
   expect(device.photoFiles.importPhoto).toHaveBeenCalledWith(
     'file:///cache/gallery.jpg',
     'persistent',
