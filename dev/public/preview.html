@@ -16,13 +16,10 @@
       #root {
         display: flex;
       }
-      /* A phone draws neither the browser's focus ring nor react-native-web's teal switch thumb. */
+      /* A phone does not draw the browser's focus ring. */
       input,
       textarea {
         outline: none;
-      }
-      div:has(+ input[role='switch']) {
-        background-color: #fff !important;
       }
       input,
       textarea {
