@@ -21,10 +21,6 @@
       textarea {
         outline: none;
       }
-      input,
-      textarea {
-        outline: none;
-      }
     </style>
   </head>
   <body>
