@@ -28,6 +28,16 @@ describe('Reviews tab', () => {
     expect(screen.getByRole('tab', { name: 'ID checks 2' })).toBeOnTheScreen();
   });
 
+  it('shows the total of both queues on the tab bar', async () => {
+    fakeApi.setRoute('GET /operator/review-counts', {
+      report_count: 4,
+      identity_document_count: 2,
+    });
+    await renderReviews();
+
+    expect(await screen.findByRole('tab', { name: 'Reviews, 6 new' })).toBeOnTheScreen();
+  });
+
   it('switches to the ID queue', async () => {
     fakeApi.setRoute('GET /operator/identity-documents', {
       items: [
