@@ -17,7 +17,7 @@ import {
   useMapPreferences,
   useRestoreMapPreferences,
 } from '@/lib/map/preferences-store';
-import { colors, readableColumn, spacing } from '@/lib/theme';
+import { colors, radii, readableColumn, spacing } from '@/lib/theme';
 
 import { EmptyResult } from './empty-result';
 import { FloatingButton } from './floating-button';
@@ -161,7 +161,7 @@ const styles = StyleSheet.create({
   listBackground: { position: 'absolute', inset: 0, backgroundColor: colors.screen },
   overlay: { ...readableColumn, flex: 1, pointerEvents: 'box-none' },
   notices: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.lg, pointerEvents: 'box-none' },
-  noticeScroller: { flexGrow: 0 },
+  noticeScroller: { flexGrow: 0, borderRadius: radii.button },
   // The bottom padding leaves Google's logo uncovered, as its terms require.
   bottom: { gap: spacing.md, paddingBottom: spacing.xxxl, pointerEvents: 'box-none' },
   floatingBottom: { position: 'absolute', left: 0, right: 0, bottom: 0 },

@@ -15,7 +15,7 @@ const USER_DOT_SIZE = 18;
 
 interface RewardPinProps {
   task: TaskSummary;
-  /** How many other tasks share the address. */
+  /** How many other tasks the pin stands for. */
   otherCount: number;
   isSelected: boolean;
 }

@@ -9,7 +9,7 @@ import { floatingShadow, sizes, spacing } from '@/lib/theme';
 const CARD_GAP = spacing.sm;
 const NEXT_CARD_REVEAL_WIDTH = spacing.xxl;
 
-/** The card of the selected pin. Several tasks at one address scroll sideways. */
+/** The card of the selected pin. The cards of several tasks scroll sideways. */
 export function SelectedTasks({
   tasks,
   userPosition,

@@ -11,7 +11,7 @@ import type { Position } from '@/lib/geo/distance';
 import {
   getGroupRadiusMeters,
   groupIntoMarkers,
-  isAtOneAddress,
+  isSelectableGroup,
   type MarkerGroup,
 } from '@/lib/map/marker-groups';
 
@@ -20,7 +20,7 @@ import type { MapCamera } from './use-map-camera';
 
 const SERVER_CLUSTER_ZOOM_FACTOR = 3;
 const GROUP_PADDING_FACTOR = 1.6;
-const MIN_RADIUS_METERS = 50;
+const MIN_RADIUS_METERS = 40;
 const Z_INDEXES = { user: 0, task: 1, selectedTask: 2 };
 
 interface TaskMapProps {
@@ -71,7 +71,7 @@ export function TaskMap({ camera, result, userPosition, selectedTaskIds, onSelec
 
   function buildTaskMarker(group: MarkerGroup<TaskSummary>): MapMarker {
     const [task, ...otherTasks] = group;
-    if (!isAtOneAddress(group)) {
+    if (!isSelectableGroup(group)) {
       return buildClusterMarker(
         task,
         group.length,
@@ -88,7 +88,7 @@ export function TaskMap({ camera, result, userPosition, selectedTaskIds, onSelec
       content: <RewardPin task={task} otherCount={otherTasks.length} isSelected={isSelected} />,
       accessibilityLabel:
         otherTasks.length > 0
-          ? t('map.marker.address', { count: group.length, reward })
+          ? t('map.marker.group', { count: group.length, reward })
           : t('map.marker.task', { reward, title: task.title }),
       onPress: () => onSelect(group.map(({ id }) => id)),
     };

@@ -4,10 +4,12 @@ import { type Point, projectPosition } from '@/lib/geo/mercator';
 
 // The map stutters above 100 markers, and one of them shows the worker's own position.
 const MAX_GROUPS = 99;
-const MARKER_WIDTH = 62;
-const MARKER_HEIGHT = 42;
+const MARKER_WIDTH = 84;
+const MARKER_HEIGHT = 44;
 const OFFSCREEN_MARGIN_FRACTION = 0.5;
 const SAME_ADDRESS_METERS = 25;
+const MAX_SELECTABLE_GROUP_SIZE = 6;
+const MAX_SELECTABLE_GROUP_RADIUS_METERS = 300;
 
 /** The marker sits on the first item. */
 export type MarkerGroup<Item> = [Item, ...Item[]];
@@ -54,7 +56,14 @@ export function getGroupRadiusMeters([first, ...others]: MarkerGroup<Position>):
   return Math.max(0, ...others.map((item) => computeDistanceMeters(first, item)));
 }
 
-/** Zooming in cannot separate such a group, so its marker selects all of it. */
-export function isAtOneAddress(group: MarkerGroup<Position>): boolean {
-  return getGroupRadiusMeters(group) <= SAME_ADDRESS_METERS;
+/**
+ * Whether a tap selects the whole group instead of zooming in. Zooming cannot separate the tasks of
+ * one address, and a few neighbours are quicker to swipe through.
+ */
+export function isSelectableGroup(group: MarkerGroup<Position>): boolean {
+  const maxRadiusMeters =
+    group.length <= MAX_SELECTABLE_GROUP_SIZE
+      ? MAX_SELECTABLE_GROUP_RADIUS_METERS
+      : SAME_ADDRESS_METERS;
+  return getGroupRadiusMeters(group) <= maxRadiusMeters;
 }

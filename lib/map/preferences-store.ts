@@ -24,7 +24,7 @@ export interface MapPreferences {
   isLocationNoticeDismissed: boolean;
 }
 
-export const WALKING_RADIUS_METERS = 700;
+export const WALKING_RADIUS_METERS = 500;
 const TOKYO_STATION = { lat: 35.6812, lng: 139.7671 };
 
 const DEFAULT_PREFERENCES: MapPreferences = {

@@ -3,7 +3,7 @@ import { defineMessages } from '../define-messages';
 export const map = defineMessages({
   en: {
     label: 'Map of tasks',
-    searchPlaceholder: 'Station, town or address',
+    searchPlaceholder: 'Station or address',
     searchLabel: 'Search for a place',
     searchArea: 'Search this area',
     searching: 'Searching…',
@@ -22,7 +22,7 @@ export const map = defineMessages({
       'Showing the {{count}} tasks nearest the map’s centre. Zoom in to see the others.',
     marker: {
       task: '{{reward}}, {{title}}',
-      address: '{{count}} tasks at this address, up to {{reward}}',
+      group: '{{count}} tasks here, up to {{reward}}',
       cluster_one: '{{count}} task, zoom in',
       cluster_other: '{{count}} tasks, zoom in',
     },
@@ -93,7 +93,7 @@ export const map = defineMessages({
   },
   ja: {
     label: 'タスクの地図',
-    searchPlaceholder: '駅名・地名・住所で検索',
+    searchPlaceholder: '駅名・住所で検索',
     searchLabel: '場所を検索',
     searchArea: 'このエリアを検索',
     searching: '検索中…',
@@ -112,12 +112,12 @@ export const map = defineMessages({
       '地図の中心に近い{{count}}件を表示しています。続きは地図を拡大してご覧ください。',
     marker: {
       task: '{{reward}}、{{title}}',
-      address: 'この住所に{{count}}件、最高{{reward}}',
+      group: 'この付近に{{count}}件、最高{{reward}}',
       cluster_one: '{{count}}件のタスク、拡大する',
       cluster_other: '{{count}}件のタスク、拡大する',
     },
     empty: {
-      title: 'このあたりにはまだタスクがありません。対象エリアは順次拡大中です。',
+      title: 'この付近にはまだタスクがありません。\n対象エリアは順次拡大中です。',
       action: '範囲を広げて検索',
     },
     filteredOut: { title: '条件に合うタスクがありません。', action: '条件をクリア' },
