@@ -45,6 +45,8 @@ export function useMapCamera(userPosition: Position | undefined) {
 
   function moveTo({ lat, lng, name }: NamedPosition, radiusMeters = WALKING_RADIUS_METERS) {
     setTargetBounds(getBoundsAround({ lat, lng }, radiusMeters));
+    // An estimate until the map reports its bounds, so that markers need not wait for the animation.
+    setVisibleBounds(getBoundsAround({ lat, lng }, radiusMeters, heightRatio));
     searchArea({ lat, lng, name, radiusMeters });
   }
 
