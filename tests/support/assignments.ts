@@ -17,6 +17,7 @@ export function buildAssignment(overrides: Partial<AssignmentDetail> = {}): Assi
     est_minutes: 15,
     reward_yen: 500,
     min_photos: 2,
+    required_equipment: [],
     manual_steps: [
       { order: 1, text: 'Check the entrance', image_path: null, image_url: null },
       { order: 2, text: 'Check the stairs', image_path: null, image_url: null },

@@ -14,6 +14,7 @@ export function buildOperatorTask(overrides: Partial<OperatorTask> = {}): Operat
     est_minutes: 15,
     reward_yen: 500,
     min_photos: 2,
+    required_equipment: [],
     manual_steps: ['Entrance', 'Stairs', 'Roof'].map((text, index) => ({
       order: index + 1,
       text,

@@ -57,6 +57,7 @@ async def build_assignment_detail(
     return AssignmentDetail(
         **dict(summary),
         manual_steps=sign_manual_steps(storage, assignment.manual_steps),
+        required_equipment=assignment.required_equipment,
         access_notes=access_notes,
         report=build_report(storage, report) if report else None,
     )

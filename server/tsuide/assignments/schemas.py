@@ -140,5 +140,6 @@ class AssignmentDetail(AssignmentSummary):
     """`access_notes` is null unless the worker holds the task."""
 
     manual_steps: list[ManualStep]
+    required_equipment: list[str]
     access_notes: str | None
     report: Report | None

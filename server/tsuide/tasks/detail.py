@@ -27,6 +27,7 @@ class TaskDetail(TaskSummary):
     """`own_assignment_id` is set while the caller holds the task, and after an approval."""
 
     min_photos: int
+    required_equipment: list[str]
     step_count: int
     preview_steps: list[ManualStep]
     available_from: datetime

@@ -3,9 +3,10 @@
 from collections.abc import Iterable
 from datetime import datetime
 from typing import Any
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import exists, select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tsuide.assignments.models import Assignment
@@ -70,11 +71,22 @@ async def create_draft_task(
     session: AsyncSession, operator_id: UUID, request: TaskCreateRequest, now: datetime
 ) -> Task:
     check_availability_window(request.available_from, request.available_until)
-    task = Task(
-        **request.model_dump(), operator_id=operator_id, status=TaskStatus.DRAFT, created_at=now
+    task_id = request.id or uuid4()
+    task = await session.scalar(
+        insert(Task)
+        .values(
+            **request.model_dump(exclude={"id"}),
+            id=task_id,
+            operator_id=operator_id,
+            status=TaskStatus.DRAFT,
+            created_at=now,
+        )
+        .on_conflict_do_nothing(index_elements=[Task.id])
+        .returning(Task)
     )
-    session.add(task)
-    await session.flush()
+    if task is None:
+        return await lock_task(session, task_id)
+
     await attach_uploads(session, collect_image_paths(request.manual_steps), task.id, now)
     record_audit_event(session, operator_id, "task_created", task.id, now)
     await refresh_task_status(session, task, now)

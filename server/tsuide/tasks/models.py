@@ -1,9 +1,9 @@
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum, auto
 from typing import TypedDict
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, Text, text
+from sqlalchemy import ARRAY, CheckConstraint, Computed, ForeignKey, Index, Integer, Text, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -50,10 +50,28 @@ class TaskTerms:
     reward_yen: Mapped[int]
     min_photos: Mapped[int]
     manual_steps: Mapped[list[StoredManualStep]] = mapped_column(JSONB)
+    required_equipment: Mapped[list[str]] = mapped_column(
+        ARRAY(Text), default=list, server_default="{}"
+    )
 
 
 def copy_task_terms(source: TaskTerms) -> dict[str, object]:
     return {name: getattr(source, name) for name in TaskTerms.__annotations__}
+
+
+class TaskSeries(Base):
+    """The recurrence rule that produced a set of tasks. The terms are stored on each task."""
+
+    __tablename__ = "task_series"
+
+    # The client generates the id, which makes a retried creation a replay.
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    weekdays: Mapped[list[int]] = mapped_column(ARRAY(Integer))
+    end_date: Mapped[date]
+    # Distinguishes a replay from a different request with the same id.
+    request_digest: Mapped[str]
+    # Counts edits of the remaining tasks, so that the second of two concurrent edits gets a 409.
+    version: Mapped[int] = mapped_column(default=1)
 
 
 class Task(TaskTerms, Base):
@@ -81,6 +99,7 @@ class Task(TaskTerms, Base):
             postgresql_include=["est_minutes", "reward_yen", "available_from", "available_until"],
             postgresql_where=IS_OPEN,
         ),
+        Index("ix_tasks_series", "series_id", postgresql_where=text("series_id IS NOT NULL")),
         Index("ix_tasks_created", "created_at", "id"),
         Index("ix_tasks_status_created", "status", "created_at", "id"),
         Index(
@@ -99,6 +118,7 @@ class Task(TaskTerms, Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     operator_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    series_id: Mapped[UUID | None] = mapped_column(ForeignKey("task_series.id"))
     access_notes: Mapped[str | None]
     available_from: Mapped[datetime]
     available_until: Mapped[datetime]

@@ -65,5 +65,6 @@ async def build_operator_task(
         access_notes=task.access_notes,
         min_photos=task.min_photos,
         manual_steps=sign_manual_steps(storage, task.manual_steps),
+        required_equipment=task.required_equipment,
         assignments=assignments,
     )

@@ -24,6 +24,7 @@ from tsuide.tasks.manual import ManualStep
 from tsuide.tasks.models import TaskCategory, TaskStatus
 
 MAX_MANUAL_STEPS = 30
+MAX_EQUIPMENT_ITEMS = 10
 
 
 class ManualStepInput(RequestModel):
@@ -63,9 +64,13 @@ ManualSteps = Annotated[
     Field(min_length=1, max_length=MAX_MANUAL_STEPS),
     AfterValidator(sort_manual_steps),
 ]
+EquipmentItem = Annotated[str, StringConstraints(min_length=1, max_length=40), SINGLE_LINE]
+RequiredEquipment = Annotated[list[EquipmentItem], Field(max_length=MAX_EQUIPMENT_ITEMS)]
 
 
-class TaskCreateRequest(RequestModel):
+class TaskContent(RequestModel):
+    """The fields that an operator writes, except the availability window."""
+
     title: Title
     category: TaskCategory
     address: Address
@@ -76,6 +81,13 @@ class TaskCreateRequest(RequestModel):
     reward_yen: RewardYen
     min_photos: MinPhotos
     manual_steps: ManualSteps
+    required_equipment: RequiredEquipment = []
+
+
+class TaskCreateRequest(TaskContent):
+    """With a client-generated `id`, a retry returns the stored task and changes nothing."""
+
+    id: UUID | None = None
     available_from: Instant
     available_until: Instant
 
@@ -94,6 +106,7 @@ class TaskUpdateRequest(RequestModel):
     reward_yen: Annotated[RewardYen | None, NOT_NULL] = None
     min_photos: Annotated[MinPhotos | None, NOT_NULL] = None
     manual_steps: Annotated[ManualSteps | None, NOT_NULL] = None
+    required_equipment: Annotated[RequiredEquipment | None, NOT_NULL] = None
     available_from: Annotated[Instant | None, NOT_NULL] = None
     available_until: Annotated[Instant | None, NOT_NULL] = None
 
@@ -147,6 +160,7 @@ class OperatorTask(OperatorTaskSummary):
     access_notes: str | None
     min_photos: int
     manual_steps: list[ManualStep]
+    required_equipment: list[str]
     assignments: list[TaskAssignmentRecord]
 
 

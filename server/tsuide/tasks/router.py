@@ -45,6 +45,7 @@ async def get_task(
     return TaskDetail(
         **dict(TaskSummary.model_validate(task)),
         min_photos=task.min_photos,
+        required_equipment=task.required_equipment,
         step_count=len(task.manual_steps),
         preview_steps=sign_manual_steps(resources.storage, task.manual_steps[:PREVIEW_STEP_COUNT]),
         available_from=task.available_from,
