@@ -44,6 +44,7 @@ EXPECTED_OUTCOMES = {
     "PUT /me/profile": WORKERS,
     "POST /me/identity-documents": WORKERS,
     "POST /tasks/{task_id}/apply": WORKERS,
+    "POST /route-plans": WORKERS,
     "GET /assignments": WORKERS,
     "GET /assignments/counts": WORKERS,
     "GET /earnings": WORKERS,

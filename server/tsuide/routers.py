@@ -11,6 +11,7 @@ from tsuide.identity import router as identity
 from tsuide.payouts import operator_router as operator_payouts
 from tsuide.payouts import router as payouts
 from tsuide.places import router as places
+from tsuide.route_planning import router as route_planning
 from tsuide.tasks import operator_router as operator_tasks
 from tsuide.tasks import router as tasks
 from tsuide.uploads import router as uploads
@@ -26,6 +27,7 @@ ROUTERS = [
     places.router,
     events.router,
     tasks.router,
+    route_planning.router,
     operator_tasks.router,
     assignments.router,
     report_review.router,
