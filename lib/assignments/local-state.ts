@@ -11,6 +11,7 @@ export const ASSIGNMENT_TABS: AssignmentTab[] = ['active', 'reported', 'done', '
 export const TABS_BY_STATUS: Record<AssignmentStatus, AssignmentTab> = {
   active: 'active',
   reported: 'reported',
+  correction_requested: 'active',
   approved: 'done',
   rejected: 'done',
   cancelled: 'closed',

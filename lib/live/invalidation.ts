@@ -15,6 +15,7 @@ const ROOTS_BY_ACCOUNT_CHANGE: Record<AccountChangedEvent['change'], RootName[]>
   identity_rejected: ['me', 'tasks'],
   report_approved: ['assignments', 'earnings'],
   report_rejected: ['assignments', 'earnings'],
+  correction_requested: ['assignments'],
   payout_paid: ['earnings'],
   payout_failed: ['earnings', 'payoutAccount'],
 };

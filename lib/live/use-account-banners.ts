@@ -37,6 +37,7 @@ export function useAccountBanners(): void {
       identity_rejected: { tone: 'danger', onPress: () => navigation.navigate('IdUpload') },
       report_approved: { tone: 'success', onPress: openAssignment },
       report_rejected: { tone: 'danger', onPress: openAssignment },
+      correction_requested: { tone: 'warning', onPress: openAssignment },
       payout_paid: { tone: 'success', onPress: openPayout },
       payout_failed: { tone: 'warning', onPress: openPayout },
     };

@@ -78,6 +78,7 @@ EXPECTED_OUTCOMES = {
     "GET /operator/reports/{report_id}": OPERATORS,
     "POST /operator/reports/{report_id}/approve": OPERATORS,
     "POST /operator/reports/{report_id}/reject": OPERATORS,
+    "POST /operator/reports/{report_id}/request-correction": OPERATORS,
     "GET /operator/payouts/preview": OPERATORS,
     "GET /operator/payouts/waiting-workers": OPERATORS,
     "GET /operator/payout-batches": OPERATORS,

@@ -47,6 +47,7 @@ class ErrorCode(StrEnum):
     ASSIGNMENT_NOT_ACTIVE = auto()
     ASSIGNMENT_EXPIRED = auto()
     REPORT_INCOMPLETE = auto()
+    CORRECTION_LIMIT_REACHED = auto()
 
     # Payouts
     PAYOUT_PROVIDER_UNAVAILABLE = auto()

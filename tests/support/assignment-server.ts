@@ -13,6 +13,8 @@ export function buildReportResponse(
     status: 'pending',
     photos: body.photo_paths.map((path: string) => ({ path, url: `https://storage.test/${path}` })),
     submitted_at: new Date().toISOString(),
+    revision: 1,
+    correction_request: null,
     review_reason: null,
     reviewed_at: null,
   };

@@ -29,10 +29,13 @@ export function buildAssignment(overrides: Partial<AssignmentDetail> = {}): Assi
     started_at: null,
     start_distance_meters: null,
     cancelled_at: null,
+    cancel_reason: null,
     reported_at: null,
     reviewed_at: null,
     review_reason: null,
+    correction_request: null,
     report: null,
+    revisions: [],
     ...overrides,
   };
 }

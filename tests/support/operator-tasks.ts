@@ -58,6 +58,7 @@ export function buildAssignedTask(overrides: Partial<OperatorTask> = {}): Operat
         applied_at: '2027-03-01T03:00:00Z',
         deadline_at: '2027-03-02T03:00:00Z',
         cancelled_at: null,
+        cancel_reason: null,
         report_id: null,
       },
     ],

@@ -6,6 +6,7 @@ import { colors, radii, spacing } from '@/lib/theme';
 const STATUS_COLORS: Record<AssignmentStatus, string> = {
   active: colors.accent,
   reported: colors.accent,
+  correction_requested: colors.warning,
   approved: colors.accent,
   rejected: colors.inactiveIcon,
   cancelled: colors.inactiveIcon,

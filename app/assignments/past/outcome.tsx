@@ -22,7 +22,7 @@ export function Outcome({ assignment }: { assignment: AssignmentDetail }) {
   const isCancellationQueued =
     findAction(useQueuedActions(), assignment.id, 'cancel') !== undefined;
   const { status, review_reason: reason } = assignment;
-  if (status === 'active') return null;
+  if (status === 'active' || status === 'correction_requested') return null;
 
   const messages = [
     status === 'rejected' && reason && t('assignments.list.reason', { reason }),

@@ -25,7 +25,7 @@ function ReportDecisionFooter({ review, flow }: { review: ReportReview; flow: Re
   const { t } = useTranslation();
 
   function getDecidedMessage({ status, reviewed_at }: Report) {
-    if (status === 'pending' || reviewed_at === null) return null;
+    if ((status !== 'approved' && status !== 'rejected') || reviewed_at === null) return null;
     return t(`reviews.report.decided.${status}`, { time: formatDate(reviewed_at, 'dayAndTime') });
   }
 

@@ -46,10 +46,18 @@ export const common = defineMessages({
     assignmentStatus: {
       active: 'Active',
       reported: 'In review',
+      correction_requested: 'Needs correction',
       approved: 'Approved',
       rejected: 'Rejected',
       cancelled: 'Cancelled',
       expired: 'Expired',
+    },
+    cancelReason: {
+      could_not_enter: 'Could not get in',
+      could_not_find: 'Could not find the site',
+      not_as_described: 'Not as described',
+      unsafe: 'Did not feel safe',
+      no_time: 'Ran out of time',
     },
     duration: {
       minutes: '{{minutes}} min',
@@ -117,10 +125,18 @@ export const common = defineMessages({
     assignmentStatus: {
       active: '進行中',
       reported: '確認待ち',
+      correction_requested: '差し戻し',
       approved: '承認済み',
       rejected: '非承認',
       cancelled: 'キャンセル',
       expired: '期限切れ',
+    },
+    cancelReason: {
+      could_not_enter: '中に入れなかった',
+      could_not_find: '場所がわからなかった',
+      not_as_described: '内容が説明と違った',
+      unsafe: '危険を感じた',
+      no_time: '都合がつかなくなった',
     },
     duration: {
       minutes: '{{minutes}}分',

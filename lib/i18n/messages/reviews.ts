@@ -27,6 +27,7 @@ export const reviews = defineMessages({
       check_in_far: 'Far check-in',
       late_arrival: 'Arrived late',
       overlap: 'Overlap',
+      correction_lapsed: 'Not corrected in time',
     },
     report: {
       title: 'Review report',
@@ -120,6 +121,7 @@ export const reviews = defineMessages({
       check_in_far: '現地から離れて開始',
       late_arrival: '期限後に受信',
       overlap: '重複あり',
+      correction_lapsed: '再提出なし',
     },
     report: {
       title: '完了報告の審査',

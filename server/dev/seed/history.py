@@ -1,4 +1,4 @@
-"""Three weeks of sample work, with an assignment in every status."""
+"""Three weeks of sample work: paid, rejected, cancelled, expired and in progress."""
 
 from datetime import datetime, timedelta
 from uuid import UUID
@@ -6,6 +6,7 @@ from uuid import UUID
 from dev.payouts.provider import enable_payout_account
 from dev.seed.seeder import Seeder
 from tsuide.assignments.expiry import expire_overdue_assignments
+from tsuide.assignments.models import CancelReason
 from tsuide.assignments.review_service import record_approval, record_rejection
 from tsuide.assignments.schemas import CancelRequest
 from tsuide.assignments.service import record_cancellation
@@ -39,7 +40,8 @@ async def add_unpaid_outcomes(seeder: Seeder, worker_id: UUID, now: datetime) ->
     await expire_overdue_assignments(seeder.resources)
 
     cancelled = await seeder.take_task(worker_id)
-    await record_cancellation(seeder.session, worker_id, cancelled.id, CancelRequest(), seeder.now)
+    cancellation = CancelRequest(reason=CancelReason.COULD_NOT_ENTER)
+    await record_cancellation(seeder.session, worker_id, cancelled.id, cancellation, seeder.now)
 
     report = await seeder.report_assignment(await seeder.take_task(worker_id))
     reason = "写真が別の建物のものでした。住所と建物名をご確認ください。"

@@ -3,6 +3,7 @@ from datetime import datetime, timedelta
 from sqlalchemy import exists, select
 
 from dev.application import DevResources
+from dev.seed.corrections import add_corrections
 from dev.seed.history import add_work_history
 from dev.seed.logins import OPERATOR_EMAIL, SAMPLE_WORKERS, TEST_PASSWORD
 from dev.seed.seeder import Seeder
@@ -18,6 +19,7 @@ async def add_sample_data(seeder: Seeder, now: datetime) -> None:
     for login_name in ("verified", "history", "unbanked"):
         await seeder.add_identity_document(ids[login_name], IdentityStatus.APPROVED)
     await add_work_history(seeder, ids["history"], ids["unbanked"], now)
+    await add_corrections(seeder, ids["history"], ids["unbanked"], now)
 
     await seeder.add_identity_document(ids["pending"], IdentityStatus.PENDING)
     reason = "写真がぼやけていて文字を読み取れません。明るい場所で撮り直してください。"

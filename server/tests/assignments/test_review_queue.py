@@ -44,7 +44,9 @@ async def test_queue_item_summarizes_report(client, factory, operator, worker):
             "category": "light_check",
             "reward_yen": 500,
             "worker_name": "山田 花子",
+            "revision": 1,
             "photo_count": 2,
+            "defect_count": 0,
             "submitted_at": "2027-03-01T03:00:00Z",
             "flags": ["check_in_missing"],
         }

@@ -1,41 +1,83 @@
 """The clock rules for actions that the app may have queued while offline."""
 
+from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from tsuide.assignments.models import Assignment, AssignmentStatus
+from tsuide.assignments.models import Assignment, AssignmentStatus, CompletionReport
 from tsuide.errors import ConflictError, ErrorCode
 
 ASSIGNMENT_DURATION = timedelta(hours=24)
+CORRECTION_DURATION = timedelta(hours=72)
 REPORT_GRACE_PERIOD = timedelta(hours=24)
 
 
-def compute_arrival_deadline(assignment: Assignment) -> datetime:
-    return assignment.deadline_at + REPORT_GRACE_PERIOD
+@dataclass(frozen=True)
+class ActionWindow:
+    """The period in which the worker may act. The request may arrive a grace period later."""
+
+    opened_at: datetime
+    deadline_at: datetime
+
+    @property
+    def arrival_deadline_at(self) -> datetime:
+        return self.deadline_at + REPORT_GRACE_PERIOD
+
+    def resolve_time(self, client_time: datetime | None, now: datetime) -> datetime:
+        """Return when the action happened, or raise if it happened or arrived too late.
+
+        `client_time` is clamped to the period from `opened_at` to arrival, so that a wrong device
+        clock cannot void an action that arrives before the deadline.
+        """
+        action_time = min(max(client_time or now, self.opened_at), now)
+        if action_time > self.deadline_at:
+            raise ConflictError(
+                ErrorCode.ASSIGNMENT_EXPIRED,
+                f"action time {action_time.isoformat()} is after "
+                f"deadline_at={self.deadline_at.isoformat()}",
+            )
+        if now > self.arrival_deadline_at:
+            raise ConflictError(
+                ErrorCode.ASSIGNMENT_EXPIRED,
+                f"request arrived after arrival_deadline_at={self.arrival_deadline_at.isoformat()}",
+            )
+        return action_time
+
+
+def get_assignment_window(assignment: Assignment) -> ActionWindow:
+    return ActionWindow(assignment.applied_at, assignment.deadline_at)
+
+
+def get_correction_window(report: CompletionReport | None) -> ActionWindow | None:
+    if report is None or report.correction_requested_at is None:
+        return None
+    requested_at = report.correction_requested_at
+    return ActionWindow(requested_at, requested_at + CORRECTION_DURATION)
 
 
 def resolve_action_time(
     assignment: Assignment, client_time: datetime | None, now: datetime
 ) -> datetime:
-    """Return when a start, cancellation or report happened, or raise if it is not accepted.
-
-    `client_time` is clamped to the period from Apply to arrival, so that a wrong device clock
-    cannot void an action that arrives before the deadline.
-    """
+    """Return when a start, cancellation or first report happened, or raise if it is refused."""
     if assignment.status not in (AssignmentStatus.ACTIVE, AssignmentStatus.EXPIRED):
         raise ConflictError(
             ErrorCode.ASSIGNMENT_NOT_ACTIVE, f"status is {assignment.status}, expected active"
         )
-    action_time = min(max(client_time or now, assignment.applied_at), now)
-    if action_time > assignment.deadline_at:
+    return get_assignment_window(assignment).resolve_time(client_time, now)
+
+
+def resolve_submission_time(
+    assignment: Assignment,
+    latest_report: CompletionReport | None,
+    client_time: datetime,
+    now: datetime,
+) -> datetime:
+    """Return when a first report or a revision was submitted, or raise if it is refused."""
+    correction_window = get_correction_window(latest_report)
+    if correction_window is None:
+        return resolve_action_time(assignment, client_time, now)
+    if assignment.status != AssignmentStatus.CORRECTION_REQUESTED:
         raise ConflictError(
             ErrorCode.ASSIGNMENT_EXPIRED,
-            f"action time {action_time.isoformat()} is after "
-            f"deadline_at={assignment.deadline_at.isoformat()}",
+            f"the correction request has lapsed, and status is {assignment.status}",
         )
-    arrival_deadline = compute_arrival_deadline(assignment)
-    if now > arrival_deadline:
-        raise ConflictError(
-            ErrorCode.ASSIGNMENT_EXPIRED,
-            f"request arrived after arrival_deadline_at={arrival_deadline.isoformat()}",
-        )
-    return action_time
+    return correction_window.resolve_time(client_time, now)

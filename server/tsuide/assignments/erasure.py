@@ -14,8 +14,18 @@ async def erase_assignment_details(session: AsyncSession, worker_id: UUID) -> No
         .where(is_own_assignment, Assignment.start_lat.is_not(None))
         .values(start_lat=None, start_lng=None, start_distance_meters=None)
     )
+    is_own_report = CompletionReport.assignment_id.in_(
+        select(Assignment.id).where(is_own_assignment)
+    )
     await session.execute(
         update(CompletionReport)
-        .where(CompletionReport.assignment_id.in_(select(Assignment.id).where(is_own_assignment)))
-        .values(comment=None, review_reason=None)
+        .where(is_own_report)
+        .values(comment=None, review_reason=None, correction_reason=None)
     )
+    for report in await session.scalars(
+        select(CompletionReport).where(is_own_report, CompletionReport.defect_count > 0)
+    ):
+        report.checklist = [
+            {"step": item["step"], "done": item["done"]} for item in report.checklist
+        ]
+        report.defect_count = 0

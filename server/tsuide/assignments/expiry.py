@@ -1,15 +1,21 @@
-"""The five-minute job that records passed deadlines and closed availability windows."""
+"""The five-minute job that records passed deadlines, lapsed corrections and closed windows."""
 
-from collections.abc import Collection
-from dataclasses import dataclass
+from collections.abc import Awaitable, Callable, Collection
+from dataclasses import astuple, dataclass
 from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import Select, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tsuide.assignments.models import Assignment, AssignmentStatus, build_overdue_condition
-from tsuide.events.schemas import TasksChangedEvent
+from tsuide.assignments.corrections import build_lapsed_condition, requeue_lapsed_reports
+from tsuide.assignments.models import (
+    Assignment,
+    AssignmentStatus,
+    CompletionReport,
+    build_overdue_condition,
+)
+from tsuide.events.schemas import ReviewQueueChangedEvent, TasksChangedEvent
 from tsuide.events.service import publish_event
 from tsuide.resources import Resources
 from tsuide.tasks.models import Task, TaskStatus
@@ -18,11 +24,14 @@ from tsuide.tasks.status import recompute_task_statuses
 # A request for a task in the current batch waits for the batch's commit, so batches stay small.
 EXPIRY_BATCH_SIZE = 500
 
+BatchUpdate = Callable[[AsyncSession, Collection[UUID], datetime], Awaitable[object]]
+
 
 @dataclass(frozen=True)
 class ExpiryResult:
     overdue_assignment_count: int
     closed_window_count: int
+    lapsed_correction_count: int
 
 
 async def expire_task_assignments(
@@ -40,7 +49,7 @@ async def expire_task_assignments(
 
 
 async def update_tasks_in_batches(
-    resources: Resources, task_id_query: Select[UUID], now: datetime
+    resources: Resources, task_id_query: Select[UUID], update_batch: BatchUpdate, now: datetime
 ) -> int:
     """Bring the selected tasks up to date until the query matches none, and return their count."""
     task_count = 0
@@ -52,7 +61,7 @@ async def update_tasks_in_batches(
             await session.execute(
                 select(Task.id).where(Task.id.in_(task_ids)).order_by(Task.id).with_for_update()
             )
-            await expire_task_assignments(session, task_ids, now)
+            await update_batch(session, task_ids, now)
             await recompute_task_statuses(session, task_ids, now)
         task_count += len(task_ids)
 
@@ -69,12 +78,27 @@ async def expire_overdue_assignments(resources: Resources) -> ExpiryResult:
         .where(Task.status == TaskStatus.OPEN, Task.available_until < now)
         .order_by(Task.available_until)
     )
-    result = ExpiryResult(
-        overdue_assignment_count=await update_tasks_in_batches(resources, overdue_query, now),
-        closed_window_count=await update_tasks_in_batches(resources, closed_window_query, now),
+    lapsed_query = (
+        select(Assignment.task_id)
+        .join(CompletionReport)
+        .where(build_lapsed_condition(now))
+        .order_by(CompletionReport.correction_requested_at)
     )
-    if result.overdue_assignment_count or result.closed_window_count:
+    result = ExpiryResult(
+        overdue_assignment_count=await update_tasks_in_batches(
+            resources, overdue_query, expire_task_assignments, now
+        ),
+        closed_window_count=await update_tasks_in_batches(
+            resources, closed_window_query, expire_task_assignments, now
+        ),
+        lapsed_correction_count=await update_tasks_in_batches(
+            resources, lapsed_query, requeue_lapsed_reports, now
+        ),
+    )
+    if any(astuple(result)):
         # Every connected client refetches on this event, so a run sends only one.
         async with resources.session_factory.begin() as session:
             await publish_event(session, TasksChangedEvent())
+            if result.lapsed_correction_count:
+                await publish_event(session, ReviewQueueChangedEvent())
     return result

@@ -1,9 +1,19 @@
 from datetime import datetime
 from enum import StrEnum, auto
-from typing import TypedDict
+from typing import NotRequired, TypedDict
 from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, ColumnElement, ForeignKey, Index, Text, UniqueConstraint, and_, text
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    ForeignKey,
+    Index,
+    Integer,
+    Text,
+    UniqueConstraint,
+    and_,
+    text,
+)
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -14,13 +24,22 @@ from tsuide.tasks.models import TaskTerms
 class AssignmentStatus(StrEnum):
     ACTIVE = auto()
     REPORTED = auto()
+    CORRECTION_REQUESTED = auto()
     APPROVED = auto()
     REJECTED = auto()
     CANCELLED = auto()
     EXPIRED = auto()
 
 
-AWAITING_DECISION_STATUSES = (AssignmentStatus.REPORTED,)
+class CancelReason(StrEnum):
+    COULD_NOT_ENTER = auto()
+    COULD_NOT_FIND = auto()
+    NOT_AS_DESCRIBED = auto()
+    UNSAFE = auto()
+    NO_TIME = auto()
+
+
+AWAITING_DECISION_STATUSES = (AssignmentStatus.REPORTED, AssignmentStatus.CORRECTION_REQUESTED)
 # The statuses that keep a task assigned.
 HOLDING_STATUSES = (AssignmentStatus.ACTIVE, *AWAITING_DECISION_STATUSES)
 # The statuses that are paid or may still be. A worker has at most one such assignment a task.
@@ -33,6 +52,7 @@ class Assignment(TaskTerms, Base):
     __tablename__ = "assignments"
     __table_args__ = (
         build_enum_constraint("status", AssignmentStatus),
+        build_enum_constraint("cancel_reason", CancelReason),
         Index(
             "uq_assignments_active_task",
             "task_id",
@@ -44,7 +64,9 @@ class Assignment(TaskTerms, Base):
             "task_id",
             "worker_id",
             unique=True,
-            postgresql_where=text("status IN ('active', 'reported', 'approved')"),
+            postgresql_where=text(
+                "status IN ('active', 'reported', 'correction_requested', 'approved')"
+            ),
         ),
         Index("ix_assignments_task", "task_id", "applied_at"),
         Index("ix_assignments_worker", "worker_id", "applied_at", "id"),
@@ -63,6 +85,7 @@ class Assignment(TaskTerms, Base):
     start_lng: Mapped[float | None]
     start_distance_meters: Mapped[int | None]
     cancelled_at: Mapped[datetime | None]
+    cancel_reason: Mapped[CancelReason | None]
 
     def get_effective_status(self, now: datetime) -> AssignmentStatus:
         """The deadline is a comparison with the clock; the expiry job only records it."""
@@ -81,7 +104,11 @@ def build_active_condition(now: datetime) -> ColumnElement[bool]:
 
 
 class ReportStatus(StrEnum):
+    """A report is `superseded` once the revision that corrects it has arrived."""
+
     PENDING = auto()
+    CORRECTION_REQUESTED = auto()
+    SUPERSEDED = auto()
     APPROVED = auto()
     REJECTED = auto()
 
@@ -89,6 +116,7 @@ class ReportStatus(StrEnum):
 class StoredChecklistItem(TypedDict):
     step: int
     done: bool
+    defect_note: NotRequired[str]
 
 
 class CompletionReport(Base):
@@ -102,6 +130,17 @@ class CompletionReport(Base):
             "id",
             postgresql_where=text("status = 'pending'"),
         ),
+        Index(
+            "ix_completion_reports_defect_queue",
+            "submitted_at",
+            "id",
+            postgresql_where=text("status = 'pending' AND defect_count > 0"),
+        ),
+        Index(
+            "ix_completion_reports_open_correction",
+            "correction_requested_at",
+            postgresql_where=text("status = 'correction_requested'"),
+        ),
     )
 
     # The client generates the id, which makes a retried submission a replay.
@@ -110,9 +149,17 @@ class CompletionReport(Base):
     revision: Mapped[int] = mapped_column(default=1)
     status: Mapped[ReportStatus] = mapped_column(default=ReportStatus.PENDING)
     checklist: Mapped[list[StoredChecklistItem]] = mapped_column(JSONB)
+    # The number of defect notes in `checklist`, stored so that an index can filter by it.
+    defect_count: Mapped[int] = mapped_column(server_default="0")
     photo_paths: Mapped[list[str]] = mapped_column(ARRAY(Text))
     comment: Mapped[str | None]
     submitted_at: Mapped[datetime]
     client_submitted_at: Mapped[datetime]
     review_reason: Mapped[str | None]
     reviewed_at: Mapped[datetime | None]
+    # Null for the first revision, which is due at the assignment's deadline_at.
+    revision_deadline_at: Mapped[datetime | None]
+    correction_requested_at: Mapped[datetime | None]
+    correction_reason: Mapped[str | None]
+    correction_steps: Mapped[list[int]] = mapped_column(ARRAY(Integer), server_default="{}")
+    correction_photo_paths: Mapped[list[str]] = mapped_column(ARRAY(Text), server_default="{}")

@@ -24,7 +24,10 @@ from tsuide.pagination import PageRequest, fetch_page
 def build_tab_condition(tab: AssignmentTab, now: datetime) -> ColumnElement[bool]:
     match tab:
         case AssignmentTab.ACTIVE:
-            return build_active_condition(now)
+            return or_(
+                build_active_condition(now),
+                Assignment.status == AssignmentStatus.CORRECTION_REQUESTED,
+            )
         case AssignmentTab.REPORTED:
             return Assignment.status == AssignmentStatus.REPORTED
         case AssignmentTab.DONE:
@@ -104,3 +107,16 @@ async def find_latest_reports(
         .order_by(CompletionReport.revision)
     )
     return {report.assignment_id: report for report in reports}
+
+
+async def find_latest_report(session: AsyncSession, assignment_id: UUID) -> CompletionReport | None:
+    return (await find_latest_reports(session, [assignment_id])).get(assignment_id)
+
+
+async def list_revisions(session: AsyncSession, assignment_id: UUID) -> list[CompletionReport]:
+    reports = await session.scalars(
+        select(CompletionReport)
+        .where(CompletionReport.assignment_id == assignment_id)
+        .order_by(CompletionReport.revision)
+    )
+    return list(reports)

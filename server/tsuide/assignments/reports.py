@@ -5,9 +5,13 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tsuide.assignments.deadlines import resolve_action_time
-from tsuide.assignments.models import Assignment, AssignmentStatus, CompletionReport
-from tsuide.assignments.queries import find_payable_assignment, get_worker_assignment
+from tsuide.assignments.deadlines import get_correction_window, resolve_submission_time
+from tsuide.assignments.models import Assignment, AssignmentStatus, CompletionReport, ReportStatus
+from tsuide.assignments.queries import (
+    find_latest_report,
+    find_payable_assignment,
+    get_worker_assignment,
+)
 from tsuide.assignments.schemas import ReportRequest
 from tsuide.assignments.service import lock_assignment
 from tsuide.errors import ConflictError, ErrorCode, InvalidFieldError, UnprocessableError
@@ -70,18 +74,27 @@ async def store_report(
     if replayed_report := await find_replayed_report(session, assignment.id, request.id):
         return replayed_report
 
+    latest_report = await find_latest_report(session, assignment.id)
+    correction_window = get_correction_window(latest_report)
     report = CompletionReport(
         id=request.id,
         assignment_id=assignment.id,
+        revision=latest_report.revision + 1 if latest_report else 1,
+        revision_deadline_at=correction_window.deadline_at if correction_window else None,
         checklist=[item.model_dump() for item in request.checklist],
+        defect_count=sum(1 for item in request.checklist if item.defect_note),
         photo_paths=request.photo_paths,
         comment=request.comment or None,
         submitted_at=now,
-        client_submitted_at=resolve_action_time(assignment, request.client_submitted_at, now),
+        client_submitted_at=resolve_submission_time(
+            assignment, latest_report, request.client_submitted_at, now
+        ),
     )
     await cancel_repeated_assignment(session, assignment, now)
     await attach_uploads(session, request.photo_paths, assignment.id, now)
     session.add(report)
+    if latest_report:
+        latest_report.status = ReportStatus.SUPERSEDED
     assignment.status = AssignmentStatus.REPORTED
     await refresh_task_status(session, task, now)
     await publish_event(session, ReviewQueueChangedEvent())
@@ -100,9 +113,11 @@ async def accept_report(
     # wasted on a report that can never be accepted.
     async with resources.session_factory.begin() as session:
         assignment = await get_worker_assignment(session, worker_id, assignment_id)
+        latest_report = await find_latest_report(session, assignment_id)
+        # Read last: a concurrent copy of this request may commit during the reads above.
         if replayed_report := await find_replayed_report(session, assignment_id, request.id):
             return replayed_report
-    resolve_action_time(assignment, request.client_submitted_at, now)
+    resolve_submission_time(assignment, latest_report, request.client_submitted_at, now)
     check_report_is_complete(assignment, request)
 
     await verify_uploads(resources, request.photo_paths, worker_id, UploadPurpose.REPORT_PHOTO)

@@ -5,13 +5,14 @@ from datetime import datetime
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tsuide.assignments.deadlines import compute_arrival_deadline
+from tsuide.assignments.deadlines import get_assignment_window, get_correction_window
 from tsuide.assignments.models import HOLDING_STATUSES, Assignment, CompletionReport
-from tsuide.assignments.queries import find_latest_reports
+from tsuide.assignments.queries import list_revisions
 from tsuide.assignments.schemas import (
     AssignmentDetail,
     AssignmentFields,
     AssignmentSummary,
+    CorrectionRequest,
     Report,
     ReportFields,
     ReportPhoto,
@@ -22,12 +23,30 @@ from tsuide.uploads.service import DOWNLOAD_URL_LIFETIME
 from tsuide.uploads.storage import ObjectStorage
 
 
+def build_correction_request(report: CompletionReport) -> CorrectionRequest | None:
+    window = get_correction_window(report)
+    if window is None:
+        return None
+    return CorrectionRequest(
+        reason=report.correction_reason,
+        steps=report.correction_steps,
+        photo_paths=report.correction_photo_paths,
+        requested_at=window.opened_at,
+        deadline_at=window.deadline_at,
+        arrival_deadline_at=window.arrival_deadline_at,
+    )
+
+
 def build_report(storage: ObjectStorage, report: CompletionReport) -> Report:
     photos = [
         ReportPhoto(path=path, url=storage.sign_download(path, DOWNLOAD_URL_LIFETIME))
         for path in report.photo_paths
     ]
-    return Report(**dict(ReportFields.model_validate(report)), photos=photos)
+    return Report(
+        **dict(ReportFields.model_validate(report)),
+        photos=photos,
+        correction_request=build_correction_request(report),
+    )
 
 
 def build_assignment_summary(
@@ -36,18 +55,20 @@ def build_assignment_summary(
     return AssignmentSummary(
         **dict(AssignmentFields.model_validate(assignment)),
         status=assignment.get_effective_status(now),
-        arrival_deadline_at=compute_arrival_deadline(assignment),
+        arrival_deadline_at=get_assignment_window(assignment).arrival_deadline_at,
         reported_at=report.client_submitted_at if report else None,
         reviewed_at=report.reviewed_at if report else None,
         review_reason=report.review_reason if report else None,
+        correction_request=build_correction_request(report) if report else None,
     )
 
 
 async def build_assignment_detail(
     session: AsyncSession, storage: ObjectStorage, assignment: Assignment, now: datetime
 ) -> AssignmentDetail:
-    report = (await find_latest_reports(session, [assignment.id])).get(assignment.id)
-    summary = build_assignment_summary(assignment, report, now)
+    reports = await list_revisions(session, assignment.id)
+    summary = build_assignment_summary(assignment, reports[-1] if reports else None, now)
+    revisions = [build_report(storage, report) for report in reports]
     access_notes = None
     if summary.status in HOLDING_STATUSES:
         # Read from the task and not the snapshot, so that a changed entry code reaches the worker.
@@ -59,5 +80,6 @@ async def build_assignment_detail(
         manual_steps=sign_manual_steps(storage, assignment.manual_steps),
         required_equipment=assignment.required_equipment,
         access_notes=access_notes,
-        report=build_report(storage, report) if report else None,
+        report=revisions[-1] if revisions else None,
+        revisions=revisions,
     )

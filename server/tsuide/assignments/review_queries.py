@@ -9,6 +9,7 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased, defer
 
+from tsuide.assignments.corrections import count_remaining_corrections
 from tsuide.assignments.models import (
     PAYABLE_STATUSES,
     Assignment,
@@ -17,6 +18,7 @@ from tsuide.assignments.models import (
     ReportStatus,
     build_overdue_condition,
 )
+from tsuide.assignments.queries import list_revisions
 from tsuide.assignments.responses import build_report
 from tsuide.assignments.review_schemas import (
     OverlappingAssignment,
@@ -89,6 +91,10 @@ async def find_overlaps(
     return overlaps
 
 
+def get_report_deadline(report: CompletionReport, assignment: Assignment) -> datetime:
+    return report.revision_deadline_at or assignment.deadline_at
+
+
 def compute_review_flags(
     report: CompletionReport, assignment: Assignment, overlaps: list[OverlappingAssignment]
 ) -> list[ReviewFlag]:
@@ -97,10 +103,12 @@ def compute_review_flags(
         flags.append(ReviewFlag.CHECK_IN_MISSING)
     elif assignment.start_distance_meters > MAX_CHECK_IN_DISTANCE_METERS:
         flags.append(ReviewFlag.CHECK_IN_FAR)
-    if report.submitted_at > assignment.deadline_at:
+    if report.submitted_at > get_report_deadline(report, assignment):
         flags.append(ReviewFlag.LATE_ARRIVAL)
     if overlaps:
         flags.append(ReviewFlag.OVERLAP)
+    if report.status == ReportStatus.PENDING and report.correction_requested_at:
+        flags.append(ReviewFlag.CORRECTION_LAPSED)
     return flags
 
 
@@ -112,15 +120,21 @@ def compute_duration_seconds(report: CompletionReport, assignment: Assignment) -
 
 
 async def fetch_report_queue_page(
-    session: AsyncSession, page_request: PageRequest, now: datetime
+    session: AsyncSession, page_request: PageRequest, now: datetime, *, has_defects: bool | None
 ) -> Page[ReportQueueItem]:
-    rows, next_cursor = await fetch_page(
-        session,
+    query = (
         select(CompletionReport, Assignment, User.full_name)
         .join_from(CompletionReport, Assignment)
         .join(User, User.id == Assignment.worker_id)
         .options(defer(Assignment.manual_steps, raiseload=True))
-        .where(CompletionReport.status == ReportStatus.PENDING),
+        .where(CompletionReport.status == ReportStatus.PENDING)
+    )
+    if has_defects is not None:
+        has_defect_note = CompletionReport.defect_count > 0
+        query = query.where(has_defect_note if has_defects else ~has_defect_note)
+    rows, next_cursor = await fetch_page(
+        session,
+        query,
         page_request,
         sort_time=CompletionReport.submitted_at,
         sort_id=CompletionReport.id,
@@ -134,7 +148,9 @@ async def fetch_report_queue_page(
             category=assignment.category,
             reward_yen=assignment.reward_yen,
             worker_name=worker_name,
+            revision=report.revision,
             photo_count=len(report.photo_paths),
+            defect_count=report.defect_count,
             submitted_at=report.submitted_at,
             flags=compute_review_flags(report, assignment, overlaps[assignment.id]),
         )
@@ -164,12 +180,16 @@ async def build_report_review(
 ) -> ReportReview:
     report, assignment = await get_report_with_assignment(session, report_id)
     overlaps = (await find_overlaps(session, [assignment.id], now))[assignment.id]
+    revisions = await list_revisions(session, assignment.id)
     return ReportReview(
         report=build_report(storage, report),
+        revisions=[build_report(storage, revision) for revision in revisions],
+        deadline_at=get_report_deadline(report, assignment),
+        remaining_correction_count=count_remaining_corrections(report),
         assignment=AssignmentFields.model_validate(assignment),
         manual_steps=sign_manual_steps(storage, assignment.manual_steps),
         worker=await get_report_author(session, assignment.worker_id),
-        duration_seconds=compute_duration_seconds(report, assignment),
+        duration_seconds=compute_duration_seconds(revisions[0], assignment),
         overlaps=overlaps,
         flags=compute_review_flags(report, assignment, overlaps),
     )

@@ -8,8 +8,17 @@ from tsuide.assignments.review_queries import (
     count_pending_reviews,
     fetch_report_queue_page,
 )
-from tsuide.assignments.review_schemas import ReportQueueItem, ReportReview, ReviewCounts
-from tsuide.assignments.review_service import record_approval, record_rejection
+from tsuide.assignments.review_schemas import (
+    CorrectionRequestBody,
+    ReportQueueItem,
+    ReportReview,
+    ReviewCounts,
+)
+from tsuide.assignments.review_service import (
+    record_approval,
+    record_correction_request,
+    record_rejection,
+)
 from tsuide.assignments.schemas import Report
 from tsuide.auth.dependencies import CurrentOperator
 from tsuide.dependencies import NowDep, ResourcesDep, SessionDep
@@ -26,10 +35,14 @@ async def get_review_counts(_: CurrentOperator, session: SessionDep) -> ReviewCo
 
 @router.get("/reports")
 async def list_report_queue(
-    _: CurrentOperator, page_request: PageRequestDep, session: SessionDep, now: NowDep
+    _: CurrentOperator,
+    page_request: PageRequestDep,
+    session: SessionDep,
+    now: NowDep,
+    has_defects: bool | None = None,
 ) -> Page[ReportQueueItem]:
     """The reports awaiting a decision, oldest arrival first."""
-    return await fetch_report_queue_page(session, page_request, now)
+    return await fetch_report_queue_page(session, page_request, now, has_defects=has_defects)
 
 
 @router.get("/reports/{report_id}")
@@ -61,4 +74,17 @@ async def reject_report(
     now: NowDep,
 ) -> Report:
     report = await record_rejection(session, operator.id, report_id, body.reason, now)
+    return build_report(resources.storage, report)
+
+
+@router.post("/reports/{report_id}/request-correction")
+async def request_correction(
+    report_id: UUID,
+    body: CorrectionRequestBody,
+    operator: CurrentOperator,
+    session: SessionDep,
+    resources: ResourcesDep,
+    now: NowDep,
+) -> Report:
+    report = await record_correction_request(session, operator.id, report_id, body, now)
     return build_report(resources.storage, report)

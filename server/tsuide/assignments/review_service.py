@@ -1,4 +1,4 @@
-"""Approves and rejects completion reports."""
+"""Approves and rejects completion reports, and sends them back for correction."""
 
 from datetime import datetime
 from typing import Literal
@@ -6,8 +6,10 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tsuide.assignments.corrections import check_correction_is_allowed, check_marks_belong_to_report
 from tsuide.assignments.models import Assignment, AssignmentStatus, CompletionReport, ReportStatus
 from tsuide.assignments.review_queries import get_report_with_assignment
+from tsuide.assignments.review_schemas import CorrectionRequestBody
 from tsuide.assignments.service import lock_assignment
 from tsuide.audit.service import record_audit_event
 from tsuide.earnings.service import create_earning
@@ -42,7 +44,7 @@ async def announce_decision(
     operator_id: UUID,
     report: CompletionReport,
     assignment: Assignment,
-    decision: Literal["report_approved", "report_rejected"],
+    decision: Literal["report_approved", "report_rejected", "correction_requested"],
     now: datetime,
 ) -> None:
     record_audit_event(session, operator_id, decision, report.id, now)
@@ -78,4 +80,27 @@ async def record_rejection(
     assignment.status = AssignmentStatus.REJECTED
     await refresh_task_status(session, task, now)
     await announce_decision(session, operator_id, report, assignment, "report_rejected", now)
+    return report
+
+
+async def record_correction_request(
+    session: AsyncSession,
+    operator_id: UUID,
+    report_id: UUID,
+    request: CorrectionRequestBody,
+    now: datetime,
+) -> CompletionReport:
+    report, assignment, task = await lock_pending_report(session, report_id)
+    check_correction_is_allowed(report)
+    check_marks_belong_to_report(report, request)
+    report.status = ReportStatus.CORRECTION_REQUESTED
+    report.correction_requested_at = now
+    report.correction_reason = request.reason
+    report.correction_steps = sorted(set(request.steps))
+    report.correction_photo_paths = [
+        path for path in report.photo_paths if path in request.photo_paths
+    ]
+    assignment.status = AssignmentStatus.CORRECTION_REQUESTED
+    await refresh_task_status(session, task, now)
+    await announce_decision(session, operator_id, report, assignment, "correction_requested", now)
     return report

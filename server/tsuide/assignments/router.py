@@ -48,7 +48,7 @@ async def list_assignments(
     now: NowDep,
     tab: AssignmentTab | None = None,
 ) -> Page[AssignmentSummary]:
-    """The active tab lists the nearest deadline first, and the others the latest Apply first."""
+    """The active tab lists the earliest Apply first, and the others the latest."""
     assignments, next_cursor = await fetch_assignment_page(
         session, worker.id, tab, page_request, now
     )

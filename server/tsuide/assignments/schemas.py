@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import Field, field_validator, model_validator
 from pydantic_core import PydanticCustomError
 
-from tsuide.assignments.models import AssignmentStatus, ReportStatus
+from tsuide.assignments.models import AssignmentStatus, CancelReason, ReportStatus
 from tsuide.schemas import (
     Comment,
     Instant,
@@ -56,13 +56,15 @@ class CancelRequest(RequestModel):
     """The time defaults to the arrival."""
 
     client_cancelled_at: Instant | None = None
+    reason: CancelReason | None = None
 
 
 class ChecklistItem(RequestModel):
-    """`step` is the manual step's `order`."""
+    """`step` is the manual step's `order`. A blank `defect_note` counts as none and is omitted."""
 
     step: int
     done: bool
+    defect_note: Comment | None = Field(default=None, exclude_if=lambda note: not note)
 
 
 class ReportRequest(RequestModel):
@@ -89,9 +91,21 @@ class ReportPhoto(ResponseModel):
     url: str
 
 
+class CorrectionRequest(ResponseModel):
+    """What the operator marked on a report. `reason` is null after account deletion."""
+
+    reason: str | None
+    steps: list[int]
+    photo_paths: list[str]
+    requested_at: datetime
+    deadline_at: datetime
+    arrival_deadline_at: datetime
+
+
 class ReportFields(ResponseModel):
     id: UUID
     assignment_id: UUID
+    revision: int
     status: ReportStatus
     checklist: list[ChecklistItem]
     photo_paths: list[str]
@@ -104,6 +118,7 @@ class ReportFields(ResponseModel):
 
 class Report(ReportFields):
     photos: list[ReportPhoto]
+    correction_request: CorrectionRequest | None
 
 
 class AssignmentFields(ResponseModel):
@@ -122,6 +137,7 @@ class AssignmentFields(ResponseModel):
     started_at: datetime | None
     start_distance_meters: int | None
     cancelled_at: datetime | None
+    cancel_reason: CancelReason | None
 
 
 class AssignmentSummary(AssignmentFields):
@@ -134,6 +150,12 @@ class AssignmentSummary(AssignmentFields):
     reported_at: datetime | None
     reviewed_at: datetime | None
     review_reason: str | None
+    correction_request: Annotated[
+        CorrectionRequest | None,
+        Field(
+            description="The latest report's. It has lapsed unless status is correction_requested."
+        ),
+    ]
 
 
 class AssignmentDetail(AssignmentSummary):
@@ -143,3 +165,6 @@ class AssignmentDetail(AssignmentSummary):
     required_equipment: list[str]
     access_notes: str | None
     report: Report | None
+    revisions: Annotated[
+        list[Report], Field(description="Every report, oldest first. The last one is `report`.")
+    ]

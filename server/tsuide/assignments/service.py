@@ -127,6 +127,7 @@ async def record_cancellation(
         return assignment
 
     assignment.cancelled_at = resolve_action_time(assignment, request.client_cancelled_at, now)
+    assignment.cancel_reason = request.reason
     assignment.status = AssignmentStatus.CANCELLED
     await refresh_task_status(session, task, now)
     return assignment

@@ -17,6 +17,7 @@ AuditAction = Literal[
     "identity_rejected",
     "report_approved",
     "report_rejected",
+    "correction_requested",
     "payout_batch_started",
 ]
 

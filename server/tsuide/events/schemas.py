@@ -37,6 +37,7 @@ AccountChange = Literal[
     "identity_rejected",
     "report_approved",
     "report_rejected",
+    "correction_requested",
     "payout_paid",
     "payout_failed",
 ]

@@ -42,6 +42,7 @@ async def list_assignment_history(
             Assignment.applied_at,
             Assignment.deadline_at,
             Assignment.cancelled_at,
+            Assignment.cancel_reason,
             latest_report_id.label("report_id"),
         )
         .join(User, User.id == Assignment.worker_id)

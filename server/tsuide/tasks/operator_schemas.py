@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import AfterValidator, BeforeValidator, Field, StringConstraints
 from pydantic_core import PydanticCustomError
 
-from tsuide.assignments.models import AssignmentStatus
+from tsuide.assignments.models import AssignmentStatus, CancelReason
 from tsuide.schemas import (
     MULTILINE,
     SINGLE_LINE,
@@ -149,6 +149,7 @@ class TaskAssignmentRecord(ResponseModel):
     applied_at: datetime
     deadline_at: datetime
     cancelled_at: datetime | None
+    cancel_reason: CancelReason | None
     report_id: UUID | None
 
 

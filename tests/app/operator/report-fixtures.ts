@@ -1,4 +1,4 @@
-import type { ReportQueueItem, ReportReview } from '@/lib/api/generated';
+import type { Report, ReportQueueItem, ReportReview } from '@/lib/api/generated';
 
 export function buildQueueItem(
   id: string,
@@ -10,32 +10,44 @@ export function buildQueueItem(
     category: 'light_check',
     reward_yen: 500,
     worker_name: '山田 花子',
+    revision: 1,
     photo_count: 2,
+    defect_count: 0,
     submitted_at: '2027-01-05T03:20:00Z',
     flags: [],
     ...overrides,
   };
 }
 
-export function buildReview(id: string): ReportReview {
+export function buildReport(id: string, overrides: Partial<Report> = {}): Report {
   const photoPaths = [`${id}-1.jpg`, `${id}-2.jpg`];
   return {
-    report: {
-      id,
-      assignment_id: `assignment-${id}`,
-      status: 'pending',
-      checklist: [
-        { step: 1, done: true },
-        { step: 2, done: true },
-      ],
-      photo_paths: photoPaths,
-      photos: photoPaths.map((path) => ({ path, url: `https://storage.test/${path}` })),
-      comment: null,
-      submitted_at: '2027-01-05T03:20:00Z',
-      client_submitted_at: '2027-01-05T03:20:00Z',
-      review_reason: null,
-      reviewed_at: null,
-    },
+    id,
+    revision: 1,
+    assignment_id: `assignment-${id}`,
+    status: 'pending',
+    checklist: [
+      { step: 1, done: true },
+      { step: 2, done: true },
+    ],
+    photo_paths: photoPaths,
+    photos: photoPaths.map((path) => ({ path, url: `https://storage.test/${path}` })),
+    comment: null,
+    submitted_at: '2027-01-05T03:20:00Z',
+    client_submitted_at: '2027-01-05T03:20:00Z',
+    review_reason: null,
+    reviewed_at: null,
+    correction_request: null,
+    ...overrides,
+  };
+}
+
+export function buildReview(id: string, report = buildReport(id)): ReportReview {
+  return {
+    report,
+    revisions: [report],
+    deadline_at: '2027-01-06T03:00:00Z',
+    remaining_correction_count: 2,
     assignment: {
       id: `assignment-${id}`,
       task_id: `task-${id}`,
@@ -52,6 +64,7 @@ export function buildReview(id: string): ReportReview {
       started_at: '2027-01-05T03:08:00Z',
       start_distance_meters: 40,
       cancelled_at: null,
+      cancel_reason: null,
     },
     manual_steps: [
       { order: 1, text: 'Check the entrance', image_path: null, image_url: null },
