@@ -21,6 +21,12 @@
       textarea {
         outline: none;
       }
+      /* On a phone, a text beside others does not shrink unless its style says so. */
+      :where([dir='auto']:not(input, textarea)) {
+        flex-shrink: 0;
+        min-width: 0;
+        max-width: 100%;
+      }
     </style>
   </head>
   <body>
