@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { CenteredText } from '@/components/ui/centered-text';
 import { Row } from '@/components/ui/layout';
-import { Text } from '@/components/ui/text';
 import { useOpenLink } from '@/hooks/use-open-link';
 import { getSupportLinks } from '@/lib/support-links';
 
@@ -14,9 +14,9 @@ export function LegalConsent() {
   if (!terms && !privacy) return null;
   return (
     <View>
-      <Text variant="metadata" color="textSecondary" isCentered>
+      <CenteredText variant="metadata" color="textSecondary">
         {t('accounts.signUp.consent')}
-      </Text>
+      </CenteredText>
       <Row isWrapping gap="xs" style={styles.links}>
         {terms ? (
           <Button

@@ -1,11 +1,11 @@
 import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { ButtonRow } from '@/components/ui/button-row';
 import { Chip, ChipGroup } from '@/components/ui/chip';
-import { Column, Row } from '@/components/ui/layout';
+import { Column } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { NO_FILTERS, type TaskFilters } from '@/lib/api/tasks';
@@ -43,15 +43,14 @@ export function FilterSheet({ onClose }: { onClose: () => void }) {
       title={t('map.filters.title')}
       onClose={onClose}
       footer={
-        <Row gap="md">
+        <ButtonRow>
           <Button
             label={t('map.filters.reset')}
             variant="secondary"
             onPress={() => setFilters(NO_FILTERS)}
-            style={styles.reset}
           />
-          <Button label={t('map.filters.apply')} onPress={applyFilters} style={styles.apply} />
-        </Row>
+          <Button label={t('map.filters.apply')} onPress={applyFilters} />
+        </ButtonRow>
       }
     >
       {FILTER_NAMES.map((name) => (
@@ -74,8 +73,3 @@ export function FilterSheet({ onClose }: { onClose: () => void }) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  reset: { flex: 2 },
-  apply: { flex: 3 },
-});

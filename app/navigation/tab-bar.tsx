@@ -1,10 +1,10 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BankIcon } from 'phosphor-react-native/src/icons/Bank';
-import { CheckSquareOffsetIcon } from 'phosphor-react-native/src/icons/CheckSquareOffset';
 import { ClipboardTextIcon } from 'phosphor-react-native/src/icons/ClipboardText';
 import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
 import { MapTrifoldIcon } from 'phosphor-react-native/src/icons/MapTrifold';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
 import { WalletIcon } from 'phosphor-react-native/src/icons/Wallet';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -24,7 +24,7 @@ const TAB_ICONS: Record<TabName, Icon> = {
   MyTasks: ClipboardTextIcon,
   Earnings: WalletIcon,
   Tasks: ClipboardTextIcon,
-  Reviews: CheckSquareOffsetIcon,
+  Reviews: SealCheckIcon,
   Payouts: BankIcon,
   Settings: GearSixIcon,
 };

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { CenteredText } from '@/components/ui/centered-text';
 import { Footer } from '@/components/ui/footer';
 import { Illustration } from '@/components/ui/illustration';
 import { Column } from '@/components/ui/layout';
@@ -71,12 +72,12 @@ export function IdentityStatus({ status, onFindTasks }: IdentityStatusProps) {
       <StaleDataBanner query={meQuery} />
       <Column style={styles.summary}>
         <Illustration icon={icon} tone={tone} />
-        <Text role="heading" variant="pageTitle" isCentered>
+        <CenteredText role="heading" variant="pageTitle">
           {t(`onboarding.identity.${status}.title`)}
-        </Text>
-        <Text color="textSecondary" isCentered>
+        </CenteredText>
+        <CenteredText color="textSecondary">
           {t(`onboarding.identity.${status}.message`)}
-        </Text>
+        </CenteredText>
       </Column>
       <Card>
         <View>

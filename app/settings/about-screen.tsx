@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { BrandLockup } from '@/components/account/brand-lockup';
+import { CenteredText } from '@/components/ui/centered-text';
 import { Header } from '@/components/ui/header';
 import { Column } from '@/components/ui/layout';
 import { Screen, ScrollBody } from '@/components/ui/screen';
@@ -51,9 +52,7 @@ export function AboutScreen() {
       <ScrollBody>
         <Column gap="sm" style={styles.introduction}>
           <BrandLockup />
-          <Text color="textSecondary" isCentered>
-            {t('accounts.about.description')}
-          </Text>
+          <CenteredText color="textSecondary">{t('accounts.about.description')}</CenteredText>
           <Text variant="metadata" color="textSecondary">
             {t('accounts.about.version', { version: Constants.expoConfig?.version })}
           </Text>

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { CODE_INPUT } from '@/components/account/input-props';
 import { Button } from '@/components/ui/button';
+import { CenteredText } from '@/components/ui/centered-text';
 import { Footer } from '@/components/ui/footer';
 import { FormInput } from '@/components/ui/form-input';
 import { Header } from '@/components/ui/header';
@@ -63,9 +64,9 @@ export function ConfirmEmailScreen({ navigation }: ScreenProps<'ConfirmEmail'>) 
         <Column gap="lg" style={styles.introduction}>
           <Illustration icon={EnvelopeSimpleIcon} />
           <Column gap="xs" style={styles.recipient}>
-            <Text color="textSecondary" isCentered>
+            <CenteredText color="textSecondary">
               {t('accounts.confirmEmail.instruction')}
-            </Text>
+            </CenteredText>
             <Text variant="cardTitle" isCentered>
               {email}
             </Text>

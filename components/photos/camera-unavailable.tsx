@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { CenteredText } from '@/components/ui/centered-text';
 import { Column } from '@/components/ui/layout';
-import { Text } from '@/components/ui/text';
 import { colors, readableColumn, spacing } from '@/lib/theme';
 
 interface CameraUnavailableProps {
@@ -26,12 +26,10 @@ export function CameraUnavailable({
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
       <Column style={styles.explanation}>
         <CameraSlashIcon size={56} weight="light" color={colors.onAccent} />
-        <Text variant="sectionTitle" color="onAccent" isCentered>
+        <CenteredText variant="sectionTitle" color="onAccent">
           {t(`photos.camera.${reason}.title`)}
-        </Text>
-        <Text color="border" isCentered>
-          {t(`photos.camera.${reason}.message`)}
-        </Text>
+        </CenteredText>
+        <CenteredText color="border">{t(`photos.camera.${reason}.message`)}</CenteredText>
       </Column>
       <Button
         label={t('photos.camera.gallery')}

@@ -6,9 +6,9 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { colors, radii, spacing } from '@/lib/theme';
 
 import { Button } from './button';
+import { CenteredText } from './centered-text';
 import { Column } from './layout';
 import { ModalLayer } from './modal-layer';
-import { Text } from './text';
 
 const ENTRANCE_DURATION_MS = 150;
 
@@ -35,20 +35,16 @@ export function Dialog(props: DialogProps) {
         <Animated.View entering={FadeIn.duration(ENTRANCE_DURATION_MS)} style={styles.card}>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             <Column gap="sm">
-              <Text role="heading" variant="sectionTitle" isCentered>
+              <CenteredText role="heading" variant="sectionTitle">
                 {title}
-              </Text>
-              {message ? (
-                <Text color="textSecondary" isCentered>
-                  {message}
-                </Text>
-              ) : null}
+              </CenteredText>
+              {message ? <CenteredText color="textSecondary">{message}</CenteredText> : null}
             </Column>
             {props.children}
             {error ? (
-              <Text role="alert" variant="metadata" color="danger" isCentered>
+              <CenteredText role="alert" variant="metadata" color="danger">
                 {error}
-              </Text>
+              </CenteredText>
             ) : null}
             <Column gap="xs">
               <Button

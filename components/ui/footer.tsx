@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, readableColumn, spacing } from '@/lib/theme';
 
-import { Text } from './text';
+import { CenteredText } from './centered-text';
 
 interface FooterProps {
   /** Why the action is disabled, or what it will do. */
@@ -20,14 +20,14 @@ export function Footer({ hint, error, children }: FooterProps) {
     <View style={[styles.footer, { paddingBottom: bottom + spacing.lg }]}>
       <View style={styles.content}>
         {error ? (
-          <Text role="alert" variant="metadata" color="danger" isCentered>
+          <CenteredText role="alert" variant="metadata" color="danger">
             {error}
-          </Text>
+          </CenteredText>
         ) : null}
         {hint && !error ? (
-          <Text aria-live="polite" variant="metadata" color="textSecondary" isCentered>
+          <CenteredText aria-live="polite" variant="metadata" color="textSecondary">
             {hint}
-          </Text>
+          </CenteredText>
         ) : null}
         {children}
       </View>

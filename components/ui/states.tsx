@@ -8,10 +8,10 @@ import { colors, radii, readableColumn, spacing, type Tone } from '@/lib/theme';
 
 import { Button } from './button';
 import { Card } from './card';
+import { CenteredText } from './centered-text';
 import type { Icon } from './icon';
 import { Illustration } from './illustration';
 import { Column } from './layout';
-import { Text } from './text';
 
 const SKELETON_LINE_WIDTHS = ['30%', '80%', '55%'] as const;
 
@@ -43,14 +43,8 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
     <View style={styles.centered}>
       <Illustration icon={icon} tone={tone} />
       <Column gap="sm" style={styles.text}>
-        <Text variant="cardTitle" isCentered>
-          {title}
-        </Text>
-        {message ? (
-          <Text color="textSecondary" isCentered>
-            {message}
-          </Text>
-        ) : null}
+        <CenteredText variant="cardTitle">{title}</CenteredText>
+        {message ? <CenteredText color="textSecondary">{message}</CenteredText> : null}
       </Column>
       {action && <Button {...action} variant="secondary" style={styles.action} />}
     </View>
@@ -81,6 +75,6 @@ const styles = StyleSheet.create({
     padding: spacing.xxl,
     gap: spacing.xl,
   },
-  text: { maxWidth: 340 },
+  text: { width: '100%', maxWidth: 400 },
   action: { minWidth: 160 },
 });

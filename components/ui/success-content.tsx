@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { playSuccessHaptic } from '@/lib/haptics';
 import { spacing, type Tone } from '@/lib/theme';
 
+import { CenteredText } from './centered-text';
 import { Footer } from './footer';
 import type { Icon } from './icon';
 import { Illustration } from './illustration';
 import { ScrollBody } from './screen';
-import { Text } from './text';
 
 interface SuccessContentProps {
   title: string;
@@ -34,13 +34,13 @@ export function SuccessContent({
   return (
     <ScrollBody footer={<Footer>{children}</Footer>}>
       <View style={styles.content}>
-        <Illustration icon={icon} tone={tone} />
-        <Text role="heading" variant="pageTitle" isCentered style={styles.title}>
+        <View style={styles.illustration}>
+          <Illustration icon={icon} tone={tone} />
+        </View>
+        <CenteredText role="heading" variant="pageTitle">
           {title}
-        </Text>
-        <Text color="textSecondary" isCentered>
-          {subtitle}
-        </Text>
+        </CenteredText>
+        <CenteredText color="textSecondary">{subtitle}</CenteredText>
       </View>
     </ScrollBody>
   );
@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.lg,
   },
-  title: { marginTop: spacing.lg },
+  illustration: { marginBottom: spacing.lg },
 });

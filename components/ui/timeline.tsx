@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '@/lib/theme';
 
-import { SelectionMark } from './selection-mark';
+import { type MarkState, SelectionMark } from './selection-mark';
 
 interface TimelineItemProps {
-  state: 'checked' | 'current' | 'empty' | 'future';
+  state: MarkState;
   isLast: boolean;
   children: ReactNode;
 }

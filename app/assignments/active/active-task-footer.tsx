@@ -2,15 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { PhotoCapture } from '@/components/photos/photo-capture';
 import { Button } from '@/components/ui/button';
+import { ButtonRow } from '@/components/ui/button-row';
 import { Footer } from '@/components/ui/footer';
-import { Row } from '@/components/ui/layout';
 import type { AssignmentDetail } from '@/lib/api/generated';
 import { MAX_REPORT_PHOTOS } from '@/lib/assignments/report-rules';
-import { spacing } from '@/lib/theme';
 
 import { formatCount } from '../count-badge';
 import { useDraftEditor } from '../use-draft-editor';
@@ -31,24 +29,22 @@ export function ActiveTaskFooter({ assignment }: { assignment: AssignmentDetail 
 
   return (
     <Footer hint={isStarted ? progress : t('assignments.active.startHint')}>
-      <Row isWrapping style={styles.buttons}>
-        {!isStarted && <StartButton assignment={assignment} style={styles.button} />}
+      <ButtonRow>
+        {!isStarted && <StartButton assignment={assignment} />}
         {isStarted && remainingPhotoCount > 0 && (
           <Button
             variant="secondary"
             icon={CameraIcon}
             label={t('assignments.active.takePhoto')}
             onPress={() => setIsCameraOpen(true)}
-            style={styles.button}
           />
         )}
         <Button
           variant={isStarted ? 'primary' : 'secondary'}
           label={t('assignments.active.report')}
           onPress={() => navigation.navigate('CompletionReport', { assignmentId: assignment.id })}
-          style={styles.button}
         />
-      </Row>
+      </ButtonRow>
       <PhotoCapture
         pickerId={`${pickerId}:footer`}
         isOpen={isCameraOpen}
@@ -59,8 +55,3 @@ export function ActiveTaskFooter({ assignment }: { assignment: AssignmentDetail 
     </Footer>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { rowGap: spacing.sm },
-  button: { flexGrow: 1, flexShrink: 1 },
-});

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
@@ -16,13 +15,7 @@ import { showToast } from '@/lib/toast-store';
 
 import { showStorageError } from '../use-draft-editor';
 
-export function StartButton({
-  assignment,
-  style,
-}: {
-  assignment: AssignmentDetail;
-  style?: StyleProp<ViewStyle>;
-}) {
+export function StartButton({ assignment }: { assignment: AssignmentDetail }) {
   const { t } = useTranslation();
   const { location } = useDevice();
   const { queue } = useOfflineStore();
@@ -60,7 +53,6 @@ export function StartButton({
         label={t('assignments.active.start')}
         isPending={positionCheck.isPending || start.isPending}
         onPress={() => positionCheck.mutate(undefined, { onSuccess: startUnlessFar })}
-        style={style}
       />
       {farPosition && (
         <Dialog

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Section } from '@/components/ui/layout';
+import type { MarkState } from '@/components/ui/selection-mark';
 import { Text } from '@/components/ui/text';
 import { TimelineItem } from '@/components/ui/timeline';
 import type { AssignmentDetail } from '@/lib/api/generated';
@@ -10,8 +11,12 @@ import { type AssignmentEvent, listAssignmentEvents } from '@/lib/assignments/hi
 import { formatDate } from '@/lib/format/dates';
 import { formatDistance } from '@/lib/format/numbers';
 
-/** A tick beside these would read as a success, so they take the grey circle. */
-const UNPAID_ENDINGS: AssignmentEvent['name'][] = ['rejected', 'cancelled', 'expired'];
+/** A tick beside these would read as a success. */
+const UNPAID_ENDING_MARKS: Partial<Record<AssignmentEvent['name'], MarkState>> = {
+  rejected: 'failed',
+  cancelled: 'ended',
+  expired: 'ended',
+};
 
 export function AssignmentHistory({
   assignment,
@@ -32,7 +37,7 @@ export function AssignmentHistory({
           {events.map(({ name, time }, index) => (
             <TimelineItem
               key={name}
-              state={UNPAID_ENDINGS.includes(name) ? 'future' : 'checked'}
+              state={UNPAID_ENDING_MARKS[name] ?? 'checked'}
               isLast={!isInReview && index === events.length - 1}
             >
               <Text variant="label">{t(`assignments.past.events.${name}`)}</Text>

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { ButtonRow } from '@/components/ui/button-row';
 import { Footer } from '@/components/ui/footer';
 import { StepHeader } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
-import { Row } from '@/components/ui/layout';
 import { ScrollBody } from '@/components/ui/screen';
 import { buildTaskFormSchema } from '@/lib/task-editor/schema';
 
@@ -61,21 +61,16 @@ export function EditorSteps({ form, isPrefilled, saving }: EditorStepsProps) {
     const hasErrors = STEP_FIELDS[step].some((name) => errors[name]);
     const footer = (
       <Footer hint={hasErrors ? t('taskEditor.fixErrors') : undefined}>
-        <Row>
+        <ButtonRow>
           {canSkipToPreview && nextStep !== 'preview' && (
             <Button
               variant="secondary"
               label={t('taskEditor.skipToPreview')}
               onPress={() => openStep('preview')}
-              style={styles.flexible}
             />
           )}
-          <Button
-            label={t('common.next')}
-            onPress={() => openStep(nextStep)}
-            style={styles.flexible}
-          />
-        </Row>
+          <Button label={t('common.next')} onPress={() => openStep(nextStep)} />
+        </ButtonRow>
       </Footer>
     );
     if (step === 'manual') return <ManualStep form={form} footer={footer} />;

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { ButtonRow } from '@/components/ui/button-row';
 import { Footer } from '@/components/ui/footer';
-import { Row } from '@/components/ui/layout';
 import { useServerNow } from '@/hooks/use-server-now';
 import { useIsOnline } from '@/lib/api/connectivity';
 import type { OperatorTask } from '@/lib/api/generated';
@@ -40,13 +39,12 @@ export function PreviewFooter({
       hint={hasWindowPassed ? t('taskEditor.preview.windowPassed') : offlineHint}
       error={error}
     >
-      <Row>
+      <ButtonRow>
         <Button
           variant={isPublishable ? 'secondary' : 'primary'}
           label={t(isDraft ? 'taskEditor.preview.saveDraft' : 'taskEditor.preview.saveChanges')}
           isPending={pendingIntent === 'save'}
           onPress={() => onSave('save')}
-          style={styles.button}
         />
         {isPublishable && (
           <Button
@@ -54,14 +52,9 @@ export function PreviewFooter({
             isDisabled={hasWindowPassed}
             isPending={pendingIntent === 'publish'}
             onPress={() => onSave('publish')}
-            style={styles.button}
           />
         )}
-      </Row>
+      </ButtonRow>
     </Footer>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flex: 1 },
-});

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
+import { CenteredText } from '@/components/ui/centered-text';
 import { Dialog } from '@/components/ui/dialog';
 import { Column } from '@/components/ui/layout';
-import { Text } from '@/components/ui/text';
 import { useIsOnline } from '@/lib/api/connectivity';
 import { getErrorMessage } from '@/lib/api/errors';
 import type { PayoutPreview } from '@/lib/api/generated';
@@ -50,9 +50,9 @@ export function RunBatchButton(props: RunBatchButtonProps) {
   return (
     <Column gap="sm">
       {disabledReason && (
-        <Text variant="metadata" color="textSecondary" isCentered>
+        <CenteredText variant="metadata" color="textSecondary">
           {t(`payouts.run.disabled.${disabledReason}`)}
-        </Text>
+        </CenteredText>
       )}
       <Button
         label={t('payouts.run.action')}

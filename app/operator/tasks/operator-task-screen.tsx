@@ -2,13 +2,12 @@ import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { ButtonRow } from '@/components/ui/button-row';
 import { Footer } from '@/components/ui/footer';
 import { Header } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
-import { Row } from '@/components/ui/layout';
 import { QueryContent, StaleDataBanner } from '@/components/ui/query-content';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
@@ -36,22 +35,20 @@ function TaskFooter({ task }: { task: OperatorTask }) {
   const { primary, secondary } = getMainActions(task);
   return (
     <Footer>
-      <Row>
+      <ButtonRow>
         {secondary && (
           <Button
             variant="secondary"
             label={t(`operatorTasks.actions.${secondary}`)}
             onPress={() => runAction(secondary, task.id)}
-            style={styles.button}
           />
         )}
         <Button
           label={t(`operatorTasks.actions.${primary}`)}
           isPending={isPending}
           onPress={() => runAction(primary, task.id)}
-          style={styles.button}
         />
-      </Row>
+      </ButtonRow>
     </Footer>
   );
 }
@@ -100,7 +97,3 @@ export function OperatorTaskScreen({ route, navigation }: ScreenProps<'OperatorT
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flex: 1 },
-});

@@ -143,7 +143,7 @@ export const taskEditor = defineMessages({
       pin: 'ピンの位置',
       pinHint: '地図をタップするとピンが動きます。候補の位置は数kmずれることがあります。',
       confirmPin: 'ピンが建物の上にあることを確認した',
-      accessNotes: '暗証番号・入館方法（任意）',
+      accessNotes: '入館方法・暗証番号（任意）',
       accessNotesHint: '担当中のワーカーにだけ表示されます。',
     },
     manual: {
@@ -173,7 +173,7 @@ export const taskEditor = defineMessages({
       untilDate: '終了日',
       untilTime: '終了時刻',
       length: '期間をかんたん設定',
-      deadlineTitle: '作業期限は応募から24時間です',
+      deadlineTitle: '報告期限は応募から24時間です',
       deadlineMessage: '募集終了の翌日に作業されることもあります。',
     },
     preview: {

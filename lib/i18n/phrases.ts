@@ -1,0 +1,14 @@
+const SENTENCE_PATTERN = /[^。\n]+。?/g;
+
+// A phrase ends with a comma, with a particle or verb ending before a new word, or before a polite
+// prefix. This is a heuristic: a missed boundary only makes one phrase longer.
+const PHRASE_BOUNDARY_PATTERN =
+  /(、|[はがをにへとでのもやてらばかたる](?=[ァ-ヺ一-鿿\dA-Z¥「])|を|[ぁ-ん](?=[おご][一-鿿]|もう))/g;
+
+/** Splits Japanese `text` into sentences, and each sentence into phrases that read as a unit. */
+export function splitIntoPhrases(text: string): string[][] {
+  const sentences = text.match(SENTENCE_PATTERN) ?? [];
+  return sentences.map((sentence) =>
+    sentence.replace(PHRASE_BOUNDARY_PATTERN, '$1\n').split('\n').filter(Boolean),
+  );
+}
