@@ -11,6 +11,7 @@ from tsuide.events.hub import EventHub
 from tsuide.events.listener import run_event_listener
 from tsuide.jobs import JOBS
 from tsuide.logs import RequestLogMiddleware
+from tsuide.metrics import serve_metrics
 from tsuide.middleware import BodySizeLimitMiddleware, ServerTimeMiddleware
 from tsuide.resources import Resources
 from tsuide.routers import ROUTERS
@@ -24,7 +25,8 @@ async def run_background_services(app: FastAPI) -> AsyncIterator[None]:
     scheduler.start()
     try:
         async with run_event_listener(resources.settings.database_url, app.state.event_hub):
-            yield
+            with serve_metrics(resources.settings):
+                yield
     finally:
         scheduler.shutdown(wait=False)
         await resources.engine.dispose()

@@ -10,6 +10,8 @@ import structlog
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from structlog.typing import EventDict, Processor, WrappedLogger
 
+from tsuide.metrics import REQUEST_DURATION
+
 REQUEST_ID_HEADER = "X-Request-Id"
 
 logger = structlog.get_logger()
@@ -73,7 +75,7 @@ def get_request_id() -> str:
 
 
 class RequestLogMiddleware:
-    """Gives each request an id and logs one line. The URL is left out: it holds searches."""
+    """Gives each request an id, times it and logs one line, without the URL: it holds searches."""
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app
@@ -102,10 +104,13 @@ class RequestLogMiddleware:
             responded_at = time.perf_counter()
             raise
         finally:
+            route, duration_seconds = scope.get("route"), responded_at - started_at
+            route_name = getattr(route, "name", None) or "unmatched"
+            REQUEST_DURATION.labels(route_name, status).observe(duration_seconds)
             logger.info(
                 "request_finished",
                 method=scope["method"],
-                route=getattr(scope.get("route"), "path", None),
+                route=getattr(route, "path", None),
                 status=status,
-                duration_ms=round((responded_at - started_at) * 1000, 1),
+                duration_ms=round(duration_seconds * 1000, 1),
             )

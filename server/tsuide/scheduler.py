@@ -10,6 +10,8 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from apscheduler.triggers.base import BaseTrigger
 from sqlalchemy import func, select
 
+from tsuide.metrics import record_job_run
+from tsuide.queue_ages import QUEUE_AGE_REFRESH_SECONDS, refresh_queue_ages
 from tsuide.resources import Resources
 
 logger = structlog.get_logger()
@@ -22,10 +24,14 @@ class Job:
     run: Callable[[Resources], Awaitable[object]]
 
 
+def compute_lock_key(lock_name: str) -> int:
+    return zlib.crc32(lock_name.encode())
+
+
 @asynccontextmanager
 async def try_advisory_lock(resources: Resources, lock_name: str) -> AsyncIterator[bool]:
     """Yield whether the lock was acquired. PostgreSQL releases it if the process dies."""
-    lock_key = zlib.crc32(lock_name.encode())
+    lock_key = compute_lock_key(lock_name)
     async with resources.autocommit_engine.connect() as connection:
         is_acquired = await connection.scalar(select(func.pg_try_advisory_lock(lock_key)))
         try:
@@ -38,7 +44,8 @@ async def try_advisory_lock(resources: Resources, lock_name: str) -> AsyncIterat
 async def run_job(resources: Resources, job: Job) -> None:
     async with try_advisory_lock(resources, job.name) as is_acquired:
         if is_acquired:
-            result = await job.run(resources)
+            with record_job_run(job.name):
+                result = await job.run(resources)
             logger.info("job_finished", job=job.name, result=result)
 
 
@@ -47,5 +54,10 @@ def create_scheduler(resources: Resources, jobs: Iterable[Job]) -> AsyncIOSchedu
     for job in jobs:
         scheduler.add_job(
             run_job, job.trigger, args=(resources, job), name=job.name, misfire_grace_time=None
+        )
+    if resources.settings.metrics_port is not None:
+        # Every process serves its own gauges, so this takes no advisory lock.
+        scheduler.add_job(
+            refresh_queue_ages, "interval", seconds=QUEUE_AGE_REFRESH_SECONDS, args=(resources,)
         )
     return scheduler

@@ -30,6 +30,8 @@ class Settings(DatabaseSettings):
     public_url: str
     token_secret: Annotated[Secret, Field(min_length=32)]
     bcrypt_rounds: int = Field(default=DEFAULT_BCRYPT_ROUNDS, ge=4, le=31)
+    metrics_port: int | None = Field(default=None, ge=1, le=65535)
+    metrics_host: str = "127.0.0.1"
 
 
 class StorageSettings(BaseSettings):
