@@ -6,6 +6,7 @@ from uuid import uuid4
 
 import pytest
 
+from tests.task_series.series_requests import create_series
 from tsuide.payouts.models import Payout, PayoutBatch, PayoutStatus
 
 OPENAPI_PATH = Path(__file__).parent.parent / "openapi.json"
@@ -69,6 +70,11 @@ EXPECTED_OUTCOMES = {
     "DELETE /operator/tasks/{task_id}": OPERATORS,
     "POST /operator/tasks/{task_id}/publish": OPERATORS,
     "POST /operator/tasks/{task_id}/withdraw": OPERATORS,
+    "POST /operator/task-series": OPERATORS,
+    "POST /operator/task-series/preview": OPERATORS,
+    "GET /operator/task-series/{series_id}": OPERATORS,
+    "PATCH /operator/task-series/{series_id}": OPERATORS,
+    "POST /operator/task-series/{series_id}/withdraw": OPERATORS,
     "GET /operator/review-counts": OPERATORS,
     "GET /operator/identity-documents": OPERATORS,
     "GET /operator/identity-documents/{document_id}": OPERATORS,
@@ -105,7 +111,7 @@ def list_routes():
 
 
 @pytest.fixture
-async def path_parameters(factory, worker):
+async def path_parameters(client, factory, worker, operator):
     """The ids of existing rows. The assignment, report and payout belong to `worker`."""
     now = factory.now
     assignment = await factory.create_assignment(worker, await factory.create_task(min_photos=0))
@@ -119,6 +125,7 @@ async def path_parameters(factory, worker):
     )
     return {
         "task_id": (await factory.create_task()).id,
+        "series_id": (await create_series(client, operator)).json()["id"],
         "assignment_id": assignment.id,
         "report_id": (await factory.create_report(worker)).id,
         "document_id": (await factory.create_identity_document(await factory.create_worker())).id,

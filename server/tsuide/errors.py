@@ -41,6 +41,7 @@ class ErrorCode(StrEnum):
     TASK_TERMS_LOCKED = auto()
     TASK_NOT_DELETABLE = auto()
     TASK_STATUS_CONFLICT = auto()
+    TASK_SERIES_ALREADY_PUBLISHED = auto()
 
     # Assignments
     ACTIVE_ASSIGNMENT_LIMIT_REACHED = auto()

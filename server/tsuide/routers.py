@@ -12,6 +12,7 @@ from tsuide.payouts import operator_router as operator_payouts
 from tsuide.payouts import router as payouts
 from tsuide.places import router as places
 from tsuide.route_planning import router as route_planning
+from tsuide.task_series import router as task_series
 from tsuide.tasks import operator_router as operator_tasks
 from tsuide.tasks import router as tasks
 from tsuide.uploads import router as uploads
@@ -29,6 +30,7 @@ ROUTERS = [
     tasks.router,
     route_planning.router,
     operator_tasks.router,
+    task_series.router,
     assignments.router,
     report_review.router,
     earnings.router,

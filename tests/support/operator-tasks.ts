@@ -26,6 +26,8 @@ export function buildOperatorTask(overrides: Partial<OperatorTask> = {}): Operat
     status: 'open',
     withdrawn_at: null,
     created_at: '2020-01-01T00:00:00Z',
+    series_id: null,
+    series: null,
     assignments: [],
     action_blockers: { edit: null, publish: 'already_published', withdraw: null, delete: null },
     ...overrides,

@@ -30,6 +30,8 @@ export const errors = defineMessages({
     task_terms_locked: 'The reward and location can’t change while a worker holds the task.',
     task_not_deletable: 'A task that has been taken can’t be deleted.',
     task_status_conflict: 'The task’s status has changed, so that isn’t possible now.',
+    task_series_already_published:
+      'These dates were already published, without your latest changes. Edit them from the task list.',
     active_assignment_limit_reached: 'You can hold up to 3 tasks at once.',
     assignment_not_active: 'This task is no longer in progress.',
     assignment_expired: 'The deadline for this task has passed.',
@@ -69,6 +71,8 @@ export const errors = defineMessages({
     task_terms_locked: '担当ワーカーがいる間は、報酬と場所を変更できません。',
     task_not_deletable: '応募のあったタスクは削除できません。',
     task_status_conflict: 'タスクの状態が変わったため、この操作はできません。',
+    task_series_already_published:
+      'この日程は、直前の変更を含まない内容ですでに公開されています。タスク一覧から編集してください。',
     active_assignment_limit_reached: '同時に担当できるタスクは3件までです。',
     assignment_not_active: 'このタスクはすでに終了しています。',
     assignment_expired: 'このタスクは報告期限を過ぎています。',

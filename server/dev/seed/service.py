@@ -7,6 +7,7 @@ from dev.seed.corrections import add_corrections
 from dev.seed.history import add_work_history
 from dev.seed.logins import OPERATOR_EMAIL, SAMPLE_WORKERS, TEST_PASSWORD
 from dev.seed.seeder import Seeder
+from dev.seed.task_series import add_task_series
 from tsuide.auth.passwords import hash_password
 from tsuide.identity.models import IdentityStatus
 from tsuide.tasks.models import TaskStatus
@@ -29,6 +30,7 @@ async def add_sample_data(seeder: Seeder, now: datetime) -> None:
     missed_task = seeder.add_task()
     missed_task.available_until, missed_task.status = seeder.now, TaskStatus.WITHDRAWN
     seeder.session.add_all(seeder.task_generator.build_map_tasks(now))
+    await add_task_series(seeder, ids["unbanked"], now)
     await seeder.session.commit()
 
 

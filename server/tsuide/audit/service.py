@@ -12,6 +12,7 @@ AuditAction = Literal[
     "task_published",
     "task_withdrawn",
     "task_deleted",
+    "task_series_published",
     "identity_photos_read",
     "identity_approved",
     "identity_rejected",

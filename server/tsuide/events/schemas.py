@@ -21,7 +21,7 @@ class TaskChangedEvent(ResponseModel):
 
 
 class TasksChangedEvent(ResponseModel):
-    """For everyone, after a job changed a batch of tasks or assignments."""
+    """For everyone, after a job or a series action changed a batch of tasks or assignments."""
 
     type: Literal["tasks_changed"] = "tasks_changed"
 

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tsuide.assignments.models import AWAITING_DECISION_STATUSES, Assignment, AssignmentStatus
 from tsuide.errors import NotFoundError
+from tsuide.task_series.durations import MeasuredDuration
 from tsuide.tasks.manual import ManualStep
 from tsuide.tasks.models import Task, TaskStatus
 from tsuide.tasks.search_schemas import TaskSummary
@@ -28,6 +29,7 @@ class TaskDetail(TaskSummary):
 
     min_photos: int
     required_equipment: list[str]
+    measured_duration: MeasuredDuration | None
     step_count: int
     preview_steps: list[ManualStep]
     available_from: datetime

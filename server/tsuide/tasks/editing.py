@@ -48,9 +48,30 @@ def check_action_allowed(
         raise ConflictError(error_code, f"action on task id={task.id} is blocked by {blocker}")
 
 
+def check_version(version: int, current_version: int) -> None:
+    if version != current_version:
+        message = f"version={version} is outdated, expected version={current_version}"
+        raise ConflictError(ErrorCode.TASK_VERSION_CONFLICT, message)
+
+
+def find_changes(task: Task, values: dict[str, Any]) -> dict[str, Any]:
+    return {name: value for name, value in values.items() if value != getattr(task, name)}
+
+
+def apply_changes(task: Task, changes: dict[str, Any]) -> None:
+    for name, value in changes.items():
+        setattr(task, name, value)
+    task.version += 1
+
+
+def find_locked_fields(task: Task, changes: dict[str, Any]) -> list[str]:
+    if task.status != TaskStatus.ASSIGNED:
+        return []
+    return [name for name in FIELDS_LOCKED_WHILE_ASSIGNED if name in changes]
+
+
 def check_locked_fields(task: Task, changes: dict[str, Any]) -> None:
-    locked_fields = [name for name in FIELDS_LOCKED_WHILE_ASSIGNED if name in changes]
-    if task.status == TaskStatus.ASSIGNED and locked_fields:
+    if locked_fields := find_locked_fields(task, changes):
         message = "cannot change while status=assigned"
         raise ConflictError(
             ErrorCode.TASK_TERMS_LOCKED,
@@ -72,7 +93,7 @@ async def create_draft_task(
 ) -> Task:
     check_availability_window(request.available_from, request.available_until)
     task_id = request.id or uuid4()
-    task = await session.scalar(
+    task: Task | None = await session.scalar(
         insert(Task)
         .values(
             **request.model_dump(exclude={"id"}),
@@ -101,13 +122,11 @@ async def edit_task(
     now: datetime,
 ) -> Task:
     task = await lock_task(session, task_id)
-    if request.version != task.version:
-        message = f"version={request.version} is outdated, expected version={task.version}"
-        raise ConflictError(ErrorCode.TASK_VERSION_CONFLICT, message)
+    check_version(request.version, task.version)
     check_action_allowed(task, find_edit_blocker(task))
 
     values = request.model_dump(include=request.model_fields_set - {"version"})
-    changes = {name: value for name, value in values.items() if value != getattr(task, name)}
+    changes = find_changes(task, values)
     check_locked_fields(task, changes)
     check_availability_window(
         request.available_from or task.available_from,
@@ -118,9 +137,7 @@ async def edit_task(
 
     if "lat" in changes or "lng" in changes:
         await publish_position_vacated(session, task)
-    for name, value in changes.items():
-        setattr(task, name, value)
-    task.version += 1
+    apply_changes(task, changes)
     await attach_uploads(session, collect_image_paths(request.manual_steps), task.id, now)
     record_audit_event(session, operator_id, "task_updated", task.id, now)
     await refresh_task_status(session, task, now)

@@ -12,6 +12,7 @@ from tsuide.assignments.models import (
     CompletionReport,
     build_overdue_condition,
 )
+from tsuide.task_series.queries import build_series_summary
 from tsuide.tasks.manual import sign_manual_steps
 from tsuide.tasks.models import Task
 from tsuide.tasks.operator_list import build_task_summary
@@ -68,4 +69,5 @@ async def build_operator_task(
         manual_steps=sign_manual_steps(storage, task.manual_steps),
         required_equipment=task.required_equipment,
         assignments=assignments,
+        series=await build_series_summary(session, task.series_id) if task.series_id else None,
     )

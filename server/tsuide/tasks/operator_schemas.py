@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum, auto
 from typing import Annotated
 from uuid import UUID
@@ -19,6 +19,7 @@ from tsuide.schemas import (
     ResponseModel,
     UploadPath,
 )
+from tsuide.task_series.durations import MeasuredDuration
 from tsuide.tasks.actions import TaskActionBlockers
 from tsuide.tasks.manual import ManualStep
 from tsuide.tasks.models import TaskCategory, TaskStatus
@@ -81,7 +82,7 @@ class TaskContent(RequestModel):
     reward_yen: RewardYen
     min_photos: MinPhotos
     manual_steps: ManualSteps
-    required_equipment: RequiredEquipment = []
+    required_equipment: RequiredEquipment = Field(default_factory=list)
 
 
 class TaskCreateRequest(TaskContent):
@@ -133,6 +134,7 @@ class OperatorTaskFields(ResponseModel):
     status: TaskStatus
     withdrawn_at: datetime | None
     created_at: datetime
+    series_id: UUID | None
 
 
 class OperatorTaskSummary(OperatorTaskFields):
@@ -153,6 +155,14 @@ class TaskAssignmentRecord(ResponseModel):
     report_id: UUID | None
 
 
+class TaskSeriesSummary(ResponseModel):
+    id: UUID
+    version: int
+    weekdays: list[int]
+    end_date: date
+    measured_duration: MeasuredDuration | None
+
+
 class OperatorTask(OperatorTaskSummary):
     operator_id: UUID
     version: int
@@ -163,6 +173,7 @@ class OperatorTask(OperatorTaskSummary):
     manual_steps: list[ManualStep]
     required_equipment: list[str]
     assignments: list[TaskAssignmentRecord]
+    series: TaskSeriesSummary | None
 
 
 class AttentionCounts(ResponseModel):

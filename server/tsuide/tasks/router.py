@@ -6,6 +6,7 @@ from fastapi import APIRouter, Depends
 from tsuide.assignments.active_limit import is_active_limit_reached
 from tsuide.auth.dependencies import CurrentUser, get_caller
 from tsuide.dependencies import NowDep, ResourcesDep, SessionDep
+from tsuide.task_series.durations import compute_measured_duration
 from tsuide.tasks.detail import (
     PREVIEW_STEP_COUNT,
     TaskDetail,
@@ -46,6 +47,7 @@ async def get_task(
         **dict(TaskSummary.model_validate(task)),
         min_photos=task.min_photos,
         required_equipment=task.required_equipment,
+        measured_duration=await compute_measured_duration(session, task.series_id),
         step_count=len(task.manual_steps),
         preview_steps=sign_manual_steps(resources.storage, task.manual_steps[:PREVIEW_STEP_COUNT]),
         available_from=task.available_from,

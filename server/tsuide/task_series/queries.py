@@ -1,0 +1,50 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import exists, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from tsuide.assignments.models import Assignment
+from tsuide.errors import NotFoundError
+from tsuide.task_series.durations import compute_measured_duration
+from tsuide.task_series.schemas import TaskSeriesDetail
+from tsuide.tasks.models import Task, TaskSeries, TaskStatus
+from tsuide.tasks.operator_list import build_task_summary
+from tsuide.tasks.operator_schemas import TaskSeriesSummary
+
+
+def is_task_remaining(task: Task, now: datetime) -> bool:
+    return task.status in (TaskStatus.OPEN, TaskStatus.ASSIGNED) and task.available_until >= now
+
+
+async def build_series_summary(session: AsyncSession, series_id: UUID) -> TaskSeriesSummary:
+    series = await session.get(TaskSeries, series_id)
+    if series is None:
+        raise NotFoundError("task series", series_id)
+    return TaskSeriesSummary(
+        id=series.id,
+        version=series.version,
+        weekdays=series.weekdays,
+        end_date=series.end_date,
+        measured_duration=await compute_measured_duration(session, series.id),
+    )
+
+
+async def build_series_detail(
+    session: AsyncSession, series_id: UUID, now: datetime
+) -> TaskSeriesDetail:
+    summary = await build_series_summary(session, series_id)
+    has_assignments = exists().where(Assignment.task_id == Task.id).label("has_assignments")
+    result = await session.execute(
+        select(Task, has_assignments)
+        .where(Task.series_id == series_id)
+        .order_by(Task.available_from, Task.id)
+    )
+    rows = result.all()
+    return TaskSeriesDetail(
+        **dict(summary),
+        tasks=[
+            build_task_summary(row.Task, now, has_assignments=row.has_assignments) for row in rows
+        ],
+        remaining_task_ids=[row.Task.id for row in rows if is_task_remaining(row.Task, now)],
+    )

@@ -1,0 +1,145 @@
+"""Creates a series, and edits or withdraws its remaining tasks. Lock order: series, task."""
+
+import hashlib
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from tsuide.audit.service import record_audit_event
+from tsuide.errors import ConflictError, ErrorCode, NotFoundError
+from tsuide.events.schemas import TasksChangedEvent
+from tsuide.events.service import publish_event
+from tsuide.task_series.queries import is_task_remaining
+from tsuide.task_series.recurrence import compute_occurrences
+from tsuide.task_series.schemas import (
+    SkippedTask,
+    TaskSeriesChange,
+    TaskSeriesCreateRequest,
+    TaskSeriesUpdateRequest,
+)
+from tsuide.tasks.actions import find_withdraw_blocker
+from tsuide.tasks.editing import (
+    apply_changes,
+    check_version,
+    collect_image_paths,
+    find_changes,
+    find_locked_fields,
+)
+from tsuide.tasks.models import Task, TaskSeries, TaskStatus
+from tsuide.tasks.status import recompute_task_statuses
+from tsuide.uploads.service import attach_uploads
+
+
+async def lock_series(session: AsyncSession, series_id: UUID) -> TaskSeries:
+    series = await session.get(TaskSeries, series_id, with_for_update={"key_share": True})
+    if series is None:
+        raise NotFoundError("task series", series_id)
+    return series
+
+
+async def lock_remaining_tasks(session: AsyncSession, series_id: UUID, now: datetime) -> list[Task]:
+    """Lock by ascending id, as the expiry job does, and return the tasks in date order."""
+    tasks = await session.scalars(
+        select(Task).where(Task.series_id == series_id).order_by(Task.id).with_for_update()
+    )
+    remaining_tasks = [task for task in tasks if is_task_remaining(task, now)]
+    return sorted(remaining_tasks, key=lambda task: task.available_from)
+
+
+async def insert_series(session: AsyncSession, request: TaskSeriesCreateRequest) -> bool:
+    """Return False for a replay. A concurrent replay waits here for the first to commit."""
+    request_digest = hashlib.sha256(request.model_dump_json().encode()).hexdigest()
+    inserted_id = await session.scalar(
+        insert(TaskSeries)
+        .values(
+            id=request.id,
+            weekdays=request.recurrence_rule.weekdays,
+            end_date=request.recurrence_rule.end_date,
+            request_digest=request_digest,
+        )
+        .on_conflict_do_nothing()
+        .returning(TaskSeries.id)
+    )
+    if inserted_id:
+        return True
+    if (await session.get_one(TaskSeries, request.id)).request_digest != request_digest:
+        message = f"task series id={request.id} was created by a different request"
+        raise ConflictError(ErrorCode.TASK_SERIES_ALREADY_PUBLISHED, message)
+    return False
+
+
+async def publish_series(
+    session: AsyncSession, operator_id: UUID, request: TaskSeriesCreateRequest, now: datetime
+) -> None:
+    if not await insert_series(session, request):
+        return
+    for index, occurrence in enumerate(compute_occurrences(request.recurrence_rule, now)):
+        session.add(
+            Task(
+                **request.content.model_dump(),
+                **occurrence.model_dump(),
+                series_id=request.id,
+                operator_id=operator_id,
+                status=TaskStatus.OPEN,
+                # The operator's list is newest first; the offset keeps the dates in order there.
+                created_at=now - timedelta(microseconds=index),
+            )
+        )
+    await attach_uploads(
+        session, collect_image_paths(request.content.manual_steps), request.id, now
+    )
+    record_audit_event(session, operator_id, "task_series_published", request.id, now)
+    await publish_event(session, TasksChangedEvent())
+
+
+def build_series_change(tasks: list[Task], skipped_tasks: list[Task]) -> TaskSeriesChange:
+    return TaskSeriesChange(
+        applied_count=len(tasks) - len(skipped_tasks),
+        skipped_tasks=[SkippedTask.model_validate(task) for task in skipped_tasks],
+    )
+
+
+async def edit_remaining_tasks(
+    session: AsyncSession,
+    operator_id: UUID,
+    series_id: UUID,
+    request: TaskSeriesUpdateRequest,
+    now: datetime,
+) -> TaskSeriesChange:
+    """Give each remaining task the content, except one whose locked fields it would change."""
+    series = await lock_series(session, series_id)
+    tasks = await lock_remaining_tasks(session, series_id, now)
+    values = request.content.model_dump()
+    skipped_tasks = [task for task in tasks if find_locked_fields(task, find_changes(task, values))]
+    outdated_tasks = [
+        task for task in tasks if task not in skipped_tasks and find_changes(task, values)
+    ]
+    # A retry finds no outdated task, so it succeeds although its version is outdated.
+    if outdated_tasks:
+        check_version(request.version, series.version)
+        series.version += 1
+        for task in outdated_tasks:
+            apply_changes(task, values)
+            record_audit_event(session, operator_id, "task_updated", task.id, now)
+        image_paths = collect_image_paths(request.content.manual_steps)
+        await attach_uploads(session, image_paths, series_id, now)
+        await publish_event(session, TasksChangedEvent())
+    return build_series_change(tasks, skipped_tasks)
+
+
+async def withdraw_remaining_tasks(
+    session: AsyncSession, operator_id: UUID, series_id: UUID, now: datetime
+) -> TaskSeriesChange:
+    await lock_series(session, series_id)
+    tasks = await lock_remaining_tasks(session, series_id, now)
+    skipped_tasks = [task for task in tasks if find_withdraw_blocker(task)]
+    withdrawn_tasks = [task for task in tasks if task not in skipped_tasks]
+    for task in withdrawn_tasks:
+        task.withdrawn_at = now
+        record_audit_event(session, operator_id, "task_withdrawn", task.id, now)
+    await recompute_task_statuses(session, [task.id for task in withdrawn_tasks], now)
+    await publish_event(session, TasksChangedEvent())
+    return build_series_change(tasks, skipped_tasks)
