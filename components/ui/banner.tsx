@@ -95,6 +95,8 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     gap: spacing.xs,
     minHeight: sizes.touchTarget,
+    maxWidth: '100%',
+    paddingVertical: spacing.md,
     marginTop: -spacing.xs,
     marginBottom: -spacing.md,
   },

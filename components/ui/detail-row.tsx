@@ -4,7 +4,7 @@ import { type ColorName, spacing } from '@/lib/theme';
 
 import { Text } from './text';
 
-/** A label and its value, as a row of a DividedCard. */
+/** A label and its value, as a row of a DividedCard. A long value moves below the label. */
 export function DetailRow({
   label,
   value,
@@ -16,10 +16,10 @@ export function DetailRow({
 }) {
   return (
     <View accessible style={styles.row}>
-      <Text color="textSecondary" style={styles.label}>
+      <Text color="textSecondary">
         {label}
       </Text>
-      <Text variant="label" color={color} style={styles.value}>
+      <Text variant="label" color={color}>
         {value}
       </Text>
     </View>
@@ -27,7 +27,5 @@ export function DetailRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.lg, paddingVertical: spacing.md },
-  label: { maxWidth: '50%' },
-  value: { flex: 1, textAlign: 'right' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.lg, rowGap: spacing.xs, paddingVertical: spacing.md },
 });

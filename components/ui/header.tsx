@@ -100,7 +100,7 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
   },
   trailingSide: { alignItems: 'flex-end' },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, paddingVertical: spacing.xs },
   progress: { ...readableColumn, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   page: {
     ...readableColumn,

@@ -5,7 +5,7 @@ import { type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInputProps, View } from 'react-native';
 
-import { sizes, spacing } from '@/lib/theme';
+import { MAX_FONT_SCALE, sizes, spacing } from '@/lib/theme';
 
 import { Field, type FieldProps } from './field';
 import { IconButton } from './icon-button';
@@ -39,6 +39,7 @@ export function Input({
           accessibilityHint={error ?? helper}
           status={error ? 'danger' : 'basic'}
           disabled={isDisabled}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...(isPassword && {
             secureTextEntry: !isRevealed,
             autoCapitalize: 'none',

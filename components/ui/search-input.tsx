@@ -4,7 +4,7 @@ import { XCircleIcon } from 'phosphor-react-native/src/icons/XCircle';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, spacing } from '@/lib/theme';
+import { colors, MAX_FONT_SCALE, sizes, spacing } from '@/lib/theme';
 
 import { IconButton } from './icon-button';
 
@@ -29,6 +29,7 @@ export function SearchInput({ label, ...props }: SearchInputProps) {
         placeholder={label}
         returnKeyType="search"
         autoCapitalize="none"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         accessoryLeft={() => <MagnifyingGlassIcon size={20} color={colors.placeholder} />}
         textStyle={styles.text}
       />
@@ -47,6 +48,6 @@ export function SearchInput({ label, ...props }: SearchInputProps) {
 }
 
 const styles = StyleSheet.create({
-  text: { minHeight: 40, minWidth: 0, marginLeft: spacing.sm, marginRight: spacing.xxxl },
+  text: { minHeight: sizes.touchTarget, minWidth: 0, marginLeft: spacing.sm, marginRight: spacing.xxxl },
   accessory: { position: 'absolute', top: 0, bottom: 0, right: 0, justifyContent: 'center' },
 });

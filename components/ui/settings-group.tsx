@@ -8,7 +8,7 @@ import { colors, spacing, type Tone } from '@/lib/theme';
 import { DividedCard } from './card';
 import type { Icon } from './icon';
 import { IconTile } from './icon-tile';
-import { Column } from './layout';
+import { Column, Row } from './layout';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -29,17 +29,19 @@ interface RowLabelProps {
   icon: Icon;
   label: string;
   description?: string;
+  value?: string;
   tone?: Tone;
 }
 
-function RowLabel({ icon, label, description, tone }: RowLabelProps) {
+function RowLabel({ icon, label, description, value, tone }: RowLabelProps) {
   return (
     <>
       <IconTile icon={icon} tone={tone} />
       <View style={styles.label}>
-        <Text variant="label" color={tone === 'danger' ? 'danger' : 'text'}>
+<Row isSpread isWrapping>        <Text variant="label" color={tone === 'danger' ? 'danger' : 'text'}>
           {label}
         </Text>
+{value ? <Text color="textSecondary">{value}</Text> : null}</Row>
         {description ? (
           <Text variant="metadata" color="textSecondary">
             {description}
@@ -51,27 +53,21 @@ function RowLabel({ icon, label, description, tone }: RowLabelProps) {
 }
 
 interface SettingsRowProps extends RowLabelProps {
-  value?: string;
   isDisabled?: boolean;
   onPress: () => void;
 }
 
-export function SettingsRow({ value, isDisabled, onPress, ...labelProps }: SettingsRowProps) {
+export function SettingsRow({ isDisabled, onPress, ...labelProps }: SettingsRowProps) {
   return (
     <Touchable
       label={labelProps.label}
-      aria-valuetext={value}
+      aria-valuetext={labelProps.value}
       accessibilityHint={labelProps.description}
       disabled={isDisabled}
       onPress={() => onPress()}
       style={styles.row}
     >
       <RowLabel {...labelProps} />
-      {value ? (
-        <Text color="textSecondary" numberOfLines={1} style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
       {!isDisabled && <CaretRightIcon size={16} color={colors.inactiveIcon} />}
     </Touchable>
   );
@@ -104,5 +100,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   label: { flex: 1, gap: 2 },
   toggle: { pointerEvents: 'none' },
-  value: { maxWidth: '40%' },
 });

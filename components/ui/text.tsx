@@ -1,10 +1,9 @@
 import { Text as KittenText } from '@ui-kitten/components';
 import { StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
-import { type ColorName, colors, type TextVariant } from '@/lib/theme';
+import { type ColorName, colors, MAX_FONT_SCALE, type TextVariant } from '@/lib/theme';
 
 const JAPANESE_PATTERN = /[\u3000-\u9fff\uff00-\uffef]/;
-const MAX_FONT_SCALE = 2;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;

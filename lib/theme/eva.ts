@@ -14,7 +14,7 @@ export const evaTheme = {
 
 export const buttonColors = {
   primary: { fill: colors.accent, border: colors.accent, label: 'onAccent' },
-  secondary: { fill: colors.recessed, border: colors.recessed, label: 'accent' },
+  secondary: { fill: colors.recessed, border: colors.border, label: 'accent' },
   outline: { fill: colors.card, border: colors.accent, label: 'accent' },
   danger: { fill: colors.danger, border: colors.danger, label: 'onAccent' },
   text: { fill: colors.transparent, border: colors.transparent, label: 'accent' },
@@ -116,7 +116,7 @@ export const evaMapping = {
       },
       {
         basic: {},
-        danger: { borderColor: tones.danger.text },
+        danger: { borderColor: tones.danger.text, state: { focused: { borderColor: tones.danger.text } } },
         search: {
           minHeight: sizes.touchTarget,
           backgroundColor: colors.recessed,

@@ -40,6 +40,9 @@ export type Tone = keyof typeof tones;
 
 export const FONT_FAMILY = 'Geist';
 
+/** The largest multiple of a text's size that the system's text size setting can reach. */
+export const MAX_FONT_SCALE = 2;
+
 export const typography = {
   amount: { fontSize: 34, lineHeight: 41, fontWeight: '700', letterSpacing: -0.5 },
   pageTitle: { fontSize: 24, lineHeight: 30, fontWeight: '600', letterSpacing: -0.26 },
