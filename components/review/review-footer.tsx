@@ -1,12 +1,11 @@
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
+import { ButtonRow } from '@/components/ui/button-row';
 import { Footer } from '@/components/ui/footer';
-import { Row } from '@/components/ui/layout';
 import { useIsOnline } from '@/lib/api/connectivity';
 
 import { type RejectionContent, RejectReasonSheet } from './reject-reason-sheet';
@@ -54,13 +53,12 @@ export function ReviewFooter({ flow, approveLabel, decidedMessage, rejection }: 
         hint={isOnline ? undefined : t('reviews.offline')}
         error={isRejecting ? undefined : flow.errorMessage}
       >
-        <Row gap="md" style={styles.buttons}>
+        <ButtonRow>
           <Button
             label={t('reviews.reject')}
             variant="outline"
             isDisabled={isDisabled}
             onPress={() => toggleSheet(true)}
-            style={styles.reject}
           />
           <Button
             label={approveLabel}
@@ -68,9 +66,8 @@ export function ReviewFooter({ flow, approveLabel, decidedMessage, rejection }: 
             isDisabled={isDisabled}
             isPending={pendingDecision === 'approve'}
             onPress={() => flow.submitDecision({ type: 'approve' })}
-            style={styles.approve}
           />
-        </Row>
+        </ButtonRow>
       </Footer>
       <RejectReasonSheet
         {...rejection}
@@ -83,9 +80,3 @@ export function ReviewFooter({ flow, approveLabel, decidedMessage, rejection }: 
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { alignItems: 'stretch' },
-  reject: { flexGrow: 1, flexShrink: 1 },
-  approve: { flexGrow: 3, flexShrink: 1 },
-});

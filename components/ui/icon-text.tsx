@@ -21,7 +21,7 @@ export function IconText({
 }: IconTextProps) {
   return (
     <View style={styles.row}>
-      <View style={styles.icon}>
+      <View>
         <TextIcon size={16} color={colors[color]} />
       </View>
       <Text variant="metadata" color={color} numberOfLines={numberOfLines} style={styles.text}>
@@ -32,7 +32,12 @@ export function IconText({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.xs, flexShrink: 1 },
-  icon: { paddingTop: 1 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: '100%',
+    gap: spacing.xs,
+    flexShrink: 1,
+  },
   text: { flexShrink: 1 },
 });

@@ -56,7 +56,12 @@ function SheetPanel({ title, onClose, children, footer }: Omit<SheetProps, 'isOp
             <View collapsable={false}>
               <View style={styles.handle} />
               <View style={styles.titleRow}>
-                <Text role="heading" variant="sectionTitle" style={styles.title}>
+                <Text
+                  role="heading"
+                  variant="sectionTitle"
+                  maxFontSizeMultiplier={1.4}
+                  style={styles.title}
+                >
                   {title}
                 </Text>
                 <IconButton icon={XIcon} label={t('common.close')} onPress={onClose} />

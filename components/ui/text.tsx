@@ -4,6 +4,11 @@ import { StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { type ColorName, colors, MAX_FONT_SCALE, type TextVariant } from '@/lib/theme';
 
 const JAPANESE_PATTERN = /[\u3000-\u9fff\uff00-\uffef]/;
+/** Titles grow less than body text, as the platforms' own do, so that a word still fits a line. */
+const TITLE_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  pageTitle: 1.5,
+  sectionTitle: 1.7,
+};
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -23,7 +28,7 @@ export function Text({
   return (
     <KittenText
       status={variant}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={TITLE_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       lineBreakStrategyIOS="standard"
       {...props}
       style={[
