@@ -1,5 +1,6 @@
 import { AssignmentScreen } from '@/app/assignments/assignment-screen';
 import { CompletionReportScreen } from '@/app/assignments/completion-report-screen';
+import { TermsScreen } from '@/app/assignments/terms/terms-screen';
 import { BankAccountScreen } from '@/app/earnings/bank-account-screen';
 import { EarningsTotalsScreen } from '@/app/earnings/earnings-totals-screen';
 import { PayoutDetailScreen } from '@/app/earnings/payout-detail-screen';
@@ -10,6 +11,7 @@ import { DeleteAccountScreen } from '@/app/settings/delete-account-screen';
 import { EditProfileScreen } from '@/app/settings/edit-profile-screen';
 import type { Me } from '@/lib/api/generated';
 import { useMe } from '@/lib/api/me';
+import { useSavedTermsQueries } from '@/lib/api/terms';
 import { useWorkerTabBadges } from '@/lib/live/tab-badges';
 import { useAccountBanners } from '@/lib/live/use-account-banners';
 import { useDeadlineBanners } from '@/lib/live/use-deadline-banners';
@@ -29,6 +31,7 @@ function getInitialRouteName(me: Me) {
 export function WorkerNavigator() {
   const me = useMe();
   useOfflineSync();
+  useSavedTermsQueries();
   useLiveConnection();
   useAccountBanners();
   useDeadlineBanners();
@@ -46,6 +49,7 @@ export function WorkerNavigator() {
       <Stack.Screen name="ActiveTask" component={AssignmentScreen} />
       <Stack.Screen name="CompletionReport" component={CompletionReportScreen} />
       <Stack.Screen name="AssignmentDetail" component={AssignmentScreen} />
+      <Stack.Screen name="AssignmentTerms" component={TermsScreen} />
       <Stack.Screen name="BankAccount" component={BankAccountScreen} />
       <Stack.Screen name="PayoutDetail" component={PayoutDetailScreen} />
       <Stack.Screen name="EarningsTotals" component={EarningsTotalsScreen} />

@@ -7,11 +7,13 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 
 import { applyLocalState, ASSIGNMENT_TABS, TABS_BY_STATUS } from '@/lib/assignments/local-state';
-import { useOfflineStore, useQueuedActions } from '@/lib/offline-queue/hooks';
+import {
+  useOfflineStore,
+  useQueuedActions,
+  useSavedAssignmentIds,
+} from '@/lib/offline-queue/hooks';
 import type { OfflineStore } from '@/lib/offline-queue/offline-store';
 import { findAction } from '@/lib/offline-queue/records';
 
@@ -116,10 +118,7 @@ export function useAssignmentQuery(assignmentId: string) {
 /** Fetches each held or saved assignment, which saves a new one and frees one that has ended. */
 export function useHeldAssignmentQueries(): void {
   const store = useOfflineStore();
-  const savedIds = useStore(
-    store.savedAssignments.records.state,
-    useShallow((records) => Object.keys(records)),
-  );
+  const savedIds = useSavedAssignmentIds();
   const heldIds = listPageItems(useAssignmentListQuery('active').data).map(({ id }) => id);
   useQueries({
     queries: [...new Set([...heldIds, ...savedIds])].map((id) => buildAssignmentQuery(store, id)),

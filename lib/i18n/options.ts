@@ -14,6 +14,7 @@ import { places } from './messages/places';
 import { reviews } from './messages/reviews';
 import { taskEditor } from './messages/task-editor';
 import { tasks } from './messages/tasks';
+import { terms } from './messages/terms';
 
 const areas = {
   accounts,
@@ -32,6 +33,7 @@ const areas = {
   reviews,
   taskEditor,
   tasks,
+  terms,
 };
 
 export type Language = 'ja' | 'en';

@@ -30,7 +30,7 @@ function listAffectedRoots(message: LiveMessage): RootName[] {
     case 'tasks_changed':
       return ['operatorTasks', 'assignments'];
     case 'review_queue_changed':
-      return ['reviews', 'operatorTasks'];
+      return ['reviews', 'operatorTasks', 'overdueWork'];
     case 'account_changed':
       // A newer server may send a change that this version lacks.
       return ROOTS_BY_ACCOUNT_CHANGE[message.change] ?? [];

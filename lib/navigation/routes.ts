@@ -11,7 +11,7 @@ export type WorkerTabParams = {
 export type OperatorTabParams = {
   Tasks: undefined;
   Reviews: { queue?: 'reports' | 'identity' } | undefined;
-  Payouts: undefined;
+  Payouts: { tab?: 'batches' | 'waiting' } | undefined;
   Settings: undefined;
 };
 
@@ -36,6 +36,7 @@ export type RootStackParams = {
   ActiveTask: { assignmentId: string };
   CompletionReport: { assignmentId: string };
   AssignmentDetail: { assignmentId: string };
+  AssignmentTerms: { assignmentId: string };
   BankAccount: undefined;
   PayoutDetail: { payoutId: string };
   EarningsTotals: undefined;

@@ -51,3 +51,10 @@ export function useReportDraft(assignmentId: string): ReportDraft {
     (drafts) => drafts[assignmentId] ?? EMPTY_DRAFT,
   );
 }
+
+export function useSavedAssignmentIds(): string[] {
+  return useStore(
+    useOfflineStore().savedAssignments.records.state,
+    useShallow((records) => Object.keys(records)),
+  );
+}

@@ -25,6 +25,7 @@ from tsuide.resources import Resources
 from tsuide.settings import Settings
 
 DEV_TOKEN_SECRET = "development-only-token-secret-0123456789"
+DEV_TASK_PROVIDER_NAME = "株式会社見本ビル管理"
 STORAGE_PATH = "/dev/storage"
 PAYOUT_PROVIDER_PATH = "/dev/payout-provider"
 
@@ -43,6 +44,7 @@ def create_dev_resources(
     settings = Settings(
         database_url=database_url,
         public_url=public_url,
+        task_provider_name=DEV_TASK_PROVIDER_NAME,
         token_secret=SecretStr(DEV_TOKEN_SECRET),
         bcrypt_rounds=4,
     )

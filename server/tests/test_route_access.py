@@ -56,6 +56,7 @@ EXPECTED_OUTCOMES = {
     "POST /payout-account/refresh": WORKERS,
     "GET /payouts": WORKERS,
     "GET /assignments/{assignment_id}": OWNER,
+    "GET /assignments/{assignment_id}/terms": OWNER,
     "POST /assignments/{assignment_id}/start": OWNER,
     "POST /assignments/{assignment_id}/cancel": OWNER,
     "POST /assignments/{assignment_id}/report": OWNER,
@@ -63,6 +64,7 @@ EXPECTED_OUTCOMES = {
     # The role depends on `purpose`; the request below is for a manual image.
     "POST /uploads": OPERATORS,
     "GET /operator/attention-counts": OPERATORS,
+    "GET /operator/overdue-work": OPERATORS,
     "GET /operator/tasks": OPERATORS,
     "POST /operator/tasks": OPERATORS,
     "GET /operator/tasks/{task_id}": OPERATORS,

@@ -27,6 +27,10 @@ def test_production_entry_names_every_missing_setting():
     assert [name for name in REQUIRED_NAMES if f"{name}: Field required" not in message] == []
 
 
+def test_task_provider_name_is_required():
+    assert "TASK_PROVIDER_NAME: Field required" in get_startup_error()
+
+
 def test_empty_setting_counts_as_missing(monkeypatch):
     monkeypatch.setenv("SMTP_HOST", "")
 

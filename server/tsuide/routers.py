@@ -15,6 +15,7 @@ from tsuide.route_planning import router as route_planning
 from tsuide.task_series import router as task_series
 from tsuide.tasks import operator_router as operator_tasks
 from tsuide.tasks import router as tasks
+from tsuide.terms import router as terms
 from tsuide.uploads import router as uploads
 from tsuide.users import router as users
 
@@ -33,6 +34,7 @@ ROUTERS = [
     task_series.router,
     assignments.router,
     report_review.router,
+    terms.router,
     earnings.router,
     payouts.router,
     operator_payouts.router,

@@ -28,6 +28,7 @@ class DatabaseSettings(BaseSettings):
 
 class Settings(DatabaseSettings):
     public_url: str
+    task_provider_name: str
     token_secret: Annotated[Secret, Field(min_length=32)]
     bcrypt_rounds: int = Field(default=DEFAULT_BCRYPT_ROUNDS, ge=4, le=31)
     metrics_port: int | None = Field(default=None, ge=1, le=65535)

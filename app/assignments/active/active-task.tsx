@@ -17,6 +17,7 @@ import { CancelButton } from './cancel-button';
 import { Countdown } from './countdown';
 import { ManualTimeline } from './manual-timeline';
 import { OfflineCopyStatus } from './offline-copy-status';
+import { TermsLink } from '../terms/terms-link';
 
 export function ActiveTask({ assignment }: { assignment: AssignmentDetail }) {
   const { t } = useTranslation();
@@ -42,6 +43,7 @@ export function ActiveTask({ assignment }: { assignment: AssignmentDetail }) {
       </Column>
       <ManualTimeline assignment={assignment} />
       <DraftPhotos assignment={assignment} />
+      <TermsLink assignmentId={assignment.id} />
       <Column gap="xs">
         <SupportLink />
         <CancelButton assignment={assignment} />

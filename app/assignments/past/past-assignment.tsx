@@ -17,6 +17,7 @@ import { AssignmentHistory } from './assignment-history';
 import { NextStepFooter } from './next-step-footer';
 import { Outcome } from './outcome';
 import { ReportSummary } from './report-summary';
+import { TermsLink } from '../terms/terms-link';
 
 /** An assignment that has been reported, cancelled or has expired. */
 export function PastAssignment({ assignment }: { assignment: AssignmentDetail }) {
@@ -45,6 +46,7 @@ export function PastAssignment({ assignment }: { assignment: AssignmentDetail })
       </Column>
       <AssignmentHistory assignment={assignment} queuedAt={queuedReport?.createdAt} />
       <ReportSummary assignment={assignment} queuedReport={queuedReport} />
+      <TermsLink assignmentId={assignment.id} />
     </ScrollBody>
   );
 }

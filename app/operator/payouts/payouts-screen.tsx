@@ -1,6 +1,6 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { BankIcon } from 'phosphor-react-native/src/icons/Bank';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PageHeader } from '@/components/ui/header';
@@ -18,15 +18,19 @@ import {
   useWaitingWorkersQuery,
 } from '@/lib/api/payout-batches';
 import { queryRoots } from '@/lib/api/query-keys';
+import type { OperatorTabParams } from '@/lib/navigation/routes';
 
 import { BatchCard } from './batch-card';
 import { PayoutOverview } from './payout-overview';
 import { RunBatchButton } from './run-batch-button';
 import { WaitingWorkerCard } from './waiting-worker-card';
 
-export function PayoutsScreen() {
+export function PayoutsScreen({
+  navigation,
+  route,
+}: BottomTabScreenProps<OperatorTabParams, 'Payouts'>) {
   const { t } = useTranslation();
-  const [tab, setTab] = useState<'batches' | 'waiting'>('batches');
+  const tab = route.params?.tab ?? 'batches';
   const previewQuery = usePayoutPreviewQuery();
   const listQueries = { batches: usePayoutBatchesQuery(), waiting: useWaitingWorkersQuery() };
   const refreshPayouts = useRefreshOnFocus(queryRoots.payoutBatches);
@@ -55,7 +59,7 @@ export function PayoutsScreen() {
                     },
                   ]}
                   value={tab}
-                  onChange={setTab}
+                  onChange={(selectedTab) => navigation.setParams({ tab: selectedTab })}
                 />
               </>
             }

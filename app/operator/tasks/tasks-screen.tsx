@@ -17,6 +17,7 @@ import { useOperatorTasksQuery } from '@/lib/api/operator-tasks';
 
 import { AttentionTiles } from './attention-tiles';
 import { OperatorTaskCard } from './operator-task-card';
+import { OverdueWarnings } from './overdue-warnings';
 import { type StatusSegment, StatusSegments } from './status-segments';
 import { TaskActionSheet } from './task-action-sheet';
 
@@ -80,7 +81,14 @@ export function TasksScreen() {
         // A new filter starts at the top of the list.
         key={`${segment}:${searchText}`}
         query={query}
-        header={!isFiltered && <AttentionTiles onFilter={setSegment} />}
+        header={
+          !isFiltered && (
+            <>
+              <OverdueWarnings />
+              <AttentionTiles onFilter={setSegment} />
+            </>
+          )
+        }
         empty={empty}
         renderItem={(task) => (
           <OperatorTaskCard task={task} onOpenActions={() => openActions(task)} />

@@ -6,6 +6,7 @@ from dev.application import DevResources
 from dev.seed.corrections import add_corrections
 from dev.seed.history import add_work_history
 from dev.seed.logins import OPERATOR_EMAIL, SAMPLE_WORKERS, TEST_PASSWORD
+from dev.seed.overdue import add_overdue_work
 from dev.seed.seeder import Seeder
 from dev.seed.task_series import add_task_series
 from tsuide.auth.passwords import hash_password
@@ -15,10 +16,11 @@ from tsuide.users.models import Role, User
 
 
 async def add_sample_data(seeder: Seeder, now: datetime) -> None:
-    seeder.set_time(now - timedelta(days=25))
+    seeder.set_time(now - timedelta(days=50))
     ids = {sample.login_name: await seeder.create_worker(sample) for sample in SAMPLE_WORKERS}
     for login_name in ("verified", "history", "unbanked"):
         await seeder.add_identity_document(ids[login_name], IdentityStatus.APPROVED)
+    await add_overdue_work(seeder, ids["unbanked"], now)
     await add_work_history(seeder, ids["history"], ids["unbanked"], now)
     await add_corrections(seeder, ids["history"], ids["unbanked"], now)
 

@@ -101,6 +101,7 @@ def production_client(release_directory, storage_settings, payout_settings):
     settings = {
         "DATABASE_URL": database_url,
         "PUBLIC_URL": "https://api.example.com",
+        "TASK_PROVIDER_NAME": "Example Co., Ltd.",
         "TOKEN_SECRET": secrets.token_hex(32),
         "MAIL_FROM": "Tsuide <no-reply@example.com>",
         "SMTP_HOST": "127.0.0.1",
