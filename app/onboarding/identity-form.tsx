@@ -46,7 +46,7 @@ export function IdentityForm() {
   });
   const blockerText = blocker ? t(`onboarding.identity.hint.${blocker}`) : undefined;
 
-  function submit() {
+  function submitDocument() {
     if (docType && front)
       submission.mutate({ docType, frontPhotoName: front, backPhotoName: back });
   }
@@ -61,7 +61,7 @@ export function IdentityForm() {
         label={t('onboarding.identity.submit')}
         isDisabled={blocker !== null}
         isPending={submission.isPending}
-        onPress={submit}
+        onPress={submitDocument}
       />
     </Footer>
   );

@@ -11,7 +11,7 @@ async def signed_up(client):
     return await sign_up(client)
 
 
-async def refresh(client, token_response):
+async def refresh_tokens(client, token_response):
     body = {"refresh_token": token_response.json()["refresh_token"]}
     return await client.post("/auth/refresh", json=body)
 
@@ -52,13 +52,13 @@ async def test_access_token_expires_after_15_minutes(client, signed_up, clock):
 async def test_refresh_replaces_expired_access_token(client, signed_up, clock):
     clock.advance_time(timedelta(days=89))
 
-    assert await get_me_status(client, await refresh(client, signed_up)) == 200
+    assert await get_me_status(client, await refresh_tokens(client, signed_up)) == 200
 
 
 async def test_refresh_token_expires_after_90_days(client, signed_up, clock):
     clock.advance_time(timedelta(days=90))
 
-    assert (await refresh(client, signed_up)).status_code == 401
+    assert (await refresh_tokens(client, signed_up)).status_code == 401
 
 
 async def test_refresh_token_is_not_an_access_token(client, signed_up):
@@ -68,23 +68,23 @@ async def test_refresh_token_is_not_an_access_token(client, signed_up):
 
 
 async def test_replay_of_previous_refresh_token_returns_current_one(client, signed_up):
-    first = await refresh(client, signed_up)
+    first = await refresh_tokens(client, signed_up)
 
-    replay = await refresh(client, signed_up)
+    replay = await refresh_tokens(client, signed_up)
 
     assert replay.json() == first.json()
 
 
 async def test_concurrent_refreshes_sign_no_one_out(client, signed_up):
-    responses = await asyncio.gather(*(refresh(client, signed_up) for _ in range(5)))
+    responses = await asyncio.gather(*(refresh_tokens(client, signed_up) for _ in range(5)))
 
     assert {response.status_code for response in responses} == {200}
 
 
 async def test_older_refresh_token_revokes_session(client, signed_up):
-    latest = await refresh(client, await refresh(client, signed_up))
+    latest = await refresh_tokens(client, await refresh_tokens(client, signed_up))
 
-    await refresh(client, signed_up)
+    await refresh_tokens(client, signed_up)
 
     assert await get_me_status(client, latest) == 401
 
@@ -93,7 +93,7 @@ async def test_sign_out_revokes_both_tokens(client, signed_up):
     await client.post("/auth/logout", headers=build_auth_headers(signed_up))
 
     assert await get_me_status(client, signed_up) == 401
-    assert (await refresh(client, signed_up)).status_code == 401
+    assert (await refresh_tokens(client, signed_up)).status_code == 401
 
 
 async def test_sign_out_keeps_other_sessions(client, signed_up):
