@@ -36,3 +36,20 @@ async def fetch_assignment(client, worker, assignment_id):
 async def run_expiry_job(client):
     response = await client.post("/dev/jobs/expire_overdue_assignments/run")
     response.raise_for_status()
+
+
+async def post_correction_request(client, operator, report_id, **overrides):
+    body = {"reason": "Too dark", "steps": [2]} | overrides
+    return await client.post(
+        f"/operator/reports/{report_id}/request-correction", json=body, auth=operator
+    )
+
+
+async def submit_revision(client, factory, worker, report, **overrides):
+    body = await build_report_body(factory, worker, **overrides)
+    return await post_report(client, worker, report.assignment_id, body)
+
+
+async def fetch_report_review(client, operator, report_id):
+    response = await client.get(f"/operator/reports/{report_id}", auth=operator)
+    return response.raise_for_status().json()
