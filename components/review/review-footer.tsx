@@ -1,5 +1,6 @@
+import { ArrowUUpLeftIcon } from 'phosphor-react-native/src/icons/ArrowUUpLeft';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/banner';
@@ -8,29 +9,38 @@ import { ButtonRow } from '@/components/ui/button-row';
 import { Footer } from '@/components/ui/footer';
 import { useIsOnline } from '@/lib/api/connectivity';
 
-import { type RejectionContent, RejectReasonSheet } from './reject-reason-sheet';
+import { ReasonSheet, type ReasonSheetContent } from './reason-sheet';
 import type { ReviewFlow } from './use-review-flow';
+
+export interface SendBackAction {
+  label: string;
+  renderSheet: (sheetProps: { isOpen: boolean; onClose: () => void }) => ReactNode;
+}
 
 interface ReviewFooterProps {
   flow: ReviewFlow;
   approveLabel: string;
   /** Says how the item was decided, or is null while it awaits a decision. */
   decidedMessage: string | null;
-  rejection: RejectionContent;
+  rejection: ReasonSheetContent;
+  /** A third choice beside Approve and Reject. */
+  sendBack?: SendBackAction;
+  hint?: string;
 }
 
 /** Give it `key={itemId}`, so that a reason is never carried over to the next item. */
-export function ReviewFooter({ flow, approveLabel, decidedMessage, rejection }: ReviewFooterProps) {
+export function ReviewFooter(props: ReviewFooterProps) {
+  const { flow, approveLabel, decidedMessage, rejection, sendBack, hint } = props;
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const [isRejecting, setIsRejecting] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'reject' | 'send_back' | null>(null);
   const { pendingDecision } = flow;
   const isDisabled = !isOnline || flow.isInputLocked || pendingDecision !== undefined;
 
-  function toggleSheet(isOpen: boolean) {
+  function showSheet(sheet: typeof openSheet) {
     if (pendingDecision) return;
     flow.clearError();
-    setIsRejecting(isOpen);
+    setOpenSheet(sheet);
   }
 
   // It waits for a tap: changing the item unasked would redirect a tap meant for this one.
@@ -47,36 +57,54 @@ export function ReviewFooter({ flow, approveLabel, decidedMessage, rejection }: 
     );
   }
 
+  const approveButton = (
+    <Button
+      label={approveLabel}
+      icon={CheckIcon}
+      isDisabled={isDisabled}
+      isPending={pendingDecision === 'approve'}
+      onPress={() => flow.submitDecision({ type: 'approve' })}
+    />
+  );
+
   return (
     <>
       <Footer
-        hint={isOnline ? undefined : t('reviews.offline')}
-        error={isRejecting ? undefined : flow.errorMessage}
+        hint={isOnline ? hint : t('reviews.offline')}
+        error={openSheet ? undefined : flow.errorMessage}
       >
         <ButtonRow>
           <Button
             label={t('reviews.reject')}
             variant="outline"
             isDisabled={isDisabled}
-            onPress={() => toggleSheet(true)}
+            onPress={() => showSheet('reject')}
           />
-          <Button
-            label={approveLabel}
-            icon={CheckIcon}
-            isDisabled={isDisabled}
-            isPending={pendingDecision === 'approve'}
-            onPress={() => flow.submitDecision({ type: 'approve' })}
-          />
+          {sendBack ? (
+            <Button
+              label={sendBack.label}
+              icon={ArrowUUpLeftIcon}
+              variant="secondary"
+              isDisabled={isDisabled}
+              onPress={() => showSheet('send_back')}
+            />
+          ) : (
+            approveButton
+          )}
         </ButtonRow>
+        {sendBack && approveButton}
       </Footer>
-      <RejectReasonSheet
+      <ReasonSheet
         {...rejection}
-        isOpen={isRejecting}
+        reasonLabel={t('reviews.reason.label')}
+        submitButton={{ label: t('reviews.reason.submit'), variant: 'danger' }}
+        isOpen={openSheet === 'reject'}
         isPending={pendingDecision === 'reject'}
         error={flow.errorMessage}
         onSubmit={(submitted) => flow.submitDecision({ type: 'reject', rejection: submitted })}
-        onClose={() => toggleSheet(false)}
+        onClose={() => showSheet(null)}
       />
+      {sendBack?.renderSheet({ isOpen: openSheet === 'send_back', onClose: () => showSheet(null) })}
     </>
   );
 }

@@ -17,7 +17,10 @@ export interface Rejection {
   presetId: string | null;
 }
 
-type Decision = { type: 'approve' } | { type: 'reject'; rejection: Rejection };
+type Decision =
+  | { type: 'approve' }
+  | { type: 'reject'; rejection: Rejection }
+  | { type: 'send_back'; sendRequest: () => Promise<unknown>; successMessage: string };
 
 interface ReviewFlowOptions {
   itemId: string;
@@ -55,9 +58,23 @@ export function useReviewFlow(options: ReviewFlowOptions) {
     if (nextId) preloadItem(nextId);
   }, [nextId, preloadItem]);
 
+  /** Resolves to the message that confirms the decision. */
+  async function sendDecision(decision: Decision): Promise<string> {
+    switch (decision.type) {
+      case 'approve':
+        await options.approve();
+        return options.approvedMessage;
+      case 'reject':
+        await options.reject(decision.rejection);
+        return options.rejectedMessage;
+      case 'send_back':
+        await decision.sendRequest();
+        return decision.successMessage;
+    }
+  }
+
   const mutation = useApiMutation({
-    mutationFn: (decision: Decision) =>
-      decision.type === 'approve' ? options.approve() : options.reject(decision.rejection),
+    mutationFn: sendDecision,
     onSettled: () => void queryClient.invalidateQueries({ queryKey: queryRoots.reviews }),
   });
 
@@ -70,11 +87,9 @@ export function useReviewFlow(options: ReviewFlowOptions) {
 
   function submitDecision(decision: Decision) {
     mutation.mutate(decision, {
-      onSuccess() {
+      onSuccess(message) {
         playSuccessHaptic();
-        showToast({
-          message: decision.type === 'approve' ? options.approvedMessage : options.rejectedMessage,
-        });
+        showToast({ message });
         openNextItem();
       },
       onError(error) {

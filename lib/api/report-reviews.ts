@@ -12,11 +12,12 @@ export function useReviewCountsQuery() {
   });
 }
 
-export function useReportQueueQuery() {
+export function useReportQueueQuery(filter: { hasDefects?: boolean }) {
   return useInfiniteQuery({
-    queryKey: [...queryRoots.reviews, 'report-queue'],
+    queryKey: [...queryRoots.reviews, 'report-queue', filter],
     queryFn: async ({ pageParam }) =>
-      (await listReportQueue({ query: { cursor: pageParam } })).data,
+      (await listReportQueue({ query: { cursor: pageParam, has_defects: filter.hasDefects } }))
+        .data,
     ...CURSOR_PAGINATION,
   });
 }

@@ -1,6 +1,7 @@
 import { accounts } from './messages/accounts';
 import { assignments } from './messages/assignments';
 import { common } from './messages/common';
+import { correctionReview } from './messages/correction-review';
 import { earnings } from './messages/earnings';
 import { errors } from './messages/errors';
 import { identityReview } from './messages/identity-review';
@@ -20,6 +21,7 @@ const areas = {
   accounts,
   assignments,
   common,
+  correctionReview,
   earnings,
   errors,
   identityReview,

@@ -48,7 +48,8 @@ export type RootStackParams = {
   OperatorTask: { taskId: string };
   TaskEditor: { taskId: string; mode: 'edit' | 'duplicate' } | undefined;
   IdentityReview: { documentId: string };
-  ReportReview: { reportId: string };
+  /** With `hasDefects`, a decision opens the next report that has a defect note. */
+  ReportReview: { reportId: string; hasDefects?: boolean };
   PayoutBatch: { batchId: string };
 };
 

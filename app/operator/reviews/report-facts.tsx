@@ -51,8 +51,7 @@ export function ReportFacts({ review }: { review: ReportReview }) {
 /** Explains the flags that are unusual, so that the reviewer does not reject for them. */
 export function ReportWarnings({ review }: { review: ReportReview }) {
   const { t } = useTranslation();
-  const delayMs =
-    Date.parse(review.report.submitted_at) - Date.parse(review.assignment.deadline_at);
+  const delayMs = Date.parse(review.report.submitted_at) - Date.parse(review.deadline_at);
 
   return (
     <>
@@ -62,6 +61,14 @@ export function ReportWarnings({ review }: { review: ReportReview }) {
           icon={ClockCountdownIcon}
           title={t('reviews.late.title', { duration: formatRoughDuration(delayMs) })}
           message={t('reviews.late.message')}
+        />
+      )}
+      {review.flags.includes('correction_lapsed') && (
+        <Banner
+          tone="warning"
+          icon={ClockCountdownIcon}
+          title={t('correctionReview.lapsed.title')}
+          message={t('correctionReview.lapsed.message')}
         />
       )}
       {review.overlaps.map((overlap) => (
@@ -80,14 +87,15 @@ export function ReportWarnings({ review }: { review: ReportReview }) {
   );
 }
 
-export function ReportTimes({ review: { assignment, report } }: { review: ReportReview }) {
+export function ReportTimes({ review }: { review: ReportReview }) {
+  const { assignment, report } = review;
   const { t } = useTranslation();
   const times = [
     ['applied', assignment.applied_at],
     ['started', assignment.started_at],
     ['submitted', report.client_submitted_at],
     ['arrived', report.submitted_at],
-    ['deadline', assignment.deadline_at],
+    ['deadline', review.deadline_at],
   ] as const;
 
   return (

@@ -3,11 +3,14 @@ import { useQueryClient } from '@tanstack/react-query';
 import { ChecksIcon } from 'phosphor-react-native/src/icons/Checks';
 import { ImagesIcon } from 'phosphor-react-native/src/icons/Images';
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
+import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { WaitingTime } from '@/components/review/waiting-time';
 import { CategoryBadge } from '@/components/tasks/category-badge';
 import { PressableCard } from '@/components/ui/card';
+import { Chip, ChipGroup } from '@/components/ui/chip';
 import { IconText } from '@/components/ui/icon-text';
 import { Column, Row } from '@/components/ui/layout';
 import { PagedList } from '@/components/ui/paged-list';
@@ -20,17 +23,21 @@ import { formatYen } from '@/lib/format/numbers';
 
 import { ReviewFlagBadges } from './review-flag-badges';
 
-function ReportQueueCard({ report }: { report: ReportQueueItem }) {
+function ReportQueueCard({ report, onPress }: { report: ReportQueueItem; onPress: () => void }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const workerName = report.worker_name ?? t('reviews.deletedWorker');
   const reward = formatYen(report.reward_yen);
-  const flagLabels = report.flags.map((flag) => t(`reviews.flags.${flag}`));
+  const { revision, defect_count: defectCount } = report;
+  const badgeLabels = [
+    defectCount > 0 && t('correctionReview.defects.count', { count: defectCount }),
+    revision > 1 && t('correctionReview.revision.number', { number: revision }),
+    ...report.flags.map((flag) => t(`reviews.flags.${flag}`)),
+  ].filter(Boolean);
 
   return (
     <PressableCard
-      label={[report.title, workerName, reward, ...flagLabels].join(', ')}
-      onPress={() => navigation.navigate('ReportReview', { reportId: report.id })}
+      label={[report.title, workerName, reward, ...badgeLabels].join(', ')}
+      onPress={onPress}
     >
       <Column gap="sm">
         <Row isSpread>
@@ -48,7 +55,7 @@ function ReportQueueCard({ report }: { report: ReportQueueItem }) {
           />
           <WaitingTime since={report.submitted_at} />
         </Row>
-        <ReviewFlagBadges flags={report.flags} />
+        <ReviewFlagBadges flags={report.flags} revision={revision} defectCount={defectCount} />
       </Column>
     </PressableCard>
   );
@@ -57,7 +64,10 @@ function ReportQueueCard({ report }: { report: ReportQueueItem }) {
 export function ReportQueueList() {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
-  const query = useReportQueueQuery();
+  const navigation = useNavigation();
+  const [hasDefects, setHasDefects] = useState<true>();
+  const clearFilter = () => setHasDefects(undefined);
+  const query = useReportQueueQuery({ hasDefects });
   const refreshQueueAndCounts = () =>
     queryClient.invalidateQueries({ queryKey: queryRoots.reviews });
 
@@ -65,15 +75,45 @@ export function ReportQueueList() {
     <PagedList
       query={query}
       onRefresh={refreshQueueAndCounts}
-      renderItem={(report) => <ReportQueueCard report={report} />}
-      empty={
-        <EmptyState
-          icon={ChecksIcon}
-          tone="success"
-          title={t('reviews.empty.title')}
-          message={t('reviews.empty.message')}
-          action={{ label: t('reviews.empty.action'), onPress: refreshQueueAndCounts }}
+      header={
+        <ChipGroup>
+          <Chip
+            label={t('correctionReview.defects.allReports')}
+            isSelected={!hasDefects}
+            onPress={clearFilter}
+          />
+          <Chip
+            label={t('correctionReview.defects.title')}
+            icon={WarningIcon}
+            isSelected={hasDefects === true}
+            onPress={() => setHasDefects(true)}
+          />
+        </ChipGroup>
+      }
+      renderItem={(report) => (
+        <ReportQueueCard
+          report={report}
+          onPress={() => navigation.navigate('ReportReview', { reportId: report.id, hasDefects })}
         />
+      )}
+      empty={
+        hasDefects ? (
+          <EmptyState
+            icon={ChecksIcon}
+            tone="success"
+            title={t('correctionReview.defects.emptyTitle')}
+            message={t('correctionReview.defects.emptyMessage')}
+            action={{ label: t('correctionReview.defects.showAll'), onPress: clearFilter }}
+          />
+        ) : (
+          <EmptyState
+            icon={ChecksIcon}
+            tone="success"
+            title={t('reviews.empty.title')}
+            message={t('reviews.empty.message')}
+            action={{ label: t('reviews.empty.action'), onPress: refreshQueueAndCounts }}
+          />
+        )
       }
     />
   );

@@ -30,7 +30,7 @@ export function ReportSummary({ review }: { review: ReportReview }) {
           {assignment.title}
         </Text>
         <IconText icon={MapPinIcon} text={assignment.address} />
-        <ReviewFlagBadges flags={review.flags} />
+        <ReviewFlagBadges flags={review.flags} revision={report.revision} />
       </Column>
       <Divider />
       <Row gap="md">

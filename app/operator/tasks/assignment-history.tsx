@@ -15,7 +15,7 @@ import { spacing } from '@/lib/theme';
 function AssignmentRow({ assignment }: { assignment: TaskAssignmentRecord }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { status, report_id: reportId } = assignment;
+  const { status, report_id: reportId, cancel_reason: cancelReason } = assignment;
   const describeTime = (event: 'appliedAt' | 'deadlineAt' | 'cancelledAt', time: string) =>
     t(`operatorTasks.view.${event}`, { date: formatDate(time, 'dayAndTime') });
   const lines = [
@@ -36,6 +36,11 @@ function AssignmentRow({ assignment }: { assignment: TaskAssignmentRecord }) {
       <Text variant="metadata" color="textSecondary">
         {lines.filter(Boolean).join('\n')}
       </Text>
+      {cancelReason && (
+        <Text>
+          {t('correctionReview.cancelReason', { reason: t(`common.cancelReason.${cancelReason}`) })}
+        </Text>
+      )}
       {reportId && (
         <Button
           isCompact

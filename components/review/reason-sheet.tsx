@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
+import { Button, type ButtonProps } from '@/components/ui/button';
 import { Chip, ChipGroup } from '@/components/ui/chip';
 import { Input } from '@/components/ui/input';
 import { Sheet } from '@/components/ui/sheet';
@@ -20,9 +20,9 @@ export interface ReasonPreset {
   text: string;
 }
 
-export interface RejectionContent {
+export interface ReasonSheetContent {
   title: string;
-  /** What rejecting does. */
+  /** What the decision does. */
   message: string;
   presets: ReasonPreset[];
   onSelectPreset?: (presetId: string) => void;
@@ -30,7 +30,13 @@ export interface RejectionContent {
   children?: ReactNode;
 }
 
-interface RejectReasonSheetProps extends RejectionContent {
+interface ReasonSheetProps extends ReasonSheetContent {
+  /** Controls above the reason. */
+  leadingFields?: ReactNode;
+  /** Why `leadingFields` are invalid. It prevents the submission, and shows after an attempt. */
+  leadingFieldsError?: string;
+  reasonLabel: string;
+  submitButton: Pick<ButtonProps, 'label' | 'variant'>;
   isOpen: boolean;
   isPending: boolean;
   /** Why the last submission failed. */
@@ -47,8 +53,8 @@ function insertPreset(reason: string, preset: ReasonPreset, presets: ReasonPrese
 }
 
 /** The reason is kept while the sheet is closed, until the component unmounts. */
-export function RejectReasonSheet(props: RejectReasonSheetProps) {
-  const { presets, error } = props;
+export function ReasonSheet(props: ReasonSheetProps) {
+  const { presets, leadingFields, leadingFieldsError } = props;
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const [presetId, setPresetId] = useState<string | null>(null);
@@ -68,15 +74,19 @@ export function RejectReasonSheet(props: RejectReasonSheetProps) {
     if (newText === '') setPresetId(null);
   }
 
-  function submitRejection() {
+  function submitReason() {
     setHasSubmitted(true);
-    if (reason && !isTooLong) props.onSubmit({ reason, presetId });
+    if (reason && !isTooLong && !leadingFieldsError) props.onSubmit({ reason, presetId });
   }
 
   function getReasonError() {
     if (isTooLong) return t('reviews.reason.tooLong', { limit: MAX_REASON_LENGTH });
     return hasSubmitted && !reason ? t('reviews.reason.required') : undefined;
   }
+
+  // Leading fields can push the reason out of view, so its error is repeated above the button.
+  const validationError = leadingFields ? (leadingFieldsError ?? getReasonError()) : undefined;
+  const error = (hasSubmitted && validationError) || props.error;
 
   return (
     <Sheet
@@ -90,16 +100,12 @@ export function RejectReasonSheet(props: RejectReasonSheetProps) {
               {error}
             </Text>
           ) : null}
-          <Button
-            label={t('reviews.reason.submit')}
-            variant="danger"
-            isPending={props.isPending}
-            onPress={submitRejection}
-          />
+          <Button {...props.submitButton} isPending={props.isPending} onPress={submitReason} />
         </>
       }
     >
       <Text color="textSecondary">{props.message}</Text>
+      {leadingFields}
       <ChipGroup>
         {presets.map((preset) => (
           <Chip
@@ -111,7 +117,7 @@ export function RejectReasonSheet(props: RejectReasonSheetProps) {
         ))}
       </ChipGroup>
       <Input
-        label={t('reviews.reason.label')}
+        label={props.reasonLabel}
         placeholder={t('reviews.reason.placeholder')}
         annotation={`${reasonLength} / ${MAX_REASON_LENGTH}`}
         error={getReasonError()}

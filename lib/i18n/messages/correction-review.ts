@@ -1,0 +1,118 @@
+import { defineMessages } from '../define-messages';
+
+export const correctionReview = defineMessages({
+  en: {
+    action: 'Request correction',
+    requested: 'Sent back: {{title}}',
+    limitReached: 'This report can’t be sent back again.',
+    awaitingRevision: 'Sent back. The correction is due {{time}}.',
+    superseded: 'The worker has sent a newer version.',
+    openLatest: 'Open the latest version',
+    step: '{{number}}. {{text}}',
+    sheet: {
+      title: 'Request a correction',
+      message_one: 'The worker has 72 hours to resubmit. This is the last request you can make.',
+      message_other: 'The worker has 72 hours to resubmit. You can ask up to {{count}} times.',
+      photos: 'Photos to replace',
+      photo: 'Photo {{number}}',
+      steps: 'Steps to redo',
+      markRequired: 'Mark at least one photo or step.',
+      reasonLabel: 'What is needed',
+      submit: 'Send back to the worker',
+      presets: {
+        retake: {
+          label: 'Retake',
+          text: 'The photo is too dark or blurred. Please take it again.',
+        },
+        addPhoto: {
+          label: 'Add a photo',
+          text: 'Please add a photo that shows the marked step.',
+        },
+        finish: {
+          label: 'Finish the step',
+          text: 'The marked step looks unfinished. Please finish it and send a photo.',
+        },
+      },
+    },
+    revision: {
+      number: 'Version {{number}}',
+      others: 'Other versions',
+      request: 'Correction requested',
+      previousRequest: 'What was asked for',
+      replacedPhotos: 'Marked photos replaced: {{replaced}} of {{total}}',
+      markedPhoto: 'Replace',
+      newPhoto: 'New',
+    },
+    lapsed: {
+      title: 'No correction arrived in time',
+      message: 'Approve or reject the report as it is.',
+    },
+    defects: {
+      title: 'Found a problem',
+      count_one: 'Found {{count}} problem',
+      count_other: 'Found {{count}} problems',
+      allReports: 'All',
+      emptyTitle: 'No problems reported',
+      emptyMessage: 'None of the reports awaiting review mentions a problem.',
+      showAll: 'Show all reports',
+    },
+    cancelReason: 'Reason: {{reason}}',
+  },
+  ja: {
+    action: '差し戻し',
+    requested: '差し戻しました：{{title}}',
+    limitReached: 'この報告は、これ以上差し戻せません。',
+    awaitingRevision: '差し戻し中です（再提出の期限 {{time}}）',
+    superseded: 'この報告は再提出されています',
+    openLatest: '最新の報告を開く',
+    step: '{{number}}. {{text}}',
+    sheet: {
+      title: '報告を差し戻す',
+      message_one: 'ワーカーは72時間以内に再提出できます。差し戻しはあと{{count}}回できます。',
+      message_other: 'ワーカーは72時間以内に再提出できます。差し戻しはあと{{count}}回できます。',
+      photos: '撮り直す写真',
+      photo: '写真{{number}}',
+      steps: 'やり直す手順',
+      markRequired: '写真か手順を1つ以上選んでください。',
+      reasonLabel: '直してほしいこと',
+      submit: 'この内容で差し戻す',
+      presets: {
+        retake: {
+          label: '撮り直し',
+          text: '写真が暗い、またはぶれています。撮り直してください。',
+        },
+        addPhoto: {
+          label: '写真の追加',
+          text: '指定した手順の箇所がわかる写真を追加してください。',
+        },
+        finish: {
+          label: '作業のやり直し',
+          text: '指定した手順が完了していないようです。作業を終えて、写真を送ってください。',
+        },
+      },
+    },
+    revision: {
+      number: '{{number}}回目の提出',
+      others: '提出の履歴',
+      request: '差し戻しの内容',
+      previousRequest: '前回の差し戻し',
+      replacedPhotos: '指定した写真{{total}}枚のうち{{replaced}}枚を差し替え済み',
+      markedPhoto: '撮り直し',
+      newPhoto: '新しい写真',
+    },
+    lapsed: {
+      title: '期限までに再提出されませんでした',
+      message: 'この報告の内容で、承認か非承認を選んでください。',
+    },
+    defects: {
+      title: '異常あり',
+      count_one: '異常あり {{count}}件',
+      count_other: '異常あり {{count}}件',
+      allReports: 'すべて',
+      emptyTitle: '異常の報告はありません',
+      emptyMessage: '審査待ちの完了報告に、異常の記載はありません。',
+      showAll: 'すべて表示する',
+    },
+    cancelReason: '理由：{{reason}}',
+  },
+});
