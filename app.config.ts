@@ -1,8 +1,11 @@
 import type { ExpoConfig } from 'expo/config';
+import { withDangerousMod } from 'expo/config-plugins';
 
 const APPLICATION_ID = 'jp.tsuide.app';
 const ACCENT_COLOR = '#6c3bff';
 const GEIST_STYLES = { 400: '400Regular', 500: '500Medium', 600: '600SemiBold', 700: '700Bold' };
+
+const MAPS_KEY_NAMES = { android: 'GOOGLE_MAPS_ANDROID_API_KEY', ios: 'GOOGLE_MAPS_IOS_API_KEY' };
 
 const PERMISSION_TEXTS = {
   en: {
@@ -92,8 +95,8 @@ const config: ExpoConfig = {
     [
       'react-native-maps',
       {
-        androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY,
-        iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_API_KEY,
+        androidGoogleMapsApiKey: process.env[MAPS_KEY_NAMES.android],
+        iosGoogleMapsApiKey: process.env[MAPS_KEY_NAMES.ios],
       },
     ],
     'expo-image',
@@ -101,6 +104,25 @@ const config: ExpoConfig = {
     'expo-web-browser',
   ],
 };
+
+/**
+ * Without its key the map crashes the app. The key is written into the native project, so the check
+ * runs when that project is generated; bundling and the browser preview need no key.
+ */
+function withMapsKeyCheck(baseConfig: ExpoConfig, platform: 'android' | 'ios'): ExpoConfig {
+  return withDangerousMod(baseConfig, [
+    platform,
+    (modConfig) => {
+      const keyName = MAPS_KEY_NAMES[platform];
+      if (!process.env[keyName]) {
+        throw new Error(
+          `Set ${keyName}, then run: npx expo prebuild --clean --platform ${platform}`,
+        );
+      }
+      return modConfig;
+    },
+  ]);
+}
 
 /** Expo loads this module once and calls the function again after it has set NODE_ENV. */
 export default function getConfig(): ExpoConfig {
@@ -111,5 +133,5 @@ export default function getConfig(): ExpoConfig {
     throw new Error('A release build needs EXPO_PUBLIC_API_URL, starting with https://');
   }
 
-  return config;
+  return withMapsKeyCheck(withMapsKeyCheck({ ...config }, 'android'), 'ios');
 }

@@ -1,7 +1,8 @@
 // Exports the Android and iOS bundles, and checks their contents, size and permissions.
 import assert from 'node:assert/strict';
 import { execFileSync, spawnSync } from 'node:child_process';
-import { readFileSync, statSync } from 'node:fs';
+import { cpSync, mkdtempSync, readFileSync, rmSync, statSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 const OUTPUT_DIRECTORY = 'dist/phone';
@@ -74,10 +75,29 @@ function checkReleaseRefusesApiUrl(apiUrl) {
   assert.match(result.stderr, /A release build needs EXPO_PUBLIC_API_URL/);
 }
 
+function checkPrebuildRefusesMissingMapsKey(platform, keyName) {
+  // Prebuild writes a native project, so it runs in a copy.
+  const projectDirectory = mkdtempSync(path.join(tmpdir(), 'tsuide-prebuild-'));
+  for (const name of ['package.json', 'app.config.ts', 'assets']) {
+    cpSync(name, path.join(projectDirectory, name), { recursive: true });
+  }
+  symlinkSync(path.resolve('node_modules'), path.join(projectDirectory, 'node_modules'));
+  const result = spawnSync('npx', ['expo', 'prebuild', '--no-install', '--platform', platform], {
+    cwd: projectDirectory,
+    env: { ...env, [keyName]: '' },
+    encoding: 'utf8',
+  });
+  rmSync(projectDirectory, { recursive: true });
+  assert.notEqual(result.status, 0, `prebuild accepted an empty ${keyName}`);
+  assert.match(result.stderr, new RegExp(`Set ${keyName}`));
+}
+
 const config = JSON.parse(runExpo('config', '--type', 'introspect', '--json'));
 checkPermissions(config._internal.modResults);
 checkReleaseRefusesApiUrl('');
 checkReleaseRefusesApiUrl('http://api.example.com');
+checkPrebuildRefusesMissingMapsKey('android', 'GOOGLE_MAPS_ANDROID_API_KEY');
+checkPrebuildRefusesMissingMapsKey('ios', 'GOOGLE_MAPS_IOS_API_KEY');
 
 runExpo(
   'export',
