@@ -44,7 +44,8 @@ export function PhotoImage({
         </View>
       ) : (
         <Image
-          source={{ uri }}
+          // Each response signs a new query string for the same write-once object.
+          source={{ uri, cacheKey: uri.split('?')[0] }}
           accessible={label !== undefined}
           accessibilityLabel={label ?? ''}
           contentFit={contentFit}

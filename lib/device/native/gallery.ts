@@ -3,8 +3,20 @@ import {
   launchImageLibraryAsync,
   type ImagePickerResult,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import type { GalleryAdapter } from '../photo-adapters';
+
+const IOS_DISMISSAL_DURATION_MS = 600;
+
+/**
+ * On iOS the result arrives while the picker is still being dismissed. UIKit ignores the dismissal
+ * of the modal below it until then, and that modal would stay on screen and block every touch.
+ */
+async function waitForPickerDismissal(): Promise<void> {
+  if (Platform.OS !== 'ios') return;
+  await new Promise((resolve) => setTimeout(resolve, IOS_DISMISSAL_DURATION_MS));
+}
 
 function getAssetUris(result: ImagePickerResult): string[] {
   return result.canceled ? [] : result.assets.map((asset) => asset.uri);
@@ -18,6 +30,7 @@ export const gallery: GalleryAdapter = {
       allowsMultipleSelection: maxCount > 1,
       selectionLimit: maxCount,
     });
+    await waitForPickerDismissal();
     return getAssetUris(result);
   },
 

@@ -57,9 +57,10 @@ export function GoogleMapView({
 
   useEffect(() => {
     // The library drops a camera command that arrives before the map is ready.
-    if (isReady && targetBounds !== initialBounds) {
-      mapRef.current?.animateToRegion(convertToRegion(targetBounds), durationMs);
-    }
+    if (!isReady) return;
+    // Android replaces `initialRegion` with zoom level 10 if the map is ready before its layout.
+    const isInitial = targetBounds === initialBounds;
+    mapRef.current?.animateToRegion(convertToRegion(targetBounds), isInitial ? 0 : durationMs);
   }, [isReady, targetBounds, initialBounds, durationMs]);
 
   function reportPress({ nativeEvent: { action, coordinate } }: MapPressEvent) {

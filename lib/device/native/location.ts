@@ -20,6 +20,12 @@ export const location: LocationAdapter = {
     const fix = await Location.getLastKnownPositionAsync({ maxAge: MAX_FIX_AGE_MS });
     return fix && toPosition(fix);
   },
-  getCurrentPosition: async () =>
-    toPosition(await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })),
+  async getCurrentPosition() {
+    const fix = await Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.High,
+      // Closing Android's accuracy dialog foregrounds the app, whose next fix would reopen it.
+      mayShowUserSettingsDialog: false,
+    });
+    return toPosition(fix);
+  },
 };

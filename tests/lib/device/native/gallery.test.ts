@@ -1,4 +1,5 @@
 import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { gallery } from '@/lib/device/native/gallery';
 
@@ -9,10 +10,29 @@ jest.mock('expo-image-picker', () => ({
 
 const ASSET = { uri: 'file:///cache/a.heic', width: 4000, height: 3000 };
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+async function pickPhotos(maxCount: number) {
+  const selection = gallery.pickPhotos(maxCount);
+  await jest.runAllTimersAsync();
+  return selection;
+}
+
+it('withholds the result during the picker’s dismissal, on iOS only', async () => {
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets: [ASSET] });
+  const onResult = jest.fn();
+
+  void gallery.pickPhotos(1).then(onResult);
+  await jest.advanceTimersByTimeAsync(500);
+
+  expect(onResult).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 0 : 1);
+});
+
 it('limits the selection to maxCount images', async () => {
   jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets: [ASSET] });
 
-  await gallery.pickPhotos(3);
+  await pickPhotos(3);
 
   expect(launchImageLibraryAsync).toHaveBeenCalledWith({
     mediaTypes: 'images',
@@ -24,7 +44,7 @@ it('limits the selection to maxCount images', async () => {
 it('returns no URI when the picker is cancelled', async () => {
   jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: true, assets: null });
 
-  expect(await gallery.pickPhotos(1)).toEqual([]);
+  expect(await pickPhotos(1)).toEqual([]);
 });
 
 it('returns the pending selection after Android destroyed the activity', async () => {

@@ -56,6 +56,14 @@ it('opens Google’s map on the target bounds', () => {
   });
 });
 
+it('fits the initial bounds again, without animation, once the map is ready', () => {
+  render(createMap());
+
+  fireMapEvent('mapReady');
+
+  expect(mockAnimateToRegion).toHaveBeenCalledWith(REGION, 0);
+});
+
 it('defers a move until the map is ready', () => {
   render(createMap({ targetBounds: OTHER_BOUNDS }));
   screen.rerender(createMap());

@@ -37,6 +37,14 @@ it('converts a fix to a position', async () => {
   expect(await location.getCurrentPosition()).toEqual({ lat: 35, lng: 139 });
 });
 
+it('takes a fix without Android’s accuracy dialog', async () => {
+  Location.getCurrentPositionAsync.mockResolvedValue({ coords: { latitude: 35, longitude: 139 } });
+
+  await location.getCurrentPosition();
+
+  expect(Location.getCurrentPositionAsync.mock.lastCall[0].mayShowUserSettingsDialog).toBe(false);
+});
+
 it('returns null without a recent fix', async () => {
   Location.getLastKnownPositionAsync.mockResolvedValue(null);
 
@@ -82,4 +90,16 @@ it.each([
   screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, new Date('2027-03-01T15:30:00Z'));
 
   expect(onChange).toHaveBeenCalledWith(expected);
+});
+
+it.each(['onValueChange', 'onDismiss'])('keeps the picker’s %s across renders', (propName) => {
+  const createPicker = () => (
+    <datePicker.Picker mode="time" value="09:00" onChange={jest.fn()} onDismiss={jest.fn()} />
+  );
+  render(createPicker());
+  const expectedCallback = screen.UNSAFE_getByType(DateTimePicker).props[propName];
+
+  screen.rerender(createPicker());
+
+  expect(screen.UNSAFE_getByType(DateTimePicker).props[propName]).toBe(expectedCallback);
 });
