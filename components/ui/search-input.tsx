@@ -1,12 +1,15 @@
 import { Input as KittenInput } from '@ui-kitten/components';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { XCircleIcon } from 'phosphor-react-native/src/icons/XCircle';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { colors, MAX_FONT_SCALE, sizes, spacing } from '@/lib/theme';
 
 import { IconButton } from './icon-button';
+
+const ANDROID_FOCUS_DELAY_MS = 250;
 
 interface SearchInputProps {
   /** The placeholder and the accessible name. */
@@ -17,12 +20,24 @@ interface SearchInputProps {
   autoFocus?: boolean;
 }
 
-export function SearchInput({ label, ...props }: SearchInputProps) {
+export function SearchInput({ label, autoFocus, ...props }: SearchInputProps) {
   const { t } = useTranslation();
+  const inputRef = useRef<KittenInput>(null);
+  // Android shows no keyboard for an input that is focused before its modal's window is.
+  const isFocusDelayed = autoFocus && Platform.OS === 'android';
+
+  useEffect(() => {
+    if (!isFocusDelayed) return;
+    const timer = setTimeout(() => inputRef.current?.focus(), ANDROID_FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isFocusDelayed]);
+
   return (
     <View>
       <KittenInput
         {...props}
+        ref={inputRef}
+        autoFocus={autoFocus && !isFocusDelayed}
         status="search"
         role="searchbox"
         aria-label={label}

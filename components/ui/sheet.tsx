@@ -1,11 +1,11 @@
 import { XIcon } from 'phosphor-react-native/src/icons/X';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
-  SlideInDown,
+  FadeInDown,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
@@ -13,6 +13,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useKeyboardDidShow } from '@/hooks/use-keyboard-did-show';
 import { colors, radii, readableColumn, spacing } from '@/lib/theme';
 
 import { IconButton } from './icon-button';
@@ -21,6 +22,7 @@ import { Text } from './text';
 
 const ENTRANCE_DURATION_MS = 220;
 const DISMISS_DRAG_DISTANCE = 80;
+const FIELD_LABEL_CLEARANCE = 40;
 
 interface SheetProps {
   isOpen: boolean;
@@ -29,6 +31,27 @@ interface SheetProps {
   children: ReactNode;
   /** Buttons that stay below the scrolling content. */
   footer?: ReactNode;
+}
+
+/** The keyboard shortens the sheet, and iOS does not scroll to an input that this hides. */
+function SheetContent({ children }: { children: ReactNode }) {
+  const scrollRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+
+  useKeyboardDidShow(() => {
+    if (!contentRef.current) return;
+    TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_, y) =>
+      scrollRef.current?.scrollTo({ y: Math.max(0, y - FIELD_LABEL_CLEARANCE) }),
+    );
+  });
+
+  return (
+    <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+      <View ref={contentRef} collapsable={false} style={styles.content}>
+        {children}
+      </View>
+    </ScrollView>
+  );
 }
 
 function SheetPanel({ title, onClose, children, footer }: Omit<SheetProps, 'isOpen'>) {
@@ -50,7 +73,8 @@ function SheetPanel({ title, onClose, children, footer }: Omit<SheetProps, 'isOp
       keyboardVerticalOffset={-bottom}
       style={[styles.container, { paddingTop: top + spacing.xxl }]}
     >
-      <Animated.View entering={SlideInDown.duration(ENTRANCE_DURATION_MS)} style={styles.frame}>
+      {/* SlideInDown would end at the first layout's position, though the content resizes later. */}
+      <Animated.View entering={FadeInDown.duration(ENTRANCE_DURATION_MS)} style={styles.frame}>
         <Animated.View style={[styles.panel, { paddingBottom: bottom + spacing.lg }, dragStyle]}>
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false}>
@@ -68,13 +92,7 @@ function SheetPanel({ title, onClose, children, footer }: Omit<SheetProps, 'isOp
               </View>
             </View>
           </GestureDetector>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
+          <SheetContent>{children}</SheetContent>
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </Animated.View>

@@ -1,5 +1,6 @@
 import { Text as KittenText } from '@ui-kitten/components';
-import { StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { type ColorName, colors, MAX_FONT_SCALE, type TextVariant } from '@/lib/theme';
 
@@ -25,6 +26,13 @@ export function Text({
   ...props
 }: TextProps) {
   const isLatin = typeof children === 'string' && !JAPANESE_PATTERN.test(children);
+  const alertMessage = props.role === 'alert' && typeof children === 'string' ? children : null;
+
+  // Unlike a browser, VoiceOver and TalkBack do not announce the `alert` role.
+  useEffect(() => {
+    if (alertMessage) AccessibilityInfo.announceForAccessibility(alertMessage);
+  }, [alertMessage]);
+
   return (
     <KittenText
       status={variant}

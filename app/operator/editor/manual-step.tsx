@@ -1,16 +1,17 @@
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
-import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
+import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, type FlatList, StyleSheet, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller';
 import ReorderableList from 'react-native-reorderable-list';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import { Text } from '@/components/ui/text';
+import { useKeyboardDidShow } from '@/hooks/use-keyboard-did-show';
 import { TASK_LIMITS } from '@/lib/task-editor/schema';
 import { readableColumn, spacing } from '@/lib/theme';
 
@@ -32,13 +33,16 @@ export function ManualStep({ form: { control, getValues }, footer }: ManualStepP
   const { fields, append, move, remove } = useFieldArray({ control, name: 'manual_steps' });
   const panGesture = useMemo(() => Gesture.Pan().activateAfterLongPress(PAN_DELAY_MS), []);
   const listRef = useRef<FlatList>(null);
-  const [focusedIndex, setFocusedIndex] = useState(0);
+  const focusedIndex = useRef(0);
   const [removalIndex, setRemovalIndex] = useState<number | null>(null);
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
-  useEffect(() => {
-    if (isKeyboardVisible) listRef.current?.scrollToIndex({ index: focusedIndex });
-  }, [isKeyboardVisible, focusedIndex]);
+  // The last cards cannot scroll to the top until the keyboard has shortened the list.
+  useKeyboardDidShow(() => listRef.current?.scrollToIndex({ index: focusedIndex.current }));
+
+  function recordFocus(index: number) {
+    focusedIndex.current = index;
+    if (KeyboardController.isVisible()) listRef.current?.scrollToIndex({ index });
+  }
 
   function moveStep(fromIndex: number, toIndex: number) {
     move(fromIndex, toIndex);
@@ -50,7 +54,7 @@ export function ManualStep({ form: { control, getValues }, footer }: ManualStepP
   function removeStep(index: number) {
     remove(index);
     setRemovalIndex(null);
-    setFocusedIndex(0);
+    focusedIndex.current = 0;
   }
 
   function requestRemoval(index: number) {
@@ -85,7 +89,7 @@ export function ManualStep({ form: { control, getValues }, footer }: ManualStepP
               stepCount={fields.length}
               onMove={(toIndex) => moveStep(index, toIndex)}
               onRemove={() => requestRemoval(index)}
-              onFocus={() => setFocusedIndex(index)}
+              onFocus={() => recordFocus(index)}
             />
           </View>
         )}

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { DateField } from '@/components/ui/date-field';
@@ -23,6 +24,12 @@ it('reveals a password on request', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Show password' }));
 
   expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
+});
+
+it('announces the error of an Input to screen readers', async () => {
+  await renderComponent(<Input label="Email" error="Enter your email." />);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter your email.');
 });
 
 it('passes the picked date to onChange', async () => {
