@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { getBoundsAround, getBoundsCenter, getBoundsRadiusMeters } from '@/lib/geo/bounds';
 import type { Position } from '@/lib/geo/distance';
@@ -186,6 +187,17 @@ describe('search', () => {
     ]);
   });
 });
+
+if (Platform.OS === 'android') {
+  it('returns from the list to the map on the back button', async () => {
+    await renderScreen('Map');
+    await pressButton('Show as a list');
+
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(await findButton(TASK_PIN)).toBeOnTheScreen();
+  });
+}
 
 describe('filters', () => {
   it('sends the applied filter', async () => {

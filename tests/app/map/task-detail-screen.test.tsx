@@ -9,6 +9,8 @@ import {
   fakeApi,
   neverRespond,
 } from '@/tests/support/fake-api';
+import { createFakeDevice } from '@/tests/support/fake-device';
+import { storeQueuedReport } from '@/tests/support/offline-store';
 import { renderScreen, setOnline } from '@/tests/support/render';
 import { buildTaskChangedEvent, buildTaskDetail } from '@/tests/support/tasks';
 import { buildWorker } from '@/tests/support/users';
@@ -107,6 +109,18 @@ describe('disabled Apply', () => {
     await openLoadedDetail(task);
 
     expectBlocker(reason, remedy);
+  });
+
+  it('explains a queued report, though the task has reopened', async () => {
+    const device = createFakeDevice();
+    await storeQueuedReport(device.photoFiles, ASSIGNMENT);
+    fakeApi.setRoute('POST /uploads', neverRespond);
+    fakeApi.setRoute(DETAIL_ROUTE, buildTaskDetail());
+
+    await renderScreen('TaskDetail', { params: { taskId: 'task-1' }, device });
+    await screen.findByText('Check the entrance');
+
+    expectBlocker(/^Your report or cancellation for this task is waiting/, 'Open My tasks');
   });
 
   it('explains being offline', async () => {
