@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CenteredText } from '@/components/ui/centered-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { Row } from '@/components/ui/layout';
 import { ModalLayer } from '@/components/ui/modal-layer';
@@ -12,7 +13,6 @@ import { QueryContent } from '@/components/ui/query-content';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { SearchInput } from '@/components/ui/search-input';
 import { EmptyState } from '@/components/ui/states';
-import { Text } from '@/components/ui/text';
 import type { PlaceResponse } from '@/lib/api/generated';
 import { colors, readableColumn, spacing } from '@/lib/theme';
 
@@ -76,9 +76,9 @@ function PlaceSearchContent({ label, onSelect, onClose, children }: PlaceSearchP
         ) : (
           <>
             {children}
-            <Text variant="metadata" color="textSecondary" isCentered>
+            <CenteredText variant="metadata" color="textSecondary">
               {t('places.hint')}
-            </Text>
+            </CenteredText>
           </>
         )}
       </ScrollBody>

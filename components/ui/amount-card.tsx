@@ -23,7 +23,7 @@ export function AmountCard({
         <Text variant="label" color="onAccent">
           {label}
         </Text>
-        <Text variant="amount" color="onAccent" maxFontSizeMultiplier={1.3}>
+        <Text variant="amount" color="onAccent">
           {amount}
         </Text>
       </View>

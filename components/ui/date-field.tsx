@@ -98,6 +98,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.control,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     borderRadius: radii.input,
@@ -106,5 +107,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   invalid: { borderColor: colors.danger },
-  text: { flex: 1, fontWeight: '400' },
+  text: { flexShrink: 1, fontWeight: '400' },
 });

@@ -24,9 +24,7 @@ export function Field({
   return (
     <View style={styles.field}>
       <View style={styles.labelRow}>
-        <Text variant="label" style={styles.label}>
-          {label}
-        </Text>
+        <Text variant="label">{label}</Text>
         {annotation ? (
           <Text variant="metadata" color="textSecondary">
             {annotation}
@@ -50,6 +48,11 @@ export function Field({
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
-  labelRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
-  label: { flex: 1 },
+  labelRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
 });

@@ -32,6 +32,7 @@ export function SearchInput({ label, autoFocus, ...props }: SearchInputProps) {
     return () => clearTimeout(timer);
   }, [isFocusDelayed]);
 
+  const hasText = props.value !== '';
   return (
     <View>
       <KittenInput
@@ -46,9 +47,9 @@ export function SearchInput({ label, autoFocus, ...props }: SearchInputProps) {
         autoCapitalize="none"
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         accessoryLeft={() => <MagnifyingGlassIcon size={20} color={colors.placeholder} />}
-        textStyle={styles.text}
+        textStyle={[styles.text, hasText && styles.clearableText]}
       />
-      {props.value !== '' && (
+      {hasText && (
         <View style={styles.accessory}>
           <IconButton
             icon={XCircleIcon}
@@ -63,6 +64,7 @@ export function SearchInput({ label, autoFocus, ...props }: SearchInputProps) {
 }
 
 const styles = StyleSheet.create({
-  text: { minHeight: sizes.touchTarget, minWidth: 0, marginLeft: spacing.sm, marginRight: spacing.xxxl },
+  text: { minHeight: sizes.touchTarget, minWidth: 0, marginLeft: spacing.sm },
+  clearableText: { marginRight: spacing.xxxl },
   accessory: { position: 'absolute', top: 0, bottom: 0, right: 0, justifyContent: 'center' },
 });

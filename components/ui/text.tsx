@@ -7,6 +7,7 @@ import { type ColorName, colors, MAX_FONT_SCALE, type TextVariant } from '@/lib/
 const JAPANESE_PATTERN = /[\u3000-\u9fff\uff00-\uffef]/;
 /** Titles grow less than body text, as the platforms' own do, so that a word still fits a line. */
 const TITLE_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  amount: 1.3,
   pageTitle: 1.5,
   sectionTitle: 1.7,
 };

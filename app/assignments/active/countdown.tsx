@@ -32,7 +32,7 @@ export function Countdown({ deadline }: { deadline: string }) {
         <Text variant="metadata" color={tone}>
           {title}
         </Text>
-        <Text variant="amount" color={tone} maxFontSizeMultiplier={1.3}>
+        <Text variant="amount" color={tone}>
           {formatCountdown(timeLeftMs)}
         </Text>
         <Text variant="metadata" color="textSecondary">

@@ -104,6 +104,6 @@ export function AvailabilityStep({ control }: { control: TaskFormControl }) {
 
 const styles = StyleSheet.create({
   fields: { alignItems: 'flex-start', rowGap: spacing.md },
-  date: { flexGrow: 3, flexBasis: 200 },
-  time: { flexGrow: 1, flexBasis: 110 },
+  date: { flexGrow: 3, maxWidth: '100%' },
+  time: { flexGrow: 1, maxWidth: '100%' },
 });
