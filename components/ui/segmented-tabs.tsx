@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '@/lib/theme';
 
@@ -13,13 +13,21 @@ interface SegmentedTabsProps<Value extends string> {
 
 const MAX_SHOWN_COUNT = 999;
 
+/** The track scrolls sideways when the labels do not fit, as on a small phone or at a large text size. */
 export function SegmentedTabs<Value extends string>({
   segments,
   value,
   onChange,
 }: SegmentedTabsProps<Value>) {
   return (
-    <View role="tablist" style={styles.track}>
+    <ScrollView
+      horizontal
+      role="tablist"
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      style={styles.track}
+      contentContainerStyle={styles.segments}
+    >
       {segments.map(({ value: segmentValue, label, count }) => {
         const isSelected = segmentValue === value;
         return (
@@ -35,7 +43,6 @@ export function SegmentedTabs<Value extends string>({
               <Text
                 variant="metadata"
                 color={isSelected ? 'text' : 'textSecondary'}
-                isCentered
                 maxFontSizeMultiplier={1.4}
               >
                 {label}
@@ -53,20 +60,20 @@ export function SegmentedTabs<Value extends string>({
           </Touchable>
         );
       })}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   track: {
-    flexDirection: 'row',
-    paddingHorizontal: 2,
+    flexGrow: 0,
     borderRadius: radii.input,
     backgroundColor: colors.recessed,
   },
+  segments: { flexGrow: 1, paddingHorizontal: 2 },
   target: {
     flexGrow: 1,
-    flexShrink: 1,
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.xs,
     paddingHorizontal: 2,
@@ -74,9 +81,7 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
     justifyContent: 'center',
     columnGap: spacing.xs,
     paddingHorizontal: spacing.xs,

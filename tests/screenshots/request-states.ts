@@ -38,5 +38,6 @@ export async function captureRequestStates(
   await captureScreen(page, `${name}-unreachable`);
 
   await page.unroute(matchesPath);
-  await retryButton.click();
+  // A screen that polls may have loaded already, and then has no button to wait for.
+  await retryButton.evaluateAll((buttons: HTMLElement[]) => buttons[0]?.click());
 }
