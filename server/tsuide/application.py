@@ -1,5 +1,6 @@
 """The application factory."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -21,6 +22,8 @@ from tsuide.scheduler import create_scheduler
 @asynccontextmanager
 async def run_background_services(app: FastAPI) -> AsyncIterator[None]:
     resources: Resources = app.state.resources
+    # A full collection that also traverses the imported modules blocks the loop for about 100 ms.
+    gc.freeze()
     scheduler = create_scheduler(resources, JOBS)
     scheduler.start()
     try:

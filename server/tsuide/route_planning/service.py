@@ -17,7 +17,7 @@ from tsuide.route_planning.optimizer import (
 )
 from tsuide.route_planning.schemas import RoutePlan, RoutePlanRequest, RouteStop
 from tsuide.tasks.models import MERCATOR_POINT_SQL, TASK_POINT_SQL, Task
-from tsuide.tasks.search import SEARCH_CONDITIONS
+from tsuide.tasks.search import SEARCH_CONDITIONS, build_opaque_limit
 from tsuide.tasks.search_schemas import TaskSummary
 
 MAX_CANDIDATE_COUNT = 40
@@ -28,7 +28,7 @@ CANDIDATES_QUERY = (
     select(*(Task.__table__.columns[name] for name in TaskSummary.model_fields))
     .where(text(f"{TASK_POINT_SQL} <@ circle({ORIGIN_SQL}, :radius_degrees)"), *SEARCH_CONDITIONS)
     .order_by(text(f"{TASK_POINT_SQL} <-> {ORIGIN_SQL}"))
-    .limit(MAX_CANDIDATE_COUNT)
+    .limit(build_opaque_limit(MAX_CANDIDATE_COUNT))
 )
 
 

@@ -101,7 +101,17 @@ class Task(TaskTerms, Base):
         ),
         Index("ix_tasks_series", "series_id", postgresql_where=text("series_id IS NOT NULL")),
         Index("ix_tasks_created", "created_at", "id"),
-        Index("ix_tasks_status_created", "status", "created_at", "id"),
+        # With one index on (status, created_at) the planner prefers to filter ix_tasks_created,
+        # and reads every current task before the first completed one.
+        *(
+            Index(
+                f"ix_tasks_{status}_created",
+                "created_at",
+                "id",
+                postgresql_where=text(f"status = '{status}'"),
+            )
+            for status in TaskStatus
+        ),
         Index(
             "ix_tasks_window_closed",
             "created_at",

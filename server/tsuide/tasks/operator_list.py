@@ -38,14 +38,16 @@ def build_term_condition(term: str) -> Condition:
     return func.strpos(Task.search_text, normalized_term) > 0
 
 
-def build_ngram_condition(terms: list[str]) -> Condition:
+def build_ngram_condition(status_condition: Condition, terms: list[str]) -> Condition:
     """Match the candidates of ix_tasks_search_ngrams.
 
     As an array they are read first. Otherwise the planner scans every task in page order.
     """
     contains_ngrams = func.extract_search_ngrams(Task.search_text).bool_op("@>")
     term_ngrams = [func.extract_search_ngrams(func.normalize_search_text(term)) for term in terms]
-    candidate_ids = select(Task.id).where(*map(contains_ngrams, term_ngrams)).correlate(None)
+    candidate_ids = (
+        select(Task.id).where(status_condition, *map(contains_ngrams, term_ngrams)).correlate(None)
+    )
     return Task.id == any_(func.array(candidate_ids.scalar_subquery()))
 
 
@@ -101,7 +103,7 @@ async def search_operator_tasks(
     page = await fetch_task_page(session, [*conditions, is_recent], page_request, now)
     if page.next_cursor:
         return page
-    conditions.append(build_ngram_condition(terms))
+    conditions.append(build_ngram_condition(status_condition, terms))
     return await fetch_task_page(session, conditions, page_request, now)
 
 

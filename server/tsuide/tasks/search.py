@@ -4,7 +4,17 @@ from datetime import datetime
 from math import ceil, log2
 from typing import Any
 
-from sqlalchemy import Executable, Integer, bindparam, cast, func, select, text
+from sqlalchemy import (
+    Executable,
+    Integer,
+    ScalarSelect,
+    bindparam,
+    cast,
+    func,
+    literal,
+    select,
+    text,
+)
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from tsuide.tasks.models import IS_OPEN, MERCATOR_POINT_SQL, TASK_POINT_SQL, Task
@@ -21,32 +31,52 @@ CENTER_SQL = MERCATOR_POINT_SQL.format(lat="(:south + :north) / 2", lng="(:west 
 SEARCH_CONDITIONS = (
     IS_OPEN,
     Task.available_from <= bindparam("now"),
-    Task.available_until >= bindparam("now"),
+    # IS TRUE rules out ix_tasks_open_until, which the planner wrongly expects to be selective.
+    (Task.available_until >= bindparam("now")).is_(True),
     # psycopg sends a small number as smallint, which the GiST index cannot compare with integer.
     Task.est_minutes <= cast(bindparam("max_minutes"), Integer),
     Task.reward_yen >= cast(bindparam("min_reward"), Integer),
 )
 
+
+def build_opaque_limit(row_count: int) -> ScalarSelect[int]:
+    """Hide a LIMIT from the planner, which then reads the GiST index in distance order.
+
+    It estimates a few dozen rows for a box of any size. Given a larger constant limit, it fetches
+    and sorts every match instead: 76,000 rows for Kanto.
+    """
+    return select(literal(row_count, Integer)).scalar_subquery()
+
+
 NEAREST_TASKS_QUERY = (
     select(*(Task.__table__.columns[name] for name in TaskSummary.model_fields))
     .where(text(f"{TASK_POINT_SQL} <@ box({SOUTH_WEST_SQL}, {NORTH_EAST_SQL})"), *SEARCH_CONDITIONS)
     .order_by(text(f"{TASK_POINT_SQL} <-> {CENTER_SQL}"))
-    .limit(MAX_SEARCH_RESULTS)
+    .limit(build_opaque_limit(MAX_SEARCH_RESULTS))
 )
 
-CLUSTERS_QUERY = (
+GRID_TASKS = (
     select(
-        func.count().label("count"),
-        func.avg(Task.lat).label("lat"),
-        func.avg(Task.lng).label("lng"),
+        Task.lat,
+        Task.lng,
+        func.floor(Task.lat / bindparam("cell_degrees")).label("grid_row"),
+        func.floor(Task.lng / bindparam("cell_degrees")).label("grid_column"),
     )
     .where(
         Task.lat.between(bindparam("south"), bindparam("north")),
         Task.lng.between(bindparam("west"), bindparam("east")),
         *SEARCH_CONDITIONS,
     )
-    .group_by(text("floor(lat / :cell_degrees), floor(lng / :cell_degrees)"))
+    # OFFSET 0 prevents inlining. Inlined, the planner expects one group a task and sorts on disk.
+    .offset(0)
+    .subquery()
 )
+
+CLUSTERS_QUERY = select(
+    func.count().label("count"),
+    func.avg(GRID_TASKS.c.lat).label("lat"),
+    func.avg(GRID_TASKS.c.lng).label("lng"),
+).group_by(GRID_TASKS.c.grid_row, GRID_TASKS.c.grid_column)
 
 
 async def fetch_rows(
