@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
-import { colors, sizes, spacing } from '@/lib/theme';
+import { BAR_FONT_SCALE, colors, sizes, spacing } from '@/lib/theme';
 
 interface FullScreenFrameProps {
   title: string;
@@ -31,7 +31,7 @@ export function FullScreenFrame({ title, action, onClose, children }: FullScreen
           variant="cardTitle"
           color="onAccent"
           isCentered
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={BAR_FONT_SCALE}
           style={styles.title}
         >
           {title}

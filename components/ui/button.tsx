@@ -1,7 +1,7 @@
 import { Button as KittenButton } from '@ui-kitten/components';
 import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { colors, sizes, spacing } from '@/lib/theme';
+import { colors, MAX_FONT_SCALE, sizes, spacing } from '@/lib/theme';
 import { buttonColors } from '@/lib/theme/eva';
 
 import type { Icon } from './icon';
@@ -17,6 +17,8 @@ export interface ButtonProps {
   isPending?: boolean;
   /** Replaces `label` as the accessible name where several buttons share one label. */
   accessibleName?: string;
+  /** Limits the label's growth in a bar that has no room for it. */
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -53,6 +55,7 @@ export function Button(props: ButtonProps) {
             variant={isCompact ? 'label' : 'control'}
             color={labelColor}
             isCentered
+            maxFontSizeMultiplier={props.maxFontSizeMultiplier ?? MAX_FONT_SCALE}
             style={styles.label}
           >
             {label}

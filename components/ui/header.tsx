@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, readableColumn, sizes, spacing } from '@/lib/theme';
+import { BAR_FONT_SCALE, colors, readableColumn, sizes, spacing } from '@/lib/theme';
 
 import { IconButton } from './icon-button';
 import { ProgressBar } from './progress-bar';
@@ -36,7 +36,7 @@ export function Header({ title, action, onBack, children }: HeaderProps) {
             variant="sectionTitle"
             isCentered
             numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={BAR_FONT_SCALE}
             style={styles.title}
           >
             {title}
@@ -75,7 +75,7 @@ export function PageHeader({
   return (
     <View style={[styles.page, { paddingTop: top + spacing.sm }]}>
       <View style={styles.pageBar}>
-        <Text role="heading" variant="pageTitle" maxFontSizeMultiplier={1.4} style={styles.title}>
+        <Text role="heading" variant="pageTitle" maxFontSizeMultiplier={BAR_FONT_SCALE} style={styles.title}>
           {title}
         </Text>
         {action}

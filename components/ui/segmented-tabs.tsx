@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { colors, radii, sizes, spacing } from '@/lib/theme';
+import { BAR_FONT_SCALE, colors, radii, sizes, spacing } from '@/lib/theme';
 
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -43,7 +43,7 @@ export function SegmentedTabs<Value extends string>({
               <Text
                 variant="metadata"
                 color={isSelected ? 'text' : 'textSecondary'}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={BAR_FONT_SCALE}
               >
                 {label}
               </Text>
@@ -51,7 +51,7 @@ export function SegmentedTabs<Value extends string>({
                 <Text
                   variant="groupLabel"
                   color={isSelected ? 'accent' : 'textSecondary'}
-                  maxFontSizeMultiplier={1.4}
+                  maxFontSizeMultiplier={BAR_FONT_SCALE}
                 >
                   {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
                 </Text>

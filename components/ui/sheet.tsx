@@ -14,7 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useKeyboardDidShow } from '@/hooks/use-keyboard-did-show';
-import { colors, radii, readableColumn, spacing } from '@/lib/theme';
+import { BAR_FONT_SCALE, colors, radii, readableColumn, spacing } from '@/lib/theme';
 
 import { IconButton } from './icon-button';
 import { ModalLayer } from './modal-layer';
@@ -83,7 +83,7 @@ function SheetPanel({ title, onClose, children, footer }: Omit<SheetProps, 'isOp
                 <Text
                   role="heading"
                   variant="sectionTitle"
-                  maxFontSizeMultiplier={1.4}
+                  maxFontSizeMultiplier={BAR_FONT_SCALE}
                   style={styles.title}
                 >
                   {title}

@@ -42,6 +42,8 @@ export const FONT_FAMILY = 'Geist';
 
 /** The largest multiple of a text's size that the system's text size setting can reach. */
 export const MAX_FONT_SCALE = 2;
+/** The same limit for text in a header or another bar that does not scroll. */
+export const BAR_FONT_SCALE = 1.4;
 
 export const typography = {
   amount: { fontSize: 34, lineHeight: 41, fontWeight: '700', letterSpacing: -0.5 },

@@ -127,7 +127,8 @@ test('near the deadline, with a manual that could not be saved', async ({
   t,
 }) => {
   const worker = await backend.signInSeededUser('history');
-  const [assignment] = (await backend.callApi(worker, 'GET /assignments?tab=active')).items;
+  const { items } = await backend.callApi(worker, 'GET /assignments?tab=active');
+  const assignment = items.find(({ status }) => status === 'active');
   const { manual_steps: steps } = await backend.callApi(
     worker,
     `GET /assignments/${assignment.id}`,

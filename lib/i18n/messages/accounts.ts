@@ -303,7 +303,7 @@ export const accounts = defineMessages({
       identity: '本人確認',
       bankAccount: '振込先口座',
       notifications: 'お知らせ',
-      notificationsDescription: '審査結果・振込・報告期限をアプリ内で表示',
+      notificationsDescription: '審査結果や振込、期限を通知',
       language: '言語',
       languageDescription: 'アプリの表示と、お送りするメールに使われます。',
       mailLanguageFailed:
@@ -346,7 +346,7 @@ export const accounts = defineMessages({
       pendingReports_one: '確認待ちの報告が{{count}}件あります',
       pendingReports_other: '確認待ちの報告が{{count}}件あります',
       pendingReportsRemedy: '確認が終わるまでお待ちください。',
-      unpaid: '未払いの報酬が{{amount}}あります',
+      unpaid: '未振込の報酬が{{amount}}あります',
       unpaidRemedy: '振込先口座を確認し、毎週金曜日の振込をお待ちください。',
       queuedItemsRemedy: '通信できる場所で送信を完了してください。',
       blockedHint: '上の項目が済むと削除できます。',
