@@ -32,13 +32,15 @@ export function PayoutCard({ payout }: { payout: PayoutItem }) {
     >
       <Row gap="md">
         <IconTile icon={BankIcon} tone={tone} size={40} />
-        <Column gap="xs" isFlexible>
-          <Text variant="label">{date}</Text>
-          <Text variant="metadata" color={tone}>
-            {status}
-          </Text>
-        </Column>
-        <Text variant="cardTitle">{amount}</Text>
+        <Row isFlexible isSpread isWrapping>
+          <Column gap="xs">
+            <Text variant="label">{date}</Text>
+            <Text variant="metadata" color={tone}>
+              {status}
+            </Text>
+          </Column>
+          <Text variant="cardTitle">{amount}</Text>
+        </Row>
         <CaretRightIcon size={16} color={colors.inactiveIcon} />
       </Row>
     </PressableCard>

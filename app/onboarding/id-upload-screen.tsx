@@ -5,10 +5,10 @@ import { Header, StepHeader } from '@/components/ui/header';
 import { Screen } from '@/components/ui/screen';
 import { useMe } from '@/lib/api/me';
 import type { ScreenProps } from '@/lib/navigation/routes';
+import { BAR_FONT_SCALE } from '@/lib/theme';
 
 import { IdentityForm } from './identity-form';
 import { IdentityStatus } from './identity-status';
-import { BAR_FONT_SCALE } from '@/lib/theme';
 
 export function IdUploadScreen({ navigation }: ScreenProps<'IdUpload'>) {
   const { t } = useTranslation();
@@ -17,7 +17,13 @@ export function IdUploadScreen({ navigation }: ScreenProps<'IdUpload'>) {
   const openMap = () => navigation.popTo('WorkerTabs', { screen: 'Map' });
   const isSubmitted = status === 'pending' || status === 'approved';
   const laterButton = !isSubmitted && (
-    <Button label={t('onboarding.identity.later')} maxFontSizeMultiplier={BAR_FONT_SCALE} variant="text" isCompact onPress={openMap} />
+    <Button
+      label={t('onboarding.identity.later')}
+      maxFontSizeMultiplier={BAR_FONT_SCALE}
+      variant="text"
+      isCompact
+      onPress={openMap}
+    />
   );
 
   return (

@@ -75,7 +75,12 @@ export function PageHeader({
   return (
     <View style={[styles.page, { paddingTop: top + spacing.sm }]}>
       <View style={styles.pageBar}>
-        <Text role="heading" variant="pageTitle" maxFontSizeMultiplier={BAR_FONT_SCALE} style={styles.title}>
+        <Text
+          role="heading"
+          variant="pageTitle"
+          maxFontSizeMultiplier={BAR_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </Text>
         {action}

@@ -171,9 +171,9 @@ export const earnings = defineMessages({
       prompt: '手続きが済むまで報酬をお預かりします。',
       explanation: {
         title: '毎週金曜日にお振込み',
-        message: '承認された報酬を、1円から手数料なしで振り込みます。',
+        message: '報酬は1円から、手数料なしで振り込みます。',
       },
-      privacy: '口座情報は振込サービスが管理し、Tsuideには保存されません。',
+      privacy: '口座情報は振込サービスが管理します。\nTsuideには保存されません。',
       opensProvider: '振込サービスのページを開きます。',
       needsConnection: 'インターネットに接続してください。',
       unreachable: {

@@ -125,7 +125,7 @@ export const onboarding = defineMessages({
       profileHeading: '書類と同じかご確認ください',
       editProfile: '変更',
       editProfileName: '氏名・生年月日を変更',
-      privacy: '写真を見るのは審査担当者だけです。審査から30日が過ぎると、自動で削除します。',
+      privacy: '写真を見るのは審査担当者だけです。\n審査から30日が過ぎると、自動で削除します。',
       hint: {
         docType: '提出する書類を選んでください。',
         front: '表面の写真を追加してください。',
