@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useAlertAnnouncement } from '@/hooks/use-alert-announcement';
 import { splitIntoPhrases } from '@/lib/i18n/phrases';
 
 import { Text, type TextProps } from './text';
@@ -16,7 +17,10 @@ interface CenteredTextProps extends Pick<TextProps, 'variant' | 'color' | 'role'
 export function CenteredText({ children, variant, color, ...props }: CenteredTextProps) {
   const { i18n } = useTranslation();
   const textProps = { variant, color, isCentered: true };
-  if (i18n.language !== 'ja') {
+  const isJapanese = i18n.language === 'ja';
+  // In English, Text receives the role and makes the announcement.
+  useAlertAnnouncement(props.role, isJapanese && children);
+  if (!isJapanese) {
     return (
       <Text {...props} {...textProps}>
         {children}

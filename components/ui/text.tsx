@@ -1,7 +1,7 @@
 import { Text as KittenText } from '@ui-kitten/components';
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
+import { useAlertAnnouncement } from '@/hooks/use-alert-announcement';
 import { type ColorName, colors, MAX_FONT_SCALE, type TextVariant } from '@/lib/theme';
 
 const JAPANESE_PATTERN = /[\u3000-\u9fff\uff00-\uffef]/;
@@ -27,13 +27,7 @@ export function Text({
   ...props
 }: TextProps) {
   const isLatin = typeof children === 'string' && !JAPANESE_PATTERN.test(children);
-  const alertMessage = props.role === 'alert' && typeof children === 'string' ? children : null;
-
-  // Unlike a browser, VoiceOver and TalkBack do not announce the `alert` role.
-  useEffect(() => {
-    if (alertMessage) AccessibilityInfo.announceForAccessibility(alertMessage);
-  }, [alertMessage]);
-
+  useAlertAnnouncement(props.role, children);
   return (
     <KittenText
       status={variant}

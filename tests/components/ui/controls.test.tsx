@@ -4,9 +4,11 @@ import { AccessibilityInfo } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { DateField } from '@/components/ui/date-field';
 import { Dialog } from '@/components/ui/dialog';
+import { Footer } from '@/components/ui/footer';
 import { Input } from '@/components/ui/input';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
+import { i18n } from '@/lib/i18n';
 import { renderComponent } from '@/tests/support/render';
 
 it('ignores a press on a pending Button', async () => {
@@ -30,6 +32,15 @@ it('announces the error of an Input to screen readers', async () => {
   await renderComponent(<Input label="Email" error="Enter your email." />);
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter your email.');
+});
+
+it.each(['en', 'ja'])('announces the error of a Footer once in %s', async (language) => {
+  await i18n.changeLanguage(language);
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+  await renderComponent(<Footer error="Not saved.">{null}</Footer>);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledTimes(1);
 });
 
 it('passes the picked date to onChange', async () => {
