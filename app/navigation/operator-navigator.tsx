@@ -2,6 +2,7 @@ import { TaskEditorScreen } from '@/app/operator/editor/task-editor-screen';
 import { IdentityReviewScreen } from '@/app/operator/identity/identity-review-screen';
 import { PayoutBatchScreen } from '@/app/operator/payouts/payout-batch-screen';
 import { ReportReviewScreen } from '@/app/operator/reviews/report-review-screen';
+import { TaskSeriesScreen } from '@/app/operator/series/task-series-screen';
 import { OperatorTaskScreen } from '@/app/operator/tasks/operator-task-screen';
 import { useLiveConnection } from '@/lib/live/use-live-connection';
 
@@ -16,6 +17,7 @@ export function OperatorNavigator() {
       <Stack.Screen name="OperatorTabs" component={OperatorTabs} />
       <Stack.Screen name="OperatorTask" component={OperatorTaskScreen} />
       <Stack.Screen name="TaskEditor" component={TaskEditorScreen} />
+      <Stack.Screen name="TaskSeries" component={TaskSeriesScreen} />
       <Stack.Screen name="IdentityReview" component={IdentityReviewScreen} />
       <Stack.Screen name="ReportReview" component={ReportReviewScreen} />
       <Stack.Screen name="PayoutBatch" component={PayoutBatchScreen} />

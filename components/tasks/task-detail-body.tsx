@@ -1,25 +1,33 @@
 import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
+import { CoinsIcon } from 'phosphor-react-native/src/icons/Coins';
 import { HourglassIcon } from 'phosphor-react-native/src/icons/Hourglass';
 import { PersonSimpleWalkIcon } from 'phosphor-react-native/src/icons/PersonSimpleWalk';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/banner';
-import { Card } from '@/components/ui/card';
+import { Card, Divider } from '@/components/ui/card';
 import { IconText } from '@/components/ui/icon-text';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import type { TaskDetail, TaskSummary } from '@/lib/api/generated';
 import { formatMinutes } from '@/lib/format/dates';
-import { formatDistance, formatYen } from '@/lib/format/numbers';
+import { formatDistance, formatHourlyYen, formatYen } from '@/lib/format/numbers';
 
 import { CategoryBadge } from './category-badge';
 import { LocationMap } from './location-map';
 import { ManualPreview } from './manual-preview';
+import { MeasuredDurationRow } from './measured-duration-row';
+import { RequiredEquipment } from './required-equipment';
 
 /** A map result lacks the optional fields; the body then leaves those parts out. */
 export type TaskPreview = Omit<TaskSummary, 'id'> &
-  Partial<Pick<TaskDetail, 'min_photos' | 'step_count' | 'preview_steps'>>;
+  Partial<
+    Pick<
+      TaskDetail,
+      'min_photos' | 'step_count' | 'preview_steps' | 'required_equipment' | 'measured_duration'
+    >
+  >;
 
 /** A task as a worker sees it before applying. */
 export function TaskDetailBody({
@@ -40,6 +48,7 @@ export function TaskDetailBody({
           </Text>
         </Column>
         <RewardCard task={task} />
+        <RequiredEquipment items={task.required_equipment} />
         <Card>
           <LocationMap position={task} />
           <Column gap="xs">
@@ -87,6 +96,13 @@ function RewardCard({ task }: { task: TaskPreview }) {
             color="text"
             text={t('tasks.aboutDuration', { duration: formatMinutes(task.est_minutes) })}
           />
+          <IconText
+            icon={CoinsIcon}
+            color="text"
+            text={t('taskFacts.hourlyRate', {
+              amount: formatHourlyYen(task.reward_yen, task.est_minutes),
+            })}
+          />
           {task.min_photos !== undefined && (
             <IconText
               icon={CameraIcon}
@@ -100,6 +116,12 @@ function RewardCard({ task }: { task: TaskPreview }) {
           )}
         </Column>
       </Row>
+      {task.measured_duration && (
+        <>
+          <Divider />
+          <MeasuredDurationRow task={task} duration={task.measured_duration} />
+        </>
+      )}
     </Card>
   );
 }

@@ -6,6 +6,11 @@ export function formatYen(amountYen: number): string {
   return `¥${formatInteger(amountYen)}`;
 }
 
+/** Formats the hourly equivalent of a reward for `minutes` of work. */
+export function formatHourlyYen(rewardYen: number, minutes: number): string {
+  return formatYen((rewardYen * 60) / minutes);
+}
+
 export function formatDistance(meters: number): string {
   const roundedMeters = Math.round(meters / 10) * 10;
   if (roundedMeters < 1000) return `${roundedMeters} m`;

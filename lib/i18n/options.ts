@@ -13,7 +13,9 @@ import { payouts } from './messages/payouts';
 import { photos } from './messages/photos';
 import { places } from './messages/places';
 import { reviews } from './messages/reviews';
+import { series } from './messages/series';
 import { taskEditor } from './messages/task-editor';
+import { taskFacts } from './messages/task-facts';
 import { tasks } from './messages/tasks';
 import { terms } from './messages/terms';
 
@@ -33,7 +35,9 @@ const areas = {
   photos,
   places,
   reviews,
+  series,
   taskEditor,
+  taskFacts,
   tasks,
   terms,
 };

@@ -46,7 +46,8 @@ export type RootStackParams = {
   // Operator
   OperatorTabs: NavigatorScreenParams<OperatorTabParams> | undefined;
   OperatorTask: { taskId: string };
-  TaskEditor: { taskId: string; mode: 'edit' | 'duplicate' } | undefined;
+  TaskEditor: { taskId: string; mode: 'edit' | 'duplicate' | 'editSeries' } | undefined;
+  TaskSeries: { seriesId: string };
   IdentityReview: { documentId: string };
   /** With `hasDefects`, a decision opens the next report that has a defect note. */
   ReportReview: { reportId: string; hasDefects?: boolean };

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import type { TaskCategory } from '@/lib/api/generated';
+import type { RecurrenceRule, TaskCategory } from '@/lib/api/generated';
 import { countCharacters, formatInteger, parseTypedInteger } from '@/lib/format/numbers';
 import type { Position } from '@/lib/geo/distance';
 import { i18n } from '@/lib/i18n';
@@ -14,12 +14,17 @@ export const TASK_LIMITS = {
   minutes: 480,
   rewardYen: 100_000,
   photoCount: 10,
+  equipmentCount: 10,
+  equipmentLength: 40,
+  occurrenceCount: 60,
 } as const;
 
 interface Pin {
   position: Position | null;
   isConfirmed: boolean;
 }
+
+export type Recurrence = Pick<RecurrenceRule, 'weekdays' | 'end_date'>;
 
 export type StepImage =
   { source: 'server'; path: string; url: string } | { source: 'device'; photoName: string };
@@ -43,6 +48,22 @@ function buildTypedIntegerSchema(max: number) {
   );
 }
 
+function splitLines(text: string): string[] {
+  return text
+    .split('\n')
+    .map((line) => line.trim())
+    .filter(Boolean);
+}
+
+function buildEquipmentSchema() {
+  const { equipmentCount: count, equipmentLength: length } = TASK_LIMITS;
+  const isWithinLimits = (items: string[]) =>
+    items.length <= count && items.every((item) => countCharacters(item) <= length);
+  return z
+    .pipe(z.string(), z.transform(splitLines))
+    .check(z.refine(isWithinLimits, i18n.t('taskFacts.equipmentLimit', { count, length })));
+}
+
 function getConfirmedPosition(pin: Pin): Position | null {
   return pin.isConfirmed ? pin.position : null;
 }
@@ -58,6 +79,7 @@ export function buildTaskFormSchema() {
     est_minutes: buildTypedIntegerSchema(TASK_LIMITS.minutes),
     reward_yen: buildTypedIntegerSchema(TASK_LIMITS.rewardYen),
     min_photos: z.number(),
+    required_equipment: buildEquipmentSchema(),
     address: buildTextSchema(TASK_LIMITS.addressLength, t('taskEditor.validation.address')),
     pin: z.pipe(
       z.pipe(z.custom<Pin>(), z.transform(getConfirmedPosition)),
@@ -74,6 +96,10 @@ export function buildTaskFormSchema() {
     window: z
       .object({ from: z.string(), until: z.string() })
       .check(z.refine(({ from, until }) => from < until, t('taskEditor.validation.window'))),
+    // Null for a task that does not repeat.
+    recurrence: z
+      .custom<Recurrence | null>()
+      .check(z.refine((value) => value?.weekdays.length !== 0, t('series.weekdaysRequired'))),
   });
 }
 

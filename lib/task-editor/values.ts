@@ -37,11 +37,13 @@ export function buildEmptyValues(now: number): TaskFormValues {
     est_minutes: '',
     reward_yen: '',
     min_photos: DEFAULT_PHOTO_COUNT,
+    required_equipment: '',
     address: '',
     pin: { position: null, isConfirmed: false },
     access_notes: '',
     manual_steps: [{ text: '', image: null }],
     window: buildWindow(now, DEFAULT_WINDOW_LENGTH_MS),
+    recurrence: null,
   };
 }
 
@@ -52,6 +54,7 @@ export function buildTaskValues(task: OperatorTask): TaskFormValues {
     est_minutes: String(task.est_minutes),
     reward_yen: String(task.reward_yen),
     min_photos: task.min_photos,
+    required_equipment: task.required_equipment.join('\n'),
     address: task.address,
     pin: { position: { lat: task.lat, lng: task.lng }, isConfirmed: true },
     access_notes: task.access_notes ?? '',
@@ -63,6 +66,7 @@ export function buildTaskValues(task: OperatorTask): TaskFormValues {
       from: toJapanDateTime(task.available_from),
       until: toJapanDateTime(task.available_until),
     },
+    recurrence: null,
   };
 }
 
@@ -80,9 +84,16 @@ export function getStepImageUri(image: StepImage, photoFiles: PhotoFiles): strin
   return image.source === 'server' ? image.url : photoFiles.getPhotoUri(image.photoName);
 }
 
+export function buildWindowRequest({ from, until }: TaskFormValues['window']) {
+  return {
+    available_from: parseDateTime(from).toISOString(),
+    available_until: parseDateTime(until).toISOString(),
+  };
+}
+
 /** `uploadedPaths` maps the name of each photo on the device to its storage path. */
 export function buildTaskRequest(
-  { pin, window, manual_steps, ...fields }: ValidTaskForm,
+  { pin, window, recurrence, manual_steps, ...fields }: ValidTaskForm,
   uploadedPaths: ReadonlyMap<string, string> = new Map(),
 ): TaskCreateRequest {
   const getImagePath = (image: StepImage) =>
@@ -96,8 +107,7 @@ export function buildTaskRequest(
       text,
       image_path: image && getImagePath(image),
     })),
-    available_from: parseDateTime(window.from).toISOString(),
-    available_until: parseDateTime(window.until).toISOString(),
+    ...buildWindowRequest(window),
   };
 }
 

@@ -21,6 +21,8 @@ export function buildTaskDetail(overrides: Partial<TaskDetail> = {}): TaskDetail
   return {
     ...buildTaskSummary(),
     min_photos: 2,
+    required_equipment: [],
+    measured_duration: null,
     step_count: 5,
     preview_steps: [
       { order: 1, text: 'Check the entrance', image_path: null, image_url: null },

@@ -2,6 +2,7 @@ import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import { useTranslation } from 'react-i18next';
 
 import { SupportLink } from '@/components/support/support-link';
+import { RequiredEquipment } from '@/components/tasks/required-equipment';
 import { IconText } from '@/components/ui/icon-text';
 import { Column } from '@/components/ui/layout';
 import { OfflineBanner } from '@/components/ui/offline-banner';
@@ -37,6 +38,7 @@ export function ActiveTask({ assignment }: { assignment: AssignmentDetail }) {
         </AssignmentHeading>
         <Column>
           <Countdown deadline={assignment.deadline_at} />
+          <RequiredEquipment items={assignment.required_equipment} />
           <AddressCard assignment={assignment} />
           <OfflineCopyStatus assignmentId={assignment.id} />
         </Column>

@@ -13,6 +13,7 @@ import { DAY_MS } from '@/lib/format/dates';
 import { buildWindow, parseDateTime, splitDateTime } from '@/lib/task-editor/values';
 import { spacing } from '@/lib/theme';
 
+import { RecurrenceFields, RecurrenceTabs } from './recurrence-fields';
 import { StepIntro } from './step-intro';
 import type { TaskFormControl } from './steps';
 
@@ -51,7 +52,12 @@ function DateTimeFields({ bound, value, error, onChange }: DateTimeFieldsProps) 
   );
 }
 
-export function AvailabilityStep({ control }: { control: TaskFormControl }) {
+interface AvailabilityStepProps {
+  control: TaskFormControl;
+  canRepeat: boolean;
+}
+
+export function AvailabilityStep({ control, canRepeat }: AvailabilityStepProps) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'window' });
   const { from, until } = field.value;
@@ -69,6 +75,7 @@ export function AvailabilityStep({ control }: { control: TaskFormControl }) {
         title={t('taskEditor.availability.title')}
         subtitle={t('taskEditor.availability.subtitle')}
       />
+      {canRepeat && <RecurrenceTabs control={control} />}
       <DateTimeFields
         bound="from"
         value={from}
@@ -92,6 +99,7 @@ export function AvailabilityStep({ control }: { control: TaskFormControl }) {
           ))}
         </ChipGroup>
       </Field>
+      <RecurrenceFields control={control} />
       <Banner
         tone="info"
         icon={TimerIcon}

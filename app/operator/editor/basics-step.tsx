@@ -1,6 +1,7 @@
 import { LockIcon } from 'phosphor-react-native/src/icons/Lock';
 import { MinusIcon } from 'phosphor-react-native/src/icons/Minus';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import { RepeatIcon } from 'phosphor-react-native/src/icons/Repeat';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +14,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import type { TaskCategory } from '@/lib/api/generated';
-import { formatYen, parseTypedInteger } from '@/lib/format/numbers';
+import { formatHourlyYen, parseTypedInteger } from '@/lib/format/numbers';
 import { TASK_LIMITS } from '@/lib/task-editor/schema';
 import { colors, radii } from '@/lib/theme';
 
@@ -75,18 +76,32 @@ function PhotoCountField({ control }: { control: TaskFormControl }) {
   );
 }
 
-export function BasicsStep({ control, isLocked }: { control: TaskFormControl; isLocked: boolean }) {
+interface BasicsStepProps {
+  control: TaskFormControl;
+  isLocked: boolean;
+  isSeriesEdit: boolean;
+}
+
+export function BasicsStep({ control, isLocked, isSeriesEdit }: BasicsStepProps) {
   const { t } = useTranslation();
   const typedNumbers = useWatch({ control, name: ['est_minutes', 'reward_yen'] });
   const [minutes, rewardYen] = typedNumbers.map(parseTypedInteger);
   const hourlyRate =
     minutes && rewardYen
-      ? t('taskEditor.basics.hourlyRate', { amount: formatYen((rewardYen * 60) / minutes) })
+      ? t('taskFacts.hourlyRate', { amount: formatHourlyYen(rewardYen, minutes) })
       : undefined;
 
   return (
     <>
       <StepIntro title={t('taskEditor.basics.title')} subtitle={t('taskEditor.basics.subtitle')} />
+      {isSeriesEdit && (
+        <Banner
+          tone="info"
+          icon={RepeatIcon}
+          title={t('series.edit.noticeTitle')}
+          message={t('series.edit.noticeMessage')}
+        />
+      )}
       {isLocked && (
         <Banner
           tone="info"
@@ -123,6 +138,14 @@ export function BasicsStep({ control, isLocked }: { control: TaskFormControl; is
         </Column>
       </Row>
       <PhotoCountField control={control} />
+      <FormInput
+        control={control}
+        name="required_equipment"
+        label={t('taskFacts.equipmentLabel')}
+        helper={t('taskFacts.equipmentHint')}
+        placeholder={t('taskFacts.equipmentExample')}
+        multiline
+      />
     </>
   );
 }

@@ -18,17 +18,21 @@ import { LocationStep } from './location-step';
 import { ManualStep } from './manual-step';
 import { PreviewFooter } from './preview-footer';
 import { PreviewStep } from './preview-step';
+import { RemainingDatesStep } from './remaining-dates-step';
+import { SeriesPreviewFooter } from './series-preview-footer';
 import { EDITOR_STEPS, STEP_FIELDS, type TaskForm } from './steps';
 import { useEditorSteps } from './use-editor-steps';
+import type { useSeriesSave } from './use-series-save';
 import type { useTaskSave } from './use-task-save';
 
 interface EditorStepsProps {
   form: TaskForm;
   isPrefilled: boolean;
   saving: ReturnType<typeof useTaskSave>;
+  seriesSaving: ReturnType<typeof useSeriesSave>;
 }
 
-export function EditorSteps({ form, isPrefilled, saving }: EditorStepsProps) {
+export function EditorSteps({ form, isPrefilled, saving, seriesSaving }: EditorStepsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { control } = form;
@@ -38,22 +42,27 @@ export function EditorSteps({ form, isPrefilled, saving }: EditorStepsProps) {
     isPrefilled,
   );
   const isLocked = saving.storedTask?.status === 'assigned';
+  const { storedSeries } = seriesSaving;
+  const isSaving = !!saving.pendingIntent || seriesSaving.isPending;
 
   function renderStep() {
     if (!nextStep) {
       const values = buildTaskFormSchema().parse(form.getValues());
-      const footer = (
-        <PreviewFooter
-          values={values}
-          storedTask={saving.storedTask}
-          pendingIntent={saving.pendingIntent}
-          error={saving.errorMessage}
-          onSave={saving.save}
-        />
-      );
+      const footer =
+        storedSeries || values.recurrence ? (
+          <SeriesPreviewFooter saving={seriesSaving} />
+        ) : (
+          <PreviewFooter
+            values={values}
+            storedTask={saving.storedTask}
+            pendingIntent={saving.pendingIntent}
+            error={saving.errorMessage}
+            onSave={saving.save}
+          />
+        );
       return (
         <ScrollBody footer={footer}>
-          <PreviewStep values={values} onOpenStep={openStep} />
+          <PreviewStep values={values} editedSeries={storedSeries} onOpenStep={openStep} />
         </ScrollBody>
       );
     }
@@ -76,16 +85,23 @@ export function EditorSteps({ form, isPrefilled, saving }: EditorStepsProps) {
     if (step === 'manual') return <ManualStep form={form} footer={footer} />;
     return (
       <ScrollBody footer={footer}>
-        {step === 'basics' && <BasicsStep control={control} isLocked={isLocked} />}
+        {step === 'basics' && (
+          <BasicsStep control={control} isLocked={isLocked} isSeriesEdit={!!storedSeries} />
+        )}
         {step === 'location' && <LocationStep control={control} isLocked={isLocked} />}
-        {step === 'availability' && <AvailabilityStep control={control} />}
+        {step === 'availability' &&
+          (storedSeries ? (
+            <RemainingDatesStep seriesId={storedSeries.id} />
+          ) : (
+            <AvailabilityStep control={control} canRepeat={!saving.storedTask} />
+          ))}
       </ScrollBody>
     );
   }
 
   // A save resets the form, which would discard anything typed while it runs.
   return (
-    <View style={[styles.flexible, saving.pendingIntent && styles.inert]}>
+    <View style={[styles.flexible, isSaving && styles.inert]}>
       <StepHeader
         current={stepNumber}
         total={EDITOR_STEPS.length}

@@ -7,27 +7,32 @@ import { StyleSheet, View } from 'react-native';
 
 import { TaskDetailBody } from '@/components/tasks/task-detail-body';
 import { SettingsGroup, SettingsRow } from '@/components/ui/settings-group';
+import type { TaskSeriesSummary } from '@/lib/api/generated';
 import { useDevice } from '@/lib/device/context';
 import { formatDate, formatMinutes } from '@/lib/format/dates';
 import { formatYen } from '@/lib/format/numbers';
+import { buildRecurrenceRule, formatRecurrence } from '@/lib/task-editor/recurrence';
 import type { ValidTaskForm } from '@/lib/task-editor/schema';
 import { buildTaskPreview } from '@/lib/task-editor/values';
 import { colors, radii, spacing } from '@/lib/theme';
 
+import { OccurrencePreview } from './occurrence-list';
 import { StepIntro } from './step-intro';
 import type { EditorStep } from './steps';
 
 interface PreviewStepProps {
   values: ValidTaskForm;
+  editedSeries: TaskSeriesSummary | undefined;
   onOpenStep: (step: EditorStep) => void;
 }
 
-export function PreviewStep({ values, onOpenStep }: PreviewStepProps) {
+export function PreviewStep({ values, editedSeries, onOpenStep }: PreviewStepProps) {
   const { t } = useTranslation();
   const task = buildTaskPreview(values, useDevice().photoFiles);
   const window = [task.available_from, task.available_until].map((time) =>
     formatDate(time, 'dayAndTime'),
   );
+  const recurrence = editedSeries ?? values.recurrence;
   const sections = [
     {
       step: 'basics',
@@ -40,7 +45,11 @@ export function PreviewStep({ values, onOpenStep }: PreviewStepProps) {
       icon: ListNumbersIcon,
       summary: t('taskEditor.preview.stepCount', { count: task.step_count }),
     },
-    { step: 'availability', icon: CalendarBlankIcon, summary: window.join(' – ') },
+    {
+      step: 'availability',
+      icon: CalendarBlankIcon,
+      summary: recurrence ? formatRecurrence(recurrence) : window.join(' – '),
+    },
   ] as const;
 
   return (
@@ -50,8 +59,11 @@ export function PreviewStep({ values, onOpenStep }: PreviewStepProps) {
         subtitle={t('taskEditor.preview.subtitle')}
       />
       <View style={styles.frame}>
-        <TaskDetailBody task={task} />
+        <TaskDetailBody task={{ ...task, measured_duration: editedSeries?.measured_duration }} />
       </View>
+      {values.recurrence && (
+        <OccurrencePreview rule={buildRecurrenceRule(values.window, values.recurrence)} />
+      )}
       <SettingsGroup label={t('taskEditor.preview.sections')}>
         {sections.map(({ step, icon, summary }) => (
           <SettingsRow

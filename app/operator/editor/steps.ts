@@ -7,10 +7,10 @@ export const EDITOR_STEPS = ['basics', 'location', 'manual', 'availability', 'pr
 export type EditorStep = (typeof EDITOR_STEPS)[number];
 
 export const STEP_FIELDS: Record<EditorStep, (keyof TaskFormValues)[]> = {
-  basics: ['title', 'category', 'est_minutes', 'reward_yen', 'min_photos'],
+  basics: ['title', 'category', 'est_minutes', 'reward_yen', 'min_photos', 'required_equipment'],
   location: ['address', 'pin', 'access_notes'],
   manual: ['manual_steps'],
-  availability: ['window'],
+  availability: ['window', 'recurrence'],
   preview: [],
 };
 

@@ -16,10 +16,12 @@ import { buildDuplicateValues, buildEmptyValues, buildTaskValues } from '@/lib/t
 
 import { EditorSteps } from './editor-steps';
 import { SaveConfirmation } from './save-confirmation';
+import { SeriesConfirmation } from './series-confirmation';
 import { usePhotoCleanup } from './use-photo-cleanup';
+import { useSeriesSave } from './use-series-save';
 import { useTaskSave } from './use-task-save';
 
-type EditorMode = 'edit' | 'duplicate';
+type EditorMode = 'edit' | 'duplicate' | 'editSeries';
 
 interface EditorSource {
   task: OperatorTask;
@@ -28,8 +30,8 @@ interface EditorSource {
 
 function buildInitialValues(source: EditorSource | undefined) {
   if (!source) return buildEmptyValues(getServerNow());
-  if (source.mode === 'edit') return buildTaskValues(source.task);
-  return buildDuplicateValues(source.task, getServerNow());
+  if (source.mode === 'duplicate') return buildDuplicateValues(source.task, getServerNow());
+  return buildTaskValues(source.task);
 }
 
 /** Reads `source` once: a later change on the server is merged when the operator saves. */
@@ -42,14 +44,17 @@ function TaskEditor({ source }: { source?: EditorSource }) {
     mode: 'onChange',
   });
   const saving = useTaskSave(form, originalTask);
+  const editedSeries = source?.mode === 'editSeries' ? source.task.series : undefined;
+  const seriesSaving = useSeriesSave(form, editedSeries ?? undefined);
   const { isDirty } = form.formState;
   usePhotoCleanup(form);
 
+  if (seriesSaving.savedSeries) return <SeriesConfirmation series={seriesSaving.savedSeries} />;
   if (saving.savedTask)
     return <SaveConfirmation task={saving.savedTask} originalTask={originalTask} />;
   return (
     <>
-      <EditorSteps form={form} isPrefilled={!!source} saving={saving} />
+      <EditorSteps form={form} isPrefilled={!!source} saving={saving} seriesSaving={seriesSaving} />
       <UnsavedChangesGuard isActive={isDirty} />
     </>
   );
@@ -58,9 +63,10 @@ function TaskEditor({ source }: { source?: EditorSource }) {
 function StoredTaskEditor({ taskId, mode }: { taskId: string; mode: EditorMode }) {
   const { t } = useTranslation();
   const query = useOperatorTaskQuery(taskId);
+  const title = t(mode === 'editSeries' ? 'series.edit.action' : `operatorTasks.actions.${mode}`);
   return (
     <>
-      {!query.data && <Header title={t(`operatorTasks.actions.${mode}`)} />}
+      {!query.data && <Header title={title} />}
       <QueryContent query={query}>{(task) => <TaskEditor source={{ task, mode }} />}</QueryContent>
     </>
   );

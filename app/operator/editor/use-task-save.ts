@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,37 +12,23 @@ import {
 } from '@/lib/api/generated';
 import { fetchOperatorTask, useOperatorTaskRefresh } from '@/lib/api/operator-tasks';
 import { useApiMutation } from '@/lib/api/use-api-mutation';
-import { useDevice } from '@/lib/device/context';
 import { getPhotoErrorMessage } from '@/lib/photos/error-message';
-import { uploadPhoto } from '@/lib/photos/upload-photo';
-import { buildTaskFormSchema } from '@/lib/task-editor/schema';
-import {
-  buildTaskRequest,
-  buildTaskUpdate,
-  buildTaskValues,
-  listDevicePhotoNames,
-  rebaseValues,
-} from '@/lib/task-editor/values';
+import { buildTaskUpdate, buildTaskValues, rebaseValues } from '@/lib/task-editor/values';
 
 import type { TaskForm } from './steps';
+import { useTaskRequest } from './use-task-request';
 
 export type SaveIntent = 'save' | 'publish';
 
 /** Stores the form's task. After any failure the form keeps its values and a retry continues. */
 export function useTaskSave(form: TaskForm, editedTask: OperatorTask | undefined) {
   const { t } = useTranslation();
-  const { photoFiles } = useDevice();
   const refreshTasks = useOperatorTaskRefresh();
-  const uploadedPaths = useRef(new Map<string, string>());
+  const prepareRequest = useTaskRequest(form);
+  const [newTaskId] = useState(randomUUID);
+  const hasSentCreation = useRef(false);
   // The server's state on which the form's changes are based; undefined before the first save.
   const [storedTask, setStoredTask] = useState(editedTask);
-
-  async function uploadImages() {
-    for (const name of listDevicePhotoNames(form.getValues())) {
-      if (uploadedPaths.current.has(name)) continue;
-      uploadedPaths.current.set(name, await uploadPhoto(photoFiles, name, 'manual_image'));
-    }
-  }
 
   async function updateTask(task: OperatorTask, request: TaskCreateRequest) {
     try {
@@ -58,15 +45,17 @@ export function useTaskSave(form: TaskForm, editedTask: OperatorTask | undefined
     }
   }
 
+  async function createTask(request: TaskCreateRequest) {
+    const isRetry = hasSentCreation.current;
+    hasSentCreation.current = true;
+    const { data: task } = await createOperatorTask({ body: { ...request, id: newTaskId } });
+    // A replay returns the earlier attempt's task, which lacks the changes made since.
+    return isRetry ? updateTask(task, request) : task;
+  }
+
   async function saveTask(intent: SaveIntent): Promise<OperatorTask> {
-    await uploadImages();
-    const request = buildTaskRequest(
-      buildTaskFormSchema().parse(form.getValues()),
-      uploadedPaths.current,
-    );
-    const task = storedTask
-      ? await updateTask(storedTask, request)
-      : (await createOperatorTask({ body: request })).data;
+    const request = await prepareRequest();
+    const task = storedTask ? await updateTask(storedTask, request) : await createTask(request);
     setStoredTask(task);
     form.reset(buildTaskValues(task));
     // An earlier attempt may have published it without its response arriving.

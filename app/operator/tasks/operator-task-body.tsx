@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CategoryBadge } from '@/components/tasks/category-badge';
 import { LocationMap } from '@/components/tasks/location-map';
 import { ManualPreview } from '@/components/tasks/manual-preview';
+import { RequiredEquipment } from '@/components/tasks/required-equipment';
 import { Banner } from '@/components/ui/banner';
 import { Card, DividedCard } from '@/components/ui/card';
 import { DetailRow } from '@/components/ui/detail-row';
@@ -15,11 +16,14 @@ import type { OperatorTask } from '@/lib/api/generated';
 import { formatDate, formatMinutes } from '@/lib/format/dates';
 import { formatYen } from '@/lib/format/numbers';
 
+import { DurationWarning } from '../series/duration-warning';
+import { SeriesLink } from '../series/series-link';
 import { AssignmentHistory } from './assignment-history';
 import { getDisplayStatus, TaskStatusBadge } from './task-status-badge';
 
 export function OperatorTaskBody({ task }: { task: OperatorTask }) {
   const { t } = useTranslation();
+  const duration = task.series?.measured_duration;
   return (
     <>
       <Column>
@@ -37,12 +41,20 @@ export function OperatorTaskBody({ task }: { task: OperatorTask }) {
             message={t('operatorTasks.view.windowClosedMessage')}
           />
         )}
+        <DurationWarning estimatedMinutes={task.est_minutes} duration={duration} />
+        {task.series && <SeriesLink series={task.series} />}
         <DividedCard>
           <DetailRow label={t('operatorTasks.view.reward')} value={formatYen(task.reward_yen)} />
           <DetailRow
             label={t('operatorTasks.view.duration')}
             value={formatMinutes(task.est_minutes)}
           />
+          {duration && (
+            <DetailRow
+              label={t('taskFacts.medianLabel')}
+              value={formatMinutes(duration.median_minutes)}
+            />
+          )}
           <DetailRow
             label={t('taskEditor.basics.photos')}
             value={t('operatorTasks.view.photoCount', { count: task.min_photos })}
@@ -56,6 +68,7 @@ export function OperatorTaskBody({ task }: { task: OperatorTask }) {
             value={formatDate(task.available_until, 'dateAndTime')}
           />
         </DividedCard>
+        <RequiredEquipment items={task.required_equipment} />
       </Column>
       <Section title={t('operatorTasks.view.history')}>
         <AssignmentHistory assignments={task.assignments} />

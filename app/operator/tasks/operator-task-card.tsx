@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
 import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
+import { RepeatIcon } from 'phosphor-react-native/src/icons/Repeat';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -36,7 +37,7 @@ export function OperatorTaskCard({ task, onOpenActions }: OperatorTaskCardProps)
         onPress={() => navigation.navigate('OperatorTask', { taskId: task.id })}
       >
         <View style={styles.window}>
-          <IconText icon={CalendarBlankIcon} text={windowText} />
+          <IconText icon={task.series_id ? RepeatIcon : CalendarBlankIcon} text={windowText} />
         </View>
       </TaskCard>
       {/* A sibling of the card, because VoiceOver cannot reach a button inside a button. */}

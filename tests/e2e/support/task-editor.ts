@@ -12,6 +12,7 @@ export interface TaskInput {
   reward: string;
   address: string;
   steps: string[];
+  equipment?: string;
 }
 
 const DEFAULT_TASK: TaskInput = {
@@ -63,6 +64,7 @@ export class TaskEditorPage {
     await this.getButton(t(`common.category.${task.category}`)).click();
     await this.getInput(t('taskEditor.basics.minutes')).fill(task.minutes);
     await this.getInput(t('taskEditor.basics.reward')).fill(task.reward);
+    if (task.equipment) await this.getInput(t('taskFacts.equipmentLabel')).fill(task.equipment);
   }
 
   async fillAddress() {
@@ -94,9 +96,8 @@ export class TaskEditorPage {
   }
 }
 
-/** Publishes a task near Tokyo Station that needs two photos, from and back to the operator's tabs. */
-export async function publishTaskInEditor(page: Page, t: TFunction, task?: Partial<TaskInput>) {
-  const editor = new TaskEditorPage(page, t, task);
+/** Opens a new task and fills in every step before Availability. */
+export async function fillUntilAvailability(editor: TaskEditorPage) {
   await editor.openNewTask();
   await editor.fillBasics();
   await editor.goToStep(2);
@@ -106,6 +107,12 @@ export async function publishTaskInEditor(page: Page, t: TFunction, task?: Parti
   await editor.goToStep(3);
   await editor.fillManual();
   await editor.goToStep(4);
+}
+
+/** Publishes a task near Tokyo Station that needs two photos, from and back to the operator's tabs. */
+export async function publishTaskInEditor(page: Page, t: TFunction, task?: Partial<TaskInput>) {
+  const editor = new TaskEditorPage(page, t, task);
+  await fillUntilAvailability(editor);
   await editor.goToStep(5);
   await editor.publish();
   await editor.getButton(t('operatorTasks.view.backToList')).click();
