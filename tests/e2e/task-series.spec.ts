@@ -56,7 +56,7 @@ test('an operator withdraws the remaining dates', async ({ backend, openApp, t }
     .getByRole('button', { name: t('operatorTasks.actions.withdraw'), exact: true })
     .click();
 
-  await expect(page.getByText(t('series.noOpenDates'))).toBeVisible();
+  await expect(page.getByText(t('series.withdraw.done'))).toBeVisible();
 });
 
 test('a worker sees what to bring and the median before applying', async ({

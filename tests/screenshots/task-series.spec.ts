@@ -61,6 +61,6 @@ test('a series in progress', async ({ backend, openApp, t }) => {
   await editor.getButton(t('series.success.view')).click();
   await editor.getButton(t('series.withdraw.action')).click();
   await editor.getButton(t('operatorTasks.actions.withdraw')).click();
-  await page.getByText(t('series.noOpenDates')).waitFor();
+  await page.getByText(t('series.withdraw.done')).waitFor();
   await captureScreen(page, 'series-withdrawn');
 });

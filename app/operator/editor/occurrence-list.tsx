@@ -5,8 +5,9 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card, DividedCard } from '@/components/ui/card';
-import { DetailRow } from '@/components/ui/detail-row';
 import { Field } from '@/components/ui/field';
+import { Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
 import { getErrorMessage, toApiError } from '@/lib/api/errors';
 import type { Occurrence, RecurrenceRule } from '@/lib/api/generated';
 import { useOccurrencesQuery } from '@/lib/api/task-series';
@@ -24,9 +25,18 @@ export function getRuleErrorMessage(error: unknown): string | undefined {
   return i18n.t(`series.ruleError.${code}`, { max: TASK_LIMITS.occurrenceCount });
 }
 
-function formatWindow({ available_from: from, available_until: until }: Occurrence): string {
+function OccurrenceRow({ occurrence }: { occurrence: Occurrence }) {
+  const { t } = useTranslation();
+  const { available_from: from, available_until: until } = occurrence;
   const untilPattern = toJapanDate(from) === toJapanDate(until) ? 'time' : 'dayAndTime';
-  return `${formatDate(from, 'time')} – ${formatDate(until, untilPattern)}`;
+  return (
+    <Row isSpread isWrapping style={styles.row}>
+      <Text variant="label">{formatDate(from, 'dayAndTime')}</Text>
+      <Text variant="metadata" color="textSecondary">
+        {t('series.closesAt', { time: formatDate(until, untilPattern) })}
+      </Text>
+    </Row>
+  );
 }
 
 interface OccurrenceListProps {
@@ -46,11 +56,7 @@ export function OccurrenceList({ label, occurrences, error, onRetry }: Occurrenc
       <Field label={label} annotation={t('series.dateCount', { count: occurrences.length })}>
         <DividedCard>
           {shownOccurrences.map((occurrence) => (
-            <DetailRow
-              key={occurrence.available_from}
-              label={formatDate(occurrence.available_from, 'day')}
-              value={formatWindow(occurrence)}
-            />
+            <OccurrenceRow key={occurrence.available_from} occurrence={occurrence} />
           ))}
           {shownOccurrences.length < occurrences.length && (
             <Button
@@ -97,5 +103,6 @@ export function OccurrencePreview({ rule }: { rule: RecurrenceRule }) {
 }
 
 const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.md },
   loading: { paddingVertical: spacing.xxxl },
 });

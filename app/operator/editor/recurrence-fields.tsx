@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { DateField } from '@/components/ui/date-field';
 import { Field } from '@/components/ui/field';
+import { Column } from '@/components/ui/layout';
 import { SegmentedTabs } from '@/components/ui/segmented-tabs';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -19,21 +20,31 @@ import { colors, radii, sizes, spacing } from '@/lib/theme';
 import { OccurrencePreview } from './occurrence-list';
 import type { TaskFormControl } from './steps';
 
+// Keeps a weekday that wraps on a narrow phone from filling its row.
+const MAX_WEEKDAY_WIDTH = 56;
+
 export function RecurrenceTabs({ control }: { control: TaskFormControl }) {
   const { t } = useTranslation();
   const { value: recurrence, onChange } = useController({ control, name: 'recurrence' }).field;
   const window = useWatch({ control, name: 'window' });
   return (
-    <SegmentedTabs
-      segments={[
-        { value: 'once', label: t('series.once') },
-        { value: 'repeat', label: t('series.repeat') },
-      ]}
-      value={recurrence ? 'repeat' : 'once'}
-      onChange={(value) =>
-        onChange(value === 'once' ? null : (recurrence ?? buildDefaultRecurrence(window)))
-      }
-    />
+    <Column gap="sm">
+      <SegmentedTabs
+        segments={[
+          { value: 'once', label: t('series.once') },
+          { value: 'repeat', label: t('series.repeat') },
+        ]}
+        value={recurrence ? 'repeat' : 'once'}
+        onChange={(value) =>
+          onChange(value === 'once' ? null : (recurrence ?? buildDefaultRecurrence(window)))
+        }
+      />
+      {recurrence && (
+        <Text variant="metadata" color="textSecondary">
+          {t('series.repeatHint')}
+        </Text>
+      )}
+    </Column>
   );
 }
 
@@ -55,7 +66,6 @@ function WeekdayPicker({
             role="checkbox"
             label={t(`series.weekday.${name}`)}
             aria-checked={isChecked}
-            hitSlop={spacing.xs}
             onPress={() => onChange(toggleWeekday(value, index + 1))}
             style={[styles.weekday, isChecked && styles.checked]}
           >
@@ -107,9 +117,11 @@ export function RecurrenceFields({ control }: { control: TaskFormControl }) {
 }
 
 const styles = StyleSheet.create({
-  weekdays: { flexDirection: 'row', gap: spacing.xs },
+  weekdays: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   weekday: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: sizes.touchTarget,
+    maxWidth: MAX_WEEKDAY_WIDTH,
     minHeight: sizes.control,
     alignItems: 'center',
     justifyContent: 'center',

@@ -5,8 +5,8 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { SuccessContent } from '@/components/ui/success-content';
 
-import { formatSkippedDates } from '../series/skipped-tasks';
 import type { SavedSeries } from './use-series-save';
+import { formatSkippedDates } from '../series/skipped-tasks';
 
 export function SeriesConfirmation({ series }: { series: SavedSeries }) {
   const { t } = useTranslation();

@@ -2,23 +2,39 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import { Footer } from '@/components/ui/footer';
 import { getErrorMessage } from '@/lib/api/errors';
-import type { OperatorTaskSummary } from '@/lib/api/generated';
-import type { useSeriesWithdrawalMutation } from '@/lib/api/task-series';
+import type { OperatorTaskSummary, TaskSeriesChange } from '@/lib/api/generated';
+import { useSeriesWithdrawalMutation } from '@/lib/api/task-series';
+
+import { formatSkippedDates } from './skipped-tasks';
+
+function WithdrawalResult({ change }: { change: TaskSeriesChange }) {
+  const { t } = useTranslation();
+  const dates = formatSkippedDates(change.skipped_tasks);
+  return (
+    <Banner
+      tone={dates ? 'warning' : 'success'}
+      title={t('series.withdraw.done')}
+      message={dates && t('series.withdraw.skipped', { dates })}
+    />
+  );
+}
 
 interface SeriesFooterProps {
+  seriesId: string;
   /** The task whose content the editor starts from. */
   templateTask: OperatorTaskSummary;
   openTaskCount: number;
-  withdrawal: ReturnType<typeof useSeriesWithdrawalMutation>;
 }
 
-export function SeriesFooter({ templateTask, openTaskCount, withdrawal }: SeriesFooterProps) {
+export function SeriesFooter({ seriesId, templateTask, openTaskCount }: SeriesFooterProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const withdrawal = useSeriesWithdrawalMutation(seriesId);
   const [isConfirming, setIsConfirming] = useState(false);
   const closeDialog = () => setIsConfirming(false);
   const openEditor = (mode: 'editSeries' | 'duplicate') =>
@@ -31,16 +47,17 @@ export function SeriesFooter({ templateTask, openTaskCount, withdrawal }: Series
 
   return (
     <>
-      {openTaskCount === 0 ? (
-        <Footer hint={t('series.noOpenDates')}>
+      <Footer hint={openTaskCount === 0 && !withdrawal.data ? t('series.noOpenDates') : undefined}>
+        {withdrawal.data && <WithdrawalResult change={withdrawal.data} />}
+        {openTaskCount === 0 ? (
           <Button label={t('series.repeatAgain')} onPress={() => openEditor('duplicate')} />
-        </Footer>
-      ) : (
-        <Footer>
-          <Button label={t('series.edit.action')} onPress={() => openEditor('editSeries')} />
-          <Button variant="secondary" label={t('series.withdraw.action')} onPress={openDialog} />
-        </Footer>
-      )}
+        ) : (
+          <>
+            <Button label={t('series.edit.action')} onPress={() => openEditor('editSeries')} />
+            <Button variant="secondary" label={t('series.withdraw.action')} onPress={openDialog} />
+          </>
+        )}
+      </Footer>
       <Dialog
         isOpen={isConfirming}
         isDestructive

@@ -2,7 +2,6 @@ import { RepeatIcon } from 'phosphor-react-native/src/icons/Repeat';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/banner';
 import { Header } from '@/components/ui/header';
 import { IconText } from '@/components/ui/icon-text';
 import { Column } from '@/components/ui/layout';
@@ -10,32 +9,18 @@ import { QueryContent, StaleDataBanner } from '@/components/ui/query-content';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
-import type { TaskSeriesChange, TaskSeriesDetail } from '@/lib/api/generated';
-import { useSeriesWithdrawalMutation, useTaskSeriesQuery } from '@/lib/api/task-series';
+import type { TaskSeriesDetail } from '@/lib/api/generated';
+import { useTaskSeriesQuery } from '@/lib/api/task-series';
 import type { ScreenProps } from '@/lib/navigation/routes';
 import { formatRecurrence } from '@/lib/task-editor/recurrence';
 
 import { DurationWarning } from './duration-warning';
 import { SeriesFooter } from './series-footer';
 import { SeriesTaskList } from './series-task-list';
-import { formatSkippedDates } from './skipped-tasks';
-
-function WithdrawalResult({ change }: { change: TaskSeriesChange }) {
-  const { t } = useTranslation();
-  const dates = formatSkippedDates(change.skipped_tasks);
-  return (
-    <Banner
-      tone={dates ? 'warning' : 'success'}
-      title={t('series.withdraw.done')}
-      message={dates && t('series.withdraw.skipped', { dates })}
-    />
-  );
-}
 
 export function TaskSeriesScreen({ route, navigation }: ScreenProps<'TaskSeries'>) {
   const { t } = useTranslation();
   const query = useTaskSeriesQuery(route.params.seriesId);
-  const withdrawal = useSeriesWithdrawalMutation(route.params.seriesId);
 
   function renderSeries(series: TaskSeriesDetail) {
     const remainingTasks = series.tasks.filter(({ id }) => series.remaining_task_ids.includes(id));
@@ -56,7 +41,7 @@ export function TaskSeriesScreen({ route, navigation }: ScreenProps<'TaskSeries'
       <SeriesFooter
         templateTask={templateTask}
         openTaskCount={openTasks.length}
-        withdrawal={withdrawal}
+        seriesId={series.id}
       />
     );
     return (
@@ -67,7 +52,6 @@ export function TaskSeriesScreen({ route, navigation }: ScreenProps<'TaskSeries'
             {templateTask.title}
           </Text>
           <IconText icon={RepeatIcon} text={formatRecurrence(series)} />
-          {withdrawal.data && <WithdrawalResult change={withdrawal.data} />}
           <DurationWarning
             estimatedMinutes={templateTask.est_minutes}
             duration={series.measured_duration}

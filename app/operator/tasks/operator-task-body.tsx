@@ -16,10 +16,10 @@ import type { OperatorTask } from '@/lib/api/generated';
 import { formatDate, formatMinutes } from '@/lib/format/dates';
 import { formatYen } from '@/lib/format/numbers';
 
-import { DurationWarning } from '../series/duration-warning';
-import { SeriesLink } from '../series/series-link';
 import { AssignmentHistory } from './assignment-history';
 import { getDisplayStatus, TaskStatusBadge } from './task-status-badge';
+import { DurationWarning } from '../series/duration-warning';
+import { SeriesLink } from '../series/series-link';
 
 export function OperatorTaskBody({ task }: { task: OperatorTask }) {
   const { t } = useTranslation();

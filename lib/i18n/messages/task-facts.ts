@@ -8,7 +8,7 @@ export const taskFacts = defineMessages({
     equipmentExample: 'e.g. Work gloves',
     equipmentLimit: 'List up to {{count}} items of {{length}} characters or fewer.',
     hourlyRate: 'Equals {{amount}} an hour',
-    median: 'Workers really took about {{duration}}',
+    median: 'Workers took about {{duration}}',
     medianBasis: 'Median of {{reportCount}} reports · {{amount}} an hour',
     medianLabel: 'Actual time (median)',
     overrun: {

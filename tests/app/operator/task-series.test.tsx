@@ -64,7 +64,7 @@ describe('publishing a series', () => {
   it('lists the dates that the server computed', async () => {
     await selectRepeat();
 
-    expect(await screen.findByText('Mon 1 Mar')).toBeOnTheScreen();
+    expect(await screen.findByText('Mon 1 Mar, 9:00')).toBeOnTheScreen();
   });
 
   it('explains the limit on dates', async () => {

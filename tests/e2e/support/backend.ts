@@ -52,6 +52,11 @@ export class Backend {
     return this.authenticate('POST /auth/login', email, password);
   }
 
+  /** Replaces a worker's access token, which expires when the clock advances. */
+  signInAgain(worker: Account) {
+    return this.authenticate('POST /auth/login', worker.email, PASSWORD);
+  }
+
   signInOperator() {
     return this.signInSeededUser('operator');
   }

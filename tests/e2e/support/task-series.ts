@@ -45,7 +45,9 @@ async function reportTask(
   await backend.callApi(worker, `POST /assignments/${assignment.id}/start`, TOKYO_STATION);
   const submittedAt = new Date(Date.parse(assignment.applied_at) + minutes * 60_000);
   await backend.advanceClock(minutes * 60);
-  await backend.submitReport(worker, assignment, { client_submitted_at: submittedAt });
+  await backend.submitReport(await backend.signInAgain(worker), assignment, {
+    client_submitted_at: submittedAt,
+  });
 }
 
 /** Reports the first dates, one for each duration, and leaves the clock in the next date. */
