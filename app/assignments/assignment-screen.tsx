@@ -5,9 +5,11 @@ import { QueryContent } from '@/components/ui/query-content';
 import { Screen } from '@/components/ui/screen';
 import { useAssignmentQuery } from '@/lib/api/assignments';
 import type { AssignmentDetail } from '@/lib/api/generated';
+import { getOpenCorrection, isReportDue } from '@/lib/assignments/corrections';
 import type { ScreenProps } from '@/lib/navigation/routes';
 
 import { ActiveTask } from './active/active-task';
+import { useCorrectionDraft } from './correction/use-correction-draft';
 import { PastAssignment } from './past/past-assignment';
 import { useLocalAssignment } from './use-local-assignment';
 
@@ -34,15 +36,23 @@ export function AssignmentScreen({ route }: ScreenProps<'ActiveTask' | 'Assignme
 function AssignmentContent({ serverAssignment }: { serverAssignment: AssignmentDetail }) {
   const { t } = useTranslation();
   const assignment = useLocalAssignment(serverAssignment);
-  const isActive = assignment.status === 'active';
+  useCorrectionDraft(assignment);
+  if (!isReportDue(assignment)) {
+    return (
+      <>
+        <Header title={t('assignments.past.title')} />
+        <PastAssignment assignment={assignment} />
+      </>
+    );
+  }
   return (
     <>
-      <Header title={t(isActive ? 'assignments.active.title' : 'assignments.past.title')} />
-      {isActive ? (
-        <ActiveTask assignment={assignment} />
-      ) : (
-        <PastAssignment assignment={assignment} />
-      )}
+      <Header
+        title={t(
+          getOpenCorrection(assignment) ? 'workerCorrections.title' : 'assignments.active.title',
+        )}
+      />
+      <ActiveTask assignment={assignment} />
     </>
   );
 }

@@ -7,15 +7,19 @@ import { Footer } from '@/components/ui/footer';
 import { Header } from '@/components/ui/header';
 import { IconText } from '@/components/ui/icon-text';
 import { Input } from '@/components/ui/input';
-import { Column, Section } from '@/components/ui/layout';
+import { Column } from '@/components/ui/layout';
 import { OfflineBanner } from '@/components/ui/offline-banner';
-import { OptionRow } from '@/components/ui/option-row';
 import { QueryContent } from '@/components/ui/query-content';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { useAssignmentQuery } from '@/lib/api/assignments';
 import type { AssignmentDetail } from '@/lib/api/generated';
 import { useApiMutation } from '@/lib/api/use-api-mutation';
-import { findDraftProblems, MAX_COMMENT_LENGTH } from '@/lib/assignments/report-rules';
+import { getReportDeadline, isReportDue } from '@/lib/assignments/corrections';
+import {
+  findDraftProblems,
+  MAX_COMMENT_LENGTH,
+  MAX_DEFECT_NOTE_LENGTH,
+} from '@/lib/assignments/report-rules';
 import { useDevice } from '@/lib/device/context';
 import { formatDate } from '@/lib/format/dates';
 import { countCharacters } from '@/lib/format/numbers';
@@ -24,9 +28,11 @@ import { useOfflineStore } from '@/lib/offline-queue/hooks';
 import { getPhotoErrorMessage } from '@/lib/photos/error-message';
 
 import { AssignmentHeading } from './assignment-heading';
-import { CountBadge } from './count-badge';
+import { CorrectionRequestCard } from './correction/correction-request-card';
+import { useCorrectionDraft } from './correction/use-correction-draft';
 import { DraftPhotos } from './draft-photos';
 import { PastAssignment } from './past/past-assignment';
+import { ReportChecklist } from './report-checklist';
 import { useDraftEditor } from './use-draft-editor';
 import { useLocalAssignment } from './use-local-assignment';
 import { useOpenMyTasks } from './use-open-my-tasks';
@@ -50,7 +56,8 @@ function ReportForm({ serverAssignment }: { serverAssignment: AssignmentDetail }
   const { queue } = useOfflineStore();
   const openMyTasks = useOpenMyTasks();
   const assignment = useLocalAssignment(serverAssignment);
-  const { draft, toggleStep, setComment } = useDraftEditor(assignment.id);
+  useCorrectionDraft(assignment);
+  const { draft, setComment } = useDraftEditor(assignment.id);
   const submission = useApiMutation({
     mutationFn: () => queue.enqueueReport(assignment),
     onSuccess: () => openMyTasks('reported'),
@@ -58,9 +65,9 @@ function ReportForm({ serverAssignment }: { serverAssignment: AssignmentDetail }
 
   // After Submit the form stays on screen for the closing transition.
   const isSubmitted = submission.isPending || submission.isSuccess;
-  if (assignment.status !== 'active' && !isSubmitted)
-    return <PastAssignment assignment={assignment} />;
+  if (!isReportDue(assignment) && !isSubmitted) return <PastAssignment assignment={assignment} />;
 
+  const isCorrection = draft.correctionRequestedAt !== null;
   const problems = findDraftProblems(assignment, draft, photoFiles);
   const commentError = problems.isCommentTooLong
     ? t('assignments.report.commentTooLong', { max: MAX_COMMENT_LENGTH })
@@ -71,6 +78,9 @@ function ReportForm({ serverAssignment }: { serverAssignment: AssignmentDetail }
     problems.hasTooFewPhotos &&
       t('assignments.report.photosRequired', { count: assignment.min_photos }),
     problems.hasMissingPhoto && t('assignments.report.photoMissing'),
+    problems.hasBlankDefectNote && t('workerCorrections.defect.blank'),
+    problems.hasTooLongDefectNote &&
+      t('workerCorrections.defect.tooLong', { max: MAX_DEFECT_NOTE_LENGTH }),
     commentError,
   ].filter(Boolean);
 
@@ -82,7 +92,7 @@ function ReportForm({ serverAssignment }: { serverAssignment: AssignmentDetail }
           error={submission.error ? getPhotoErrorMessage(submission.error) : undefined}
         >
           <Button
-            label={t('assignments.report.submit')}
+            label={t(isCorrection ? 'workerCorrections.resubmit' : 'assignments.report.submit')}
             isDisabled={hints.length > 0}
             isPending={isSubmitted}
             onPress={submission.mutate}
@@ -96,34 +106,15 @@ function ReportForm({ serverAssignment }: { serverAssignment: AssignmentDetail }
           <AssignmentHeading assignment={assignment}>
             <IconText
               icon={TimerIcon}
-              text={t('assignments.active.dueAt', {
-                time: formatDate(assignment.deadline_at, 'dayAndTime'),
+              text={t(isCorrection ? 'workerCorrections.dueAt' : 'assignments.active.dueAt', {
+                time: formatDate(getReportDeadline(assignment), 'dayAndTime'),
               })}
             />
           </AssignmentHeading>
         </Card>
+        <CorrectionRequestCard assignment={assignment} />
       </Column>
-      <Section
-        title={t('assignments.report.checklist')}
-        trailing={
-          <CountBadge
-            count={draft.checkedSteps.length}
-            requiredCount={assignment.manual_steps.length}
-          />
-        }
-      >
-        <Column gap="sm">
-          {assignment.manual_steps.map(({ order, text }) => (
-            <OptionRow
-              key={order}
-              role="checkbox"
-              label={text}
-              isChecked={draft.checkedSteps.includes(order)}
-              onPress={() => toggleStep(order)}
-            />
-          ))}
-        </Column>
-      </Section>
+      <ReportChecklist assignment={assignment} />
       <DraftPhotos assignment={assignment} />
       <Input
         multiline

@@ -5,8 +5,9 @@ import { Card } from '@/components/ui/card';
 import { Section } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import type { AssignmentDetail } from '@/lib/api/generated';
-import { MAX_REPORT_PHOTOS } from '@/lib/assignments/report-rules';
+import { countDraftPhotos, MAX_REPORT_PHOTOS } from '@/lib/assignments/report-rules';
 
+import { ReusedPhotos } from './correction/reused-photos';
 import { CountBadge } from './count-badge';
 import { useDraftEditor } from './use-draft-editor';
 
@@ -18,7 +19,7 @@ export function DraftPhotos({ assignment }: { assignment: AssignmentDetail }) {
     <Section
       title={t('assignments.report.photos')}
       trailing={
-        <CountBadge count={draft.photoNames.length} requiredCount={assignment.min_photos} />
+        <CountBadge count={countDraftPhotos(draft)} requiredCount={assignment.min_photos} />
       }
     >
       <Card>
@@ -30,10 +31,11 @@ export function DraftPhotos({ assignment }: { assignment: AssignmentDetail }) {
         <PhotoPicker
           pickerId={pickerId}
           photoNames={draft.photoNames}
-          maxCount={MAX_REPORT_PHOTOS}
+          maxCount={MAX_REPORT_PHOTOS - draft.reusedPhotoPaths.length}
           onAdd={addPhoto}
           onRemove={removePhoto}
         />
+        <ReusedPhotos assignment={assignment} />
       </Card>
     </Section>
   );

@@ -6,18 +6,26 @@ import { PhotoViewer } from '@/components/photos/photo-viewer';
 import { Row } from '@/components/ui/layout';
 import { spacing } from '@/lib/theme';
 
-/** Thumbnails that open the viewer and cannot be removed. */
-export function PhotoGallery({ uris }: { uris: string[] }) {
+interface PhotoGalleryProps {
+  uris: string[];
+  /** The number in the first thumbnail's accessible name, for a gallery that follows others. */
+  firstNumber?: number;
+  onRemove?(index: number): void;
+}
+
+/** Thumbnails that open the viewer. */
+export function PhotoGallery({ uris, firstNumber = 1, onRemove }: PhotoGalleryProps) {
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
   if (uris.length === 0) return null;
   return (
-    <Row isWrapping style={styles.tiles}>
+    <Row isWrapping style={onRemove ? styles.removableTiles : styles.tiles}>
       {uris.map((uri, index) => (
         <PhotoThumbnail
           key={index}
           uri={uri}
-          number={index + 1}
+          number={firstNumber + index}
           onPress={() => setViewerIndex(index)}
+          onRemove={onRemove && (() => onRemove(index))}
         />
       ))}
       <PhotoViewer uris={uris} index={viewerIndex} onClose={() => setViewerIndex(null)} />
@@ -27,4 +35,6 @@ export function PhotoGallery({ uris }: { uris: string[] }) {
 
 const styles = StyleSheet.create({
   tiles: { rowGap: spacing.sm },
+  // A remove button overhangs its thumbnail.
+  removableTiles: { rowGap: spacing.lg, columnGap: spacing.lg },
 });

@@ -8,6 +8,7 @@ import { Dialog } from '@/components/ui/dialog';
 import { Column } from '@/components/ui/layout';
 import { useHasPassed } from '@/hooks/use-has-passed';
 import { useApiMutation } from '@/lib/api/use-api-mutation';
+import { getReportDeadline } from '@/lib/assignments/corrections';
 import { useDevice } from '@/lib/device/context';
 import { useOfflineStore } from '@/lib/offline-queue/hooks';
 import type { QueuedReport, Refusal } from '@/lib/offline-queue/records';
@@ -29,12 +30,14 @@ export function RefusedReportActions({ report }: { report: QueuedReport }) {
   const [isConfirmingDismissal, setIsConfirmingDismissal] = useState(false);
   const { assignment, refusal } = report;
 
-  const isOverdue = useHasPassed(assignment.deadline_at);
+  const isOverdue = useHasPassed(getReportDeadline(assignment));
   const canEdit = !isOverdue && !ASSIGNMENT_REFUSALS.includes(refusal);
   const remainingPhotos = report.photos.filter(
     ({ name, path }) => path !== null || photoFiles.getPhotoSize(name),
   );
-  const canResend = refusal === 'photo_missing' && remainingPhotos.length >= assignment.min_photos;
+  const canResend =
+    refusal === 'photo_missing' &&
+    report.reusedPhotoPaths.length + remainingPhotos.length >= assignment.min_photos;
 
   const edit = useApiMutation({
     mutationFn: () => queue.reopenReport(report),

@@ -7,6 +7,7 @@ import { Column } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { hasErrorCode } from '@/lib/api/errors';
+import { getArrivalDeadline } from '@/lib/assignments/corrections';
 import { formatDate } from '@/lib/format/dates';
 import { useOfflineStore, useSendState } from '@/lib/offline-queue/hooks';
 import type { QueuedReport } from '@/lib/offline-queue/records';
@@ -43,7 +44,7 @@ function PendingSendStatus({ report: { assignment, photos } }: { report: QueuedR
         icon={CloudArrowUpIcon}
         title={t('assignments.queue.notSent')}
         message={t('assignments.queue.openOnlineBy', {
-          time: formatDate(assignment.arrival_deadline_at, 'dayAndTime'),
+          time: formatDate(getArrivalDeadline(assignment), 'dayAndTime'),
         })}
       />
       {photos.length > 0 && (

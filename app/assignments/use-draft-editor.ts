@@ -16,6 +16,10 @@ export function useDraftEditor(assignmentId: string) {
     toggleStep: (step: number) => drafts.toggleStep(assignmentId, step).catch(showStorageError),
     addPhoto: (name: string) => drafts.addPhoto(assignmentId, name).catch(showStorageError),
     removePhoto: (name: string) => drafts.removePhoto(assignmentId, name).catch(showStorageError),
+    setDefectNote: (step: number, note: string | null) =>
+      drafts.setDefectNote(assignmentId, step, note).catch(showStorageError),
+    setReusedPhotoPaths: (reusedPhotoPaths: string[]) =>
+      drafts.updateDraft(assignmentId, { reusedPhotoPaths }).catch(showStorageError),
     setComment: (comment: string) =>
       drafts.setComment(assignmentId, comment).catch(showStorageError),
   };

@@ -8,6 +8,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 
+import { getReportDeadline } from '@/lib/assignments/corrections';
 import { applyLocalState, ASSIGNMENT_TABS, TABS_BY_STATUS } from '@/lib/assignments/local-state';
 import {
   useOfflineStore,
@@ -86,7 +87,7 @@ export function useAssignmentCountsQuery() {
 export function useHeldAssignments(now: number): AssignmentSummary[] {
   const actions = useQueuedActions();
   return listPageItems(useAssignmentListQuery('active').data).map((assignment) =>
-    applyLocalState(assignment, actions, now > Date.parse(assignment.deadline_at)),
+    applyLocalState(assignment, actions, now > Date.parse(getReportDeadline(assignment))),
   );
 }
 
@@ -132,7 +133,13 @@ export function invalidateAssignments(queryClient: QueryClient): void {
 }
 
 function moveAssignmentToItsTab(queryClient: QueryClient, assignment: AssignmentDetail): void {
-  const { manual_steps: _steps, access_notes: _notes, report: _report, ...summary } = assignment;
+  const {
+    manual_steps: _steps,
+    access_notes: _notes,
+    report: _report,
+    revisions: _revisions,
+    ...summary
+  } = assignment;
   for (const tab of ASSIGNMENT_TABS) {
     const data = queryClient.getQueryData<AssignmentPages>(assignmentKeys.list(tab));
     const wasInTab = listPageItems(data).some(({ id }) => id === summary.id);

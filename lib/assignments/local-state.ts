@@ -6,6 +6,8 @@ import type {
 } from '@/lib/api/generated';
 import { findAction, type QueuedAction } from '@/lib/offline-queue/records';
 
+import { isReportDue } from './corrections';
+
 export const ASSIGNMENT_TABS: AssignmentTab[] = ['active', 'reported', 'done', 'closed'];
 
 export const TABS_BY_STATUS: Record<AssignmentStatus, AssignmentTab> = {
@@ -24,7 +26,7 @@ export function applyLocalState<Assignment extends AssignmentSummary>(
   actions: QueuedAction[],
   isOverdue: boolean,
 ): Assignment {
-  if (assignment.status !== 'active') return assignment;
+  if (!isReportDue(assignment)) return assignment;
   const start = findAction(actions, assignment.id, 'start');
   const report = findAction(actions, assignment.id, 'report');
   const cancellation = findAction(actions, assignment.id, 'cancel');
@@ -32,7 +34,9 @@ export function applyLocalState<Assignment extends AssignmentSummary>(
   if (report) return { ...started, status: 'reported' };
   if (cancellation)
     return { ...started, status: 'cancelled', cancelled_at: cancellation.createdAt };
-  return isOverdue ? { ...started, status: 'expired' } : started;
+  if (!isOverdue) return started;
+  // A correction never expires: its last report returns to review.
+  return { ...started, status: assignment.status === 'active' ? 'expired' : 'reported' };
 }
 
 /**

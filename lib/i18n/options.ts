@@ -18,6 +18,7 @@ import { taskEditor } from './messages/task-editor';
 import { taskFacts } from './messages/task-facts';
 import { tasks } from './messages/tasks';
 import { terms } from './messages/terms';
+import { workerCorrections } from './messages/worker-corrections';
 
 const areas = {
   accounts,
@@ -40,6 +41,7 @@ const areas = {
   taskFacts,
   tasks,
   terms,
+  workerCorrections,
 };
 
 export type Language = 'ja' | 'en';

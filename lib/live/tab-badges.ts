@@ -1,6 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { listPageItems, useAssignmentListQuery } from '@/lib/api/assignments';
 import { listAssignments, listPayouts } from '@/lib/api/generated';
 import { useMe } from '@/lib/api/me';
 import { queryRoots } from '@/lib/api/query-keys';
@@ -37,12 +38,20 @@ function useUnseenCount(tabName: string, ids: string[] | undefined, visibleTabNa
   return ids && seenIds ? ids.filter((id) => !seenIds.includes(id)).length : 0;
 }
 
+/** Approvals, rejections and open correction requests. */
 function useReportDecisionIds(): string[] | undefined {
-  return useQuery({
+  const heldPages = useAssignmentListQuery('active').data;
+  const reviewIds = useQuery({
     queryKey: [...queryRoots.assignments, 'decisions'],
     queryFn: async () => (await listAssignments({ query: { tab: 'done' } })).data,
     select: (page) => page.items.map(({ id, reviewed_at }) => `${id}/${reviewed_at}`),
   }).data;
+  if (!heldPages || !reviewIds) return undefined;
+  const correctionIds = listPageItems(heldPages).flatMap(
+    ({ id, correction_request: correction }) =>
+      correction ? `${id}/${correction.requested_at}` : [],
+  );
+  return [...reviewIds, ...correctionIds];
 }
 
 function usePayoutOutcomeIds(): string[] | undefined {

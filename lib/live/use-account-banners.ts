@@ -11,7 +11,11 @@ import { useLiveMessages } from './subscriptions';
 
 /** An event carries only ids, so the title and the amount are fetched. */
 async function fetchDetailedMessage({ change, subject_id }: AccountChangedEvent) {
-  if (change === 'report_approved' || change === 'report_rejected') {
+  if (
+    change === 'report_approved' ||
+    change === 'report_rejected' ||
+    change === 'correction_requested'
+  ) {
     const { data } = await getAssignment({ path: { assignment_id: subject_id } });
     const values = { title: data.title, amount: formatYen(data.reward_yen) };
     return i18n.t(`live.detailedChange.${change}`, values);

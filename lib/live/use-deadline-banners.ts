@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { useActiveAssignments } from '@/lib/api/assignments';
+import { useHeldAssignments } from '@/lib/api/assignments';
 import { useMe } from '@/lib/api/me';
 import { getServerNow } from '@/lib/api/server-clock';
+import { getReportDeadline, isReportDue } from '@/lib/assignments/corrections';
 import { formatMinutes, HOUR_MS, MINUTE_MS } from '@/lib/format/dates';
 import { i18n } from '@/lib/i18n';
 import { showToast } from '@/lib/toast-store';
@@ -15,20 +16,22 @@ const THRESHOLDS = [
   { remainingMs: 3 * HOUR_MS, tone: 'warning' },
 ] as const;
 
-/** Warns once a launch for each assignment and threshold, if the worker's preference is on. */
+/** Warns once a launch for each deadline and threshold, if the worker's preference is on. */
 export function useDeadlineBanners(): void {
   const isEnabled = useMe().notifications_enabled;
-  const assignments = useActiveAssignments();
+  const assignments = useHeldAssignments(getServerNow()).filter(isReportDue);
   const navigation = useNavigation();
   const shownKeys = useRef(new Set<string>());
 
   // Shows one banner a call, nearest deadline first: a second would replace it.
   const showNextBanner = useEffectEvent(() => {
     if (!isEnabled || !focusManager.isFocused()) return;
-    for (const { id, title, deadline_at } of assignments) {
-      const remainingMs = Date.parse(deadline_at) - getServerNow();
+    for (const assignment of assignments) {
+      const { id, title } = assignment;
+      const deadline = getReportDeadline(assignment);
+      const remainingMs = Date.parse(deadline) - getServerNow();
       const threshold = THRESHOLDS.find((item) => remainingMs <= item.remainingMs);
-      const key = `${id}/${threshold?.tone}`;
+      const key = `${id}/${deadline}/${threshold?.tone}`;
       if (!threshold || remainingMs <= 0 || shownKeys.current.has(key)) continue;
       shownKeys.current.add(key);
       const duration = formatMinutes(Math.max(1, Math.floor(remainingMs / MINUTE_MS)));

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { toApiError } from '@/lib/api/errors';
-import type { AssignmentDetail } from '@/lib/api/generated';
+import type { AssignmentDetail, CancelReason } from '@/lib/api/generated';
 import type { PhotoFiles } from '@/lib/device/photo-adapters';
 import type { Position } from '@/lib/geo/distance';
 
@@ -9,6 +9,7 @@ import { getRefusal, sendAction } from './action-sender';
 import type { QueueApi } from './queue-api';
 import type { RecordStore } from './record-store';
 import {
+  convertQueuedReportToDraft,
   findAction,
   getActionId,
   isRefused,
@@ -80,20 +81,22 @@ export class ActionQueue {
     return this.enqueueAction({ ...this.buildActionFields(assignment), type: 'start', position });
   }
 
-  enqueueCancellation(assignment: AssignmentDetail): Promise<void> {
-    return this.enqueueAction({ ...this.buildActionFields(assignment), type: 'cancel' });
+  enqueueCancellation(
+    assignment: AssignmentDetail,
+    reason: CancelReason | null = null,
+  ): Promise<void> {
+    return this.enqueueAction({ ...this.buildActionFields(assignment), type: 'cancel', reason });
   }
 
   /** Queues a copy of the draft. The draft stays until the server has confirmed the report. */
   enqueueReport(assignment: AssignmentDetail): Promise<void> {
-    const { checkedSteps, photoNames, comment } = this.drafts.getDraft(assignment.id);
+    const { photoNames, ...content } = this.drafts.getDraft(assignment.id);
     return this.enqueueAction({
       ...this.buildActionFields(assignment),
       type: 'report',
       reportId: this.dependencies.createId(),
-      checkedSteps,
+      ...content,
       photos: photoNames.map((name) => ({ name, path: null })),
-      comment,
       refusal: null,
     });
   }
@@ -106,12 +109,7 @@ export class ActionQueue {
 
   /** Turns a refused report back into its draft. */
   async reopenReport(report: QueuedReport): Promise<void> {
-    const { assignment, checkedSteps, photos, comment } = report;
-    await this.drafts.updateDraft(assignment.id, {
-      checkedSteps,
-      comment,
-      photoNames: photos.map(({ name }) => name),
-    });
+    await this.drafts.updateDraft(report.assignment.id, convertQueuedReportToDraft(report));
     await this.records.removeRecord(getActionId(report));
   }
 

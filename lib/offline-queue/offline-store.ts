@@ -1,4 +1,5 @@
 import type { AssignmentDetail } from '@/lib/api/generated';
+import { isReportDue } from '@/lib/assignments/corrections';
 import type { KeyValueStorage } from '@/lib/storage/stored-value';
 
 import { ActionQueue, type QueueDependencies } from './action-queue';
@@ -22,8 +23,9 @@ export async function loadOfflineStore({ userId, storage, ...dependencies }: Off
   const savedAssignments = new SavedAssignments(records.assignments, dependencies.photoFiles);
 
   /** An expired assignment's draft stays through the grace period, as evidence for support. */
-  function isNeededOffline({ id, status, arrival_deadline_at }: AssignmentDetail): boolean {
-    if (status === 'active') return true;
+  function isNeededOffline(assignment: AssignmentDetail): boolean {
+    if (isReportDue(assignment)) return true;
+    const { id, status, arrival_deadline_at } = assignment;
     const hasDraft = records.drafts.getRecord(id) !== undefined;
     return (
       status === 'expired' && hasDraft && dependencies.getNow() < Date.parse(arrival_deadline_at)

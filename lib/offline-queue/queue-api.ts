@@ -5,6 +5,7 @@ import {
   startAssignment,
   submitReport,
 } from '@/lib/api/generated';
+import { getDefectNote } from '@/lib/assignments/report-rules';
 import type { PhotoFiles } from '@/lib/device/photo-adapters';
 import { uploadPhoto } from '@/lib/photos/upload-photo';
 
@@ -30,7 +31,8 @@ function checkResponseId(response: { id: string } | null, expectedId: string): v
 }
 
 async function sendReport(action: QueuedReport, signal: AbortSignal): Promise<AssignmentDetail> {
-  const { assignment, reportId, checkedSteps, photos, comment, createdAt } = action;
+  const { assignment, reportId, checkedSteps, reusedPhotoPaths, photos, comment, createdAt } =
+    action;
   const { data: report } = await submitReport({
     path: { assignment_id: assignment.id },
     body: {
@@ -38,15 +40,24 @@ async function sendReport(action: QueuedReport, signal: AbortSignal): Promise<As
       checklist: assignment.manual_steps.map(({ order }) => ({
         step: order,
         done: checkedSteps.includes(order),
+        defect_note: getDefectNote(action, order)?.trim() || undefined,
       })),
-      photo_paths: photos.flatMap(({ path }) => path ?? []),
+      photo_paths: [...reusedPhotoPaths, ...photos.flatMap(({ path }) => path ?? [])],
       comment: comment.trim() || null,
       client_submitted_at: createdAt,
     },
     signal,
   });
   checkResponseId(report, reportId);
-  return { ...assignment, status: 'reported', reported_at: report.client_submitted_at, report };
+  return {
+    ...assignment,
+    // A replay after a lost response can return a report that the reviewer has since sent back.
+    status: report.status === 'correction_requested' ? 'correction_requested' : 'reported',
+    reported_at: report.client_submitted_at,
+    correction_request: report.correction_request,
+    report,
+    revisions: [...assignment.revisions, report],
+  };
 }
 
 async function sendAction(action: QueuedAction, signal: AbortSignal): Promise<AssignmentDetail> {
@@ -58,7 +69,10 @@ async function sendAction(action: QueuedAction, signal: AbortSignal): Promise<As
           ...request,
           body: { client_started_at: action.createdAt, ...action.position },
         })
-      : await cancelAssignment({ ...request, body: { client_cancelled_at: action.createdAt } });
+      : await cancelAssignment({
+          ...request,
+          body: { client_cancelled_at: action.createdAt, reason: action.reason ?? undefined },
+        });
   checkResponseId(assignment, action.assignment.id);
   return assignment;
 }

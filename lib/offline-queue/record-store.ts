@@ -7,26 +7,27 @@ import {
   listKeysWithPrefix,
 } from '@/lib/storage/stored-value';
 
-interface RecordStoreOptions {
+interface RecordStoreOptions<Value> {
   storage: KeyValueStorage;
   keyPrefix: string;
   formatVersion: number;
-  schema: { safeParse(value: unknown): { success: boolean } };
+  /** Its defaults fill the fields that an older record lacks. */
+  schema: { safeParse(value: unknown): { data?: Value } };
 }
 
 /** Records with a storage key each, so that an unreadable one does not affect the others. */
 export class RecordStore<Value> {
   readonly state = createStore<Readonly<Record<string, Value>>>(() => ({}));
 
-  constructor(private readonly options: RecordStoreOptions) {}
+  constructor(private readonly options: RecordStoreOptions<Value>) {}
 
   /** An unreadable record is skipped but not deleted: a later app version may read it. */
   async loadRecords(): Promise<void> {
     const { storage, keyPrefix, schema } = this.options;
     for (const key of await listKeysWithPrefix(keyPrefix, storage)) {
       const id = key.slice(keyPrefix.length);
-      const value = await this.getStoredValue(id).read();
-      if (value && schema.safeParse(value).success) this.state.setState({ [id]: value });
+      const value = schema.safeParse(await this.getStoredValue(id).read()).data;
+      if (value) this.state.setState({ [id]: value });
     }
   }
 

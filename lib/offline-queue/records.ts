@@ -1,16 +1,24 @@
 import * as z from 'zod/mini';
 
-import type { AssignmentDetail } from '@/lib/api/generated';
+import type { AssignmentDetail, CancelReason } from '@/lib/api/generated';
 import { buildUserKey, type KeyValueStorage } from '@/lib/storage/stored-value';
 
 import { RecordStore } from './record-store';
 
-/** Records hold unsent work: a new version needs a migration from the previous one. */
+/** Records hold unsent work: a new field needs a default, and a new version a migration. */
 const FORMAT_VERSION = 1;
 
 const assignmentKeysSchema = z.object({ id: z.string(), manual_steps: z.array(z.unknown()) });
-const assignmentSchema = z.custom<AssignmentDetail>(
-  (value) => assignmentKeysSchema.safeParse(value).success,
+/** The response fields that an assignment stored by an earlier app version lacks. */
+const ASSIGNMENT_DEFAULTS = {
+  cancel_reason: null,
+  correction_request: null,
+  required_equipment: [],
+  revisions: [],
+} satisfies Partial<AssignmentDetail>;
+const assignmentSchema = z.pipe(
+  z.custom<AssignmentDetail>((value) => assignmentKeysSchema.safeParse(value).success),
+  z.transform((assignment): AssignmentDetail => ({ ...ASSIGNMENT_DEFAULTS, ...assignment })),
 );
 
 /** The failures after which sending the same action again cannot succeed. */
@@ -37,16 +45,31 @@ const queuedStartSchema = z.object({
   position: z.nullable(z.object({ lat: z.number(), lng: z.number() })),
 });
 
-const queuedCancellationSchema = z.object({ ...actionFields, type: z.literal('cancel') });
+const queuedCancellationSchema = z.object({
+  ...actionFields,
+  type: z.literal('cancel'),
+  reason: z._default(z.nullable(z.custom<CancelReason>()), null),
+});
+
+/** What a queued report copies unchanged from its draft. */
+const reportContentFields = {
+  checkedSteps: z.array(z.number()),
+  /** By step. The note of an unticked step is kept, but not sent. */
+  defectNotes: z._default(z.record(z.string(), z.string()), {}),
+  /** Storage paths of the previous revision's photos, which are not uploaded again. */
+  reusedPhotoPaths: z._default(z.array(z.string()), []),
+  comment: z.string(),
+  /** `requested_at` of the correction request that this answers, and null for a first report. */
+  correctionRequestedAt: z._default(z.nullable(z.string()), null),
+};
 
 const queuedReportSchema = z.object({
   ...actionFields,
+  ...reportContentFields,
   type: z.literal('report'),
   reportId: z.string(),
-  checkedSteps: z.array(z.number()),
   /** `path` is the storage path, and null until the photo is uploaded. */
   photos: z.array(z.object({ name: z.string(), path: z.nullable(z.string()) })),
-  comment: z.string(),
   refusal: z.nullable(refusalSchema),
 });
 
@@ -56,15 +79,11 @@ const queuedActionSchema = z.union([
   queuedReportSchema,
 ]);
 
-const reportDraftSchema = z.object({
-  checkedSteps: z.array(z.number()),
-  photoNames: z.array(z.string()),
-  comment: z.string(),
-});
+const reportDraftSchema = z.object({ ...reportContentFields, photoNames: z.array(z.string()) });
 
 const savedAssignmentSchema = z.object({
   assignment: assignmentSchema,
-  /** Local photo names by the manual step's `image_path`. */
+  /** Local photo names by storage path. */
   imageNames: z.record(z.string(), z.string()),
 });
 
@@ -80,6 +99,11 @@ export function getActionId({ assignment, type }: QueuedAction): string {
 
 export function isRefused(action: QueuedAction): boolean {
   return action.type === 'report' && action.refusal !== null;
+}
+
+export function convertQueuedReportToDraft(report: QueuedReport): ReportDraft {
+  // Parsing drops the fields that only a queued report has.
+  return reportDraftSchema.parse({ ...report, photoNames: report.photos.map(({ name }) => name) });
 }
 
 export function findAction<Type extends QueuedAction['type']>(

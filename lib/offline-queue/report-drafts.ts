@@ -3,7 +3,14 @@ import type { PhotoFiles } from '@/lib/device/photo-adapters';
 import type { RecordStore } from './record-store';
 import type { ReportDraft } from './records';
 
-export const EMPTY_DRAFT: ReportDraft = { checkedSteps: [], photoNames: [], comment: '' };
+export const EMPTY_DRAFT: ReportDraft = {
+  checkedSteps: [],
+  defectNotes: {},
+  photoNames: [],
+  reusedPhotoPaths: [],
+  comment: '',
+  correctionRequestedAt: null,
+};
 
 /** One draft for each assignment. A change shows at once; its promise rejects if it was not stored. */
 export class ReportDrafts {
@@ -25,6 +32,14 @@ export class ReportDrafts {
     });
   }
 
+  /** An empty note marks a problem that has yet to be described, and null removes the note. */
+  setDefectNote(assignmentId: string, step: number, note: string | null): Promise<void> {
+    const { [step]: _previousNote, ...otherNotes } = this.getDraft(assignmentId).defectNotes;
+    return this.updateDraft(assignmentId, {
+      defectNotes: note === null ? otherNotes : { ...otherNotes, [step]: note },
+    });
+  }
+
   setComment(assignmentId: string, comment: string): Promise<void> {
     return this.updateDraft(assignmentId, { comment });
   }
@@ -42,6 +57,14 @@ export class ReportDrafts {
       this.updateDraft(assignmentId, { photoNames }),
       this.photoFiles.deletePhoto(photoName),
     ]);
+  }
+
+  /** Replaces a draft left from an earlier round. A correction in progress stays as it is. */
+  async beginCorrection(assignmentId: string, initialDraft: ReportDraft): Promise<void> {
+    const { correctionRequestedAt, photoNames } = this.getDraft(assignmentId);
+    if (correctionRequestedAt === initialDraft.correctionRequestedAt) return;
+    await this.updateDraft(assignmentId, initialDraft);
+    for (const name of photoNames) await this.photoFiles.deletePhoto(name);
   }
 
   async discardDraft(assignmentId: string): Promise<void> {

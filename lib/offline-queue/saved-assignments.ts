@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { AssignmentDetail } from '@/lib/api/generated';
+import { isReportDue } from '@/lib/assignments/corrections';
 import type { PhotoFiles } from '@/lib/device/photo-adapters';
 
 import type { RecordStore } from './record-store';
@@ -11,7 +12,15 @@ interface SaveState {
   error?: unknown;
 }
 
-/** Held assignments with their manual images, so that the work can be done without a network. */
+/** Lists the manual's images and, during a correction, the photos of the returned report. */
+function listImages({ manual_steps, report }: AssignmentDetail): { path: string; url: string }[] {
+  const manualImages = manual_steps.flatMap(({ image_path: path, image_url: url }) =>
+    path && url ? { path, url } : [],
+  );
+  return [...manualImages, ...(report?.photos ?? [])];
+}
+
+/** Held assignments with their images, so that the work can be done without a network. */
 export class SavedAssignments {
   readonly saveStates = createStore<Record<string, SaveState>>(() => ({}));
 
@@ -28,7 +37,7 @@ export class SavedAssignments {
       await this.records.updateRecord(id, { assignment, imageNames });
       if (this.saveStates.getState()[id]?.isSaving) return;
       this.saveStates.setState({ [id]: { isSaving: true } });
-      if (assignment.status === 'active') await this.downloadMissingImages(assignment);
+      if (isReportDue(assignment)) await this.downloadMissingImages(assignment);
       this.saveStates.setState({ [id]: { isSaving: false } });
     } catch (error) {
       this.saveStates.setState({ [id]: { isSaving: false, error } });
@@ -44,10 +53,9 @@ export class SavedAssignments {
   }
 
   hasAllImages(assignmentId: string): boolean {
-    const steps = this.records.getRecord(assignmentId)?.assignment.manual_steps;
-    return (
-      steps?.every(({ image_path: path }) => !path || this.getImageUri(assignmentId, path)) ?? false
-    );
+    const saved = this.records.getRecord(assignmentId);
+    if (!saved) return false;
+    return listImages(saved.assignment).every(({ path }) => this.getImageUri(assignmentId, path));
   }
 
   async removeAssignment(assignmentId: string): Promise<void> {
@@ -56,9 +64,10 @@ export class SavedAssignments {
     await this.records.removeRecord(assignmentId);
   }
 
-  private async downloadMissingImages({ id, manual_steps }: AssignmentDetail): Promise<void> {
-    for (const { image_path: path, image_url: url } of manual_steps) {
-      if (!path || !url || this.getImageUri(id, path)) continue;
+  private async downloadMissingImages(assignment: AssignmentDetail): Promise<void> {
+    const { id } = assignment;
+    for (const { path, url } of listImages(assignment)) {
+      if (this.getImageUri(id, path)) continue;
       const name = await this.photoFiles.downloadPhoto(url);
       const saved = this.records.getRecord(id);
       // The assignment may have ended during the download.

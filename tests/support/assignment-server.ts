@@ -57,7 +57,12 @@ export function serveAssignments(...initialAssignments: AssignmentDetail[]) {
     );
     fakeApi.setRoute(`POST ${path}/report`, (request: FakeRequest) => {
       const report = buildReportResponse(request, assignment.id);
-      update({ status: 'reported', reported_at: report.client_submitted_at, report });
+      update({
+        status: 'reported',
+        reported_at: report.client_submitted_at,
+        correction_request: null,
+        report,
+      });
       return report;
     });
   }

@@ -8,7 +8,8 @@ import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Footer } from '@/components/ui/footer';
 import type { AssignmentDetail } from '@/lib/api/generated';
-import { MAX_REPORT_PHOTOS } from '@/lib/assignments/report-rules';
+import { getOpenCorrection } from '@/lib/assignments/corrections';
+import { countDraftPhotos, MAX_REPORT_PHOTOS } from '@/lib/assignments/report-rules';
 
 import { formatCount } from '../count-badge';
 import { useDraftEditor } from '../use-draft-editor';
@@ -20,11 +21,12 @@ export function ActiveTaskFooter({ assignment }: { assignment: AssignmentDetail 
   const navigation = useNavigation();
   const { draft, pickerId, addPhoto } = useDraftEditor(assignment.id);
   const [isCameraOpen, setIsCameraOpen] = useState(false);
-  const isStarted = assignment.started_at !== null;
-  const remainingPhotoCount = MAX_REPORT_PHOTOS - draft.photoNames.length;
+  const isCorrection = getOpenCorrection(assignment) !== null;
+  const isStarted = assignment.started_at !== null || isCorrection;
+  const remainingPhotoCount = MAX_REPORT_PHOTOS - countDraftPhotos(draft);
   const progress = t('assignments.active.progress', {
     steps: formatCount(draft.checkedSteps.length, assignment.manual_steps.length),
-    photos: formatCount(draft.photoNames.length, assignment.min_photos),
+    photos: formatCount(countDraftPhotos(draft), assignment.min_photos),
   });
 
   return (
@@ -41,7 +43,7 @@ export function ActiveTaskFooter({ assignment }: { assignment: AssignmentDetail 
         )}
         <Button
           variant={isStarted ? 'primary' : 'secondary'}
-          label={t('assignments.active.report')}
+          label={t(isCorrection ? 'workerCorrections.review' : 'assignments.active.report')}
           onPress={() => navigation.navigate('CompletionReport', { assignmentId: assignment.id })}
         />
       </ButtonRow>

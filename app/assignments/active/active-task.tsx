@@ -8,10 +8,10 @@ import { Column } from '@/components/ui/layout';
 import { OfflineBanner } from '@/components/ui/offline-banner';
 import { ScrollBody } from '@/components/ui/screen';
 import type { AssignmentDetail } from '@/lib/api/generated';
+import { getOpenCorrection, getReportDeadline } from '@/lib/assignments/corrections';
 import { formatDate } from '@/lib/format/dates';
 
 import { AssignmentHeading } from '../assignment-heading';
-import { DraftPhotos } from '../draft-photos';
 import { ActiveTaskFooter } from './active-task-footer';
 import { AddressCard } from './address-card';
 import { CancelButton } from './cancel-button';
@@ -19,15 +19,18 @@ import { Countdown } from './countdown';
 import { ManualTimeline } from './manual-timeline';
 import { OfflineCopyStatus } from './offline-copy-status';
 import { TermsLink } from '../terms/terms-link';
+import { CorrectionRequestCard } from '../correction/correction-request-card';
+import { DraftPhotos } from '../draft-photos';
 
 export function ActiveTask({ assignment }: { assignment: AssignmentDetail }) {
   const { t } = useTranslation();
+  const isCorrection = getOpenCorrection(assignment) !== null;
   return (
     <ScrollBody footer={<ActiveTaskFooter assignment={assignment} />}>
       <Column gap="lg">
         <OfflineBanner message={t('assignments.active.offline')} />
         <AssignmentHeading assignment={assignment}>
-          {assignment.started_at && (
+          {assignment.started_at && !isCorrection && (
             <IconText
               icon={PlayIcon}
               text={t('assignments.active.startedAt', {
@@ -37,7 +40,8 @@ export function ActiveTask({ assignment }: { assignment: AssignmentDetail }) {
           )}
         </AssignmentHeading>
         <Column>
-          <Countdown deadline={assignment.deadline_at} />
+          <Countdown deadline={getReportDeadline(assignment)} isCorrection={isCorrection} />
+          <CorrectionRequestCard assignment={assignment} />
           <RequiredEquipment items={assignment.required_equipment} />
           <AddressCard assignment={assignment} />
           <OfflineCopyStatus assignmentId={assignment.id} />
@@ -48,7 +52,7 @@ export function ActiveTask({ assignment }: { assignment: AssignmentDetail }) {
       <TermsLink assignmentId={assignment.id} />
       <Column gap="xs">
         <SupportLink />
-        <CancelButton assignment={assignment} />
+        {!isCorrection && <CancelButton assignment={assignment} />}
       </Column>
     </ScrollBody>
   );

@@ -12,12 +12,14 @@ import { radii, spacing, tones } from '@/lib/theme';
 const TICK_INTERVAL_MS = 1000;
 
 /** It owns the clock state, so that a tick redraws nothing else on the screen. */
-export function Countdown({ deadline }: { deadline: string }) {
+export function Countdown({ deadline, isCorrection }: { deadline: string; isCorrection: boolean }) {
   const { t } = useTranslation();
   const timeLeftMs = Math.max(0, Date.parse(deadline) - useServerNow(TICK_INTERVAL_MS));
   const tone = getTimeLeftTone(timeLeftMs);
-  const title = t('assignments.active.timeLeft');
-  const dueText = t('assignments.active.dueAt', { time: formatDate(deadline, 'dayAndTime') });
+  const title = t(isCorrection ? 'workerCorrections.timeLeft' : 'assignments.active.timeLeft');
+  const dueText = t(isCorrection ? 'workerCorrections.dueAt' : 'assignments.active.dueAt', {
+    time: formatDate(deadline, 'dayAndTime'),
+  });
   // A name that changed every second would keep interrupting a screen reader.
   const label = `${title} ${formatMinutes(Math.floor(timeLeftMs / MINUTE_MS))}, ${dueText}`;
 

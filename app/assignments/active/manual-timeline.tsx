@@ -6,18 +6,21 @@ import { useStore } from 'zustand';
 
 import { PhotoImage } from '@/components/photos/photo-image';
 import { PhotoViewer } from '@/components/photos/photo-viewer';
+import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
-import { Section } from '@/components/ui/layout';
+import { Row, Section } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { TimelineItem } from '@/components/ui/timeline';
 import { Touchable } from '@/components/ui/touchable';
 import type { AssignmentDetail } from '@/lib/api/generated';
+import { isStepMarked } from '@/lib/assignments/corrections';
 import { playSelectionHaptic } from '@/lib/haptics';
 import { useOfflineStore } from '@/lib/offline-queue/hooks';
 import { radii, sizes, spacing } from '@/lib/theme';
 
 import { CountBadge } from '../count-badge';
+import { DefectNoteField } from '../defect-note-field';
 import { useDraftEditor } from '../use-draft-editor';
 
 /** The timeline's circle and the gap after it. */
@@ -58,6 +61,7 @@ export function ManualTimeline({ assignment }: { assignment: AssignmentDetail })
           {steps.map(({ order, text }, index) => {
             const isChecked = draft.checkedSteps.includes(order);
             const uncheckedState = order === currentStep?.order ? 'current' : 'empty';
+            const isMarked = isStepMarked(assignment, order);
             const image = images.find((candidate) => candidate.order === order);
             return (
               <TimelineItem
@@ -68,16 +72,20 @@ export function ManualTimeline({ assignment }: { assignment: AssignmentDetail })
                 <Touchable
                   role="checkbox"
                   label={text}
+                  accessibilityHint={isMarked ? t('workerCorrections.markedStepHelp') : undefined}
                   aria-checked={isChecked}
                   onPress={() => handleStepPress(order)}
                   style={styles.step}
                 >
-                  <Text
-                    variant="metadata"
-                    color={order === currentStep?.order ? 'accent' : 'textSecondary'}
-                  >
-                    {t('assignments.active.stepNumber', { number: order })}
-                  </Text>
+                  <Row isWrapping>
+                    <Text
+                      variant="metadata"
+                      color={order === currentStep?.order ? 'accent' : 'textSecondary'}
+                    >
+                      {t('assignments.active.stepNumber', { number: order })}
+                    </Text>
+                    {isMarked && <Badge tone="warning" label={t('workerCorrections.markedStep')} />}
+                  </Row>
                   <Text variant="label" color={isChecked ? 'textSecondary' : 'text'}>
                     {text}
                   </Text>
@@ -94,6 +102,7 @@ export function ManualTimeline({ assignment }: { assignment: AssignmentDetail })
                     </View>
                   </Touchable>
                 )}
+                <DefectNoteField assignmentId={assignment.id} step={order} />
               </TimelineItem>
             );
           })}

@@ -8,6 +8,7 @@ import { IconText } from '@/components/ui/icon-text';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import type { AssignmentSummary } from '@/lib/api/generated';
+import { getOpenCorrection, getReportDeadline, isReportDue } from '@/lib/assignments/corrections';
 import { listAssignmentEvents } from '@/lib/assignments/history';
 import { getTimeLeftTone } from '@/lib/assignments/time-left';
 import { formatDate, formatMinutes, MINUTE_MS } from '@/lib/format/dates';
@@ -27,9 +28,12 @@ export function AssignmentCard({
   const navigation = useNavigation();
   const isCancellationQueued =
     findAction(useQueuedActions(), assignment.id, 'cancel') !== undefined;
-  const { id, status, review_reason: reason } = assignment;
-  const isActive = status === 'active';
-  const timeLeftMs = Date.parse(assignment.deadline_at) - now;
+  const { id, status } = assignment;
+  const isActive = isReportDue(assignment);
+  const deadline = getReportDeadline(assignment);
+  const reason =
+    status === 'rejected' ? assignment.review_reason : getOpenCorrection(assignment)?.reason;
+  const timeLeftMs = Date.parse(deadline) - now;
   const lastEvent = listAssignmentEvents(assignment).at(-1);
 
   const timeLeftText =
@@ -38,13 +42,13 @@ export function AssignmentCard({
       duration: formatMinutes(Math.max(1, Math.floor(timeLeftMs / MINUTE_MS))),
     });
   const dateText = isActive
-    ? t('assignments.list.dueAt', { time: formatDate(assignment.deadline_at, 'dayAndTime') })
+    ? t('assignments.list.dueAt', { time: formatDate(deadline, 'dayAndTime') })
     : lastEvent &&
       t('assignments.list.eventAt', {
         event: t(`assignments.past.events.${lastEvent.name}`),
         time: formatDate(lastEvent.time, 'dayAndTime'),
       });
-  const reasonText = status === 'rejected' && reason && t('assignments.list.reason', { reason });
+  const reasonText = reason && t('assignments.list.reason', { reason });
   const queueText = isCancellationQueued && t('assignments.queue.cancellationWaiting');
 
   return (
@@ -75,7 +79,11 @@ export function AssignmentCard({
           </Text>
         </Row>
         {reasonText ? (
-          <Text variant="metadata" color="danger" numberOfLines={3}>
+          <Text
+            variant="metadata"
+            color={status === 'rejected' ? 'danger' : 'warning'}
+            numberOfLines={3}
+          >
             {reasonText}
           </Text>
         ) : null}

@@ -38,10 +38,11 @@ export function AssignmentList({ tab, now, heldAssignments, onFindTasks }: Assig
   const { queue } = useOfflineStore();
   const queuedReports = useQueuedActions().filter((action) => action.type === 'report');
   const heldInTab = heldAssignments.filter(({ status }) => TABS_BY_STATUS[status] === tab);
-  const locallyPlacedIds = [
-    ...queuedReports.map(({ assignment }) => assignment.id),
-    ...(tab === 'closed' ? heldInTab.map(({ id }) => id) : []),
-  ];
+  const queuedIds = queuedReports.map(({ assignment }) => assignment.id);
+  // Cancelled or past a deadline on this device, while the server still lists them under Active.
+  const locallyEnded =
+    tab === 'active' ? [] : heldInTab.filter(({ id }) => !queuedIds.includes(id));
+  const locallyPlacedIds = [...queuedIds, ...locallyEnded.map(({ id }) => id)];
 
   const query = useAssignmentListQuery(tab, (data) =>
     mapPageItems(data, (items) =>
@@ -58,7 +59,7 @@ export function AssignmentList({ tab, now, heldAssignments, onFindTasks }: Assig
           <QueuedReportCard key={report.assignment.id} report={report} />
         ))
       : []),
-    ...(tab === 'closed' ? heldInTab.map(renderCard) : []),
+    ...locallyEnded.map(renderCard),
   ];
 
   function refreshAssignments() {

@@ -12,7 +12,9 @@ import { formatDate } from '@/lib/format/dates';
 import { formatDistance } from '@/lib/format/numbers';
 
 /** A tick beside these would read as a success. */
-const UNPAID_ENDING_MARKS: Partial<Record<AssignmentEvent['name'], MarkState>> = {
+const SETBACK_MARKS: Partial<Record<AssignmentEvent['name'], MarkState>> = {
+  correction_requested: 'ended',
+  correction_lapsed: 'ended',
   rejected: 'failed',
   cancelled: 'ended',
   expired: 'ended',
@@ -27,17 +29,17 @@ export function AssignmentHistory({
 }) {
   const { t } = useTranslation();
   const events = listAssignmentEvents(assignment, queuedAt);
-  const isInReview = events.at(-1)?.name === 'reported';
+  const isInReview = assignment.status === 'reported' && !queuedAt;
   const distanceMeters = assignment.start_distance_meters;
 
   return (
     <Section title={t('assignments.past.history')}>
       <Card>
         <View>
-          {events.map(({ name, time }, index) => (
+          {events.map(({ name, time, reason }, index) => (
             <TimelineItem
-              key={name}
-              state={UNPAID_ENDING_MARKS[name] ?? 'checked'}
+              key={`${name}/${time}`}
+              state={SETBACK_MARKS[name] ?? 'checked'}
               isLast={!isInReview && index === events.length - 1}
             >
               <Text variant="label">{t(`assignments.past.events.${name}`)}</Text>
@@ -47,6 +49,7 @@ export function AssignmentHistory({
                   distanceMeters !== null &&
                   ` · ${t('assignments.past.startDistance', { distance: formatDistance(distanceMeters) })}`}
               </Text>
+              {reason ? <Text selectable>{reason}</Text> : null}
             </TimelineItem>
           ))}
           {isInReview && (

@@ -5,6 +5,7 @@ import { SupportLink } from '@/components/support/support-link';
 import { Banner } from '@/components/ui/banner';
 import { Column } from '@/components/ui/layout';
 import type { AssignmentDetail } from '@/lib/api/generated';
+import { getCorrectionLapseTime } from '@/lib/assignments/history';
 import { formatYen } from '@/lib/format/numbers';
 import { useQueuedActions } from '@/lib/offline-queue/hooks';
 import { findAction } from '@/lib/offline-queue/records';
@@ -26,6 +27,7 @@ export function Outcome({ assignment }: { assignment: AssignmentDetail }) {
 
   const messages = [
     status === 'rejected' && reason && t('assignments.list.reason', { reason }),
+    status === 'reported' && getCorrectionLapseTime(assignment) && t('workerCorrections.lapsed'),
     t(`assignments.past.outcomes.${status}.message`, { reward: formatYen(assignment.reward_yen) }),
     isCancellationQueued && t('assignments.queue.cancellationWaiting'),
   ];

@@ -1,4 +1,5 @@
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
+import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Divider } from '@/components/ui/card';
@@ -6,10 +7,16 @@ import { IconText } from '@/components/ui/icon-text';
 import { Column, Section } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import type { AssignmentDetail } from '@/lib/api/generated';
+import { convertReportToDraft } from '@/lib/assignments/corrections';
 import { useDevice } from '@/lib/device/context';
 import { useReportDraft } from '@/lib/offline-queue/hooks';
-import type { QueuedReport } from '@/lib/offline-queue/records';
+import {
+  convertQueuedReportToDraft,
+  type QueuedReport,
+  type ReportDraft,
+} from '@/lib/offline-queue/records';
 
+import { useReportPhotoUris } from '../correction/use-report-photo-uris';
 import { PhotoGallery } from '../photo-gallery';
 
 interface ReportSummaryProps {
@@ -18,29 +25,22 @@ interface ReportSummaryProps {
 }
 
 /** Prefers the queued report to the server's, and either to a draft that was never submitted. */
-function useReportContent({ assignment: { id, report }, queuedReport }: ReportSummaryProps) {
-  const { photoFiles } = useDevice();
-  const draft = useReportDraft(id);
-  if (queuedReport) {
-    return {
-      ...queuedReport,
-      photoUris: queuedReport.photos.map(({ name }) => photoFiles.getPhotoUri(name)),
-    };
-  }
-  if (report) {
-    return {
-      checkedSteps: report.checklist.filter(({ done }) => done).map(({ step }) => step),
-      photoUris: report.photos.map(({ url }) => url),
-      comment: report.comment,
-    };
-  }
-  return { ...draft, photoUris: draft.photoNames.map((name) => photoFiles.getPhotoUri(name)) };
+function useReportContent({ assignment, queuedReport }: ReportSummaryProps): ReportDraft {
+  const draft = useReportDraft(assignment.id);
+  if (queuedReport) return convertQueuedReportToDraft(queuedReport);
+  return assignment.report ? convertReportToDraft(assignment.report) : draft;
 }
 
 export function ReportSummary(props: ReportSummaryProps) {
   const { t } = useTranslation();
   const { assignment, queuedReport } = props;
-  const { checkedSteps, photoUris, comment } = useReportContent(props);
+  const { photoFiles } = useDevice();
+  const { checkedSteps, defectNotes, reusedPhotoPaths, photoNames, comment } =
+    useReportContent(props);
+  const photoUris = [
+    ...useReportPhotoUris(assignment, reusedPhotoPaths),
+    ...photoNames.map((name) => photoFiles.getPhotoUri(name)),
+  ];
   if (checkedSteps.length === 0 && photoUris.length === 0) return null;
 
   return (
@@ -56,7 +56,16 @@ export function ReportSummary(props: ReportSummaryProps) {
         {assignment.manual_steps
           .filter(({ order }) => checkedSteps.includes(order))
           .map(({ order, text }) => (
-            <IconText key={order} icon={CheckIcon} text={text} />
+            <Column key={order} gap="xs">
+              <IconText icon={CheckIcon} text={text} />
+              {defectNotes[order] ? (
+                <IconText
+                  icon={WarningIcon}
+                  color="warning"
+                  text={t('workerCorrections.defect.summary', { note: defectNotes[order] })}
+                />
+              ) : null}
+            </Column>
           ))}
         {comment ? (
           <>

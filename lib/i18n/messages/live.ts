@@ -14,6 +14,7 @@ export const live = defineMessages({
     detailedChange: {
       report_approved: '“{{title}}” was approved. You earned {{amount}}.',
       report_rejected: '“{{title}}” wasn’t approved. Tap to see why.',
+      correction_requested: '“{{title}}” needs a correction. Tap to see what to fix.',
       payout_paid: '{{amount}} is on its way to your bank.',
     },
     deadlineNear: '{{duration}} left to report “{{title}}”.',
@@ -31,6 +32,7 @@ export const live = defineMessages({
     detailedChange: {
       report_approved: '「{{title}}」が承認され、報酬{{amount}}が確定しました。',
       report_rejected: '「{{title}}」が非承認になりました。タップして理由をご確認ください。',
+      correction_requested: '「{{title}}」が差し戻されました。タップして内容をご確認ください。',
       payout_paid: '報酬{{amount}}の振込手続きが完了しました。',
     },
     deadlineNear: '「{{title}}」の報告期限まで、あと{{duration}}です。',

@@ -5,6 +5,7 @@ import { HOUR_MS, MINUTE_MS } from '@/lib/format/dates';
 import { listKeysWithPrefix } from '@/lib/storage/stored-value';
 import { useToastStore } from '@/lib/toast-store';
 import { buildAssignment } from '@/tests/support/assignments';
+import { buildReturnedAssignment } from '@/tests/support/corrections';
 import { fakeApi } from '@/tests/support/fake-api';
 import { renderScreen } from '@/tests/support/render';
 import { buildWorker } from '@/tests/support/users';
@@ -64,6 +65,7 @@ describe('account banners', () => {
     ['identity_rejected', /We couldn’t verify your ID/],
     ['report_approved', '“Check bulbs” was approved. You earned ¥500.'],
     ['report_rejected', /“Check bulbs” wasn’t approved/],
+    ['correction_requested', /“Check bulbs” needs a correction/],
     ['payout_paid', '¥1,200 is on its way to your bank.'],
     ['payout_failed', /Your payout didn’t go through/],
   ])('announces %s', async (change, expectedMessage) => {
@@ -121,6 +123,7 @@ describe('deadline banners', () => {
 describe('tab badges', () => {
   it.each<[string, ServerState, ServerState]>([
     ['My tasks, 1 new', {}, { done: [APPROVED_ASSIGNMENT] }],
+    ['My tasks, 1 new', {}, { active: [buildReturnedAssignment()] }],
     ['Earnings, 1 new', {}, { payouts: [PAYOUT] }],
     ['Settings, 1 new', { user: { identity_status: 'pending' } }, {}],
   ])('shows "%s" for a change made while the app was closed', async (name, before, after) => {
