@@ -33,6 +33,7 @@ async function launchApp({ user, payouts = [], ...assignments }: ServerState = {
   }));
   fakeApi.setRoute('GET /payouts', { items: payouts, next_cursor: null });
   const { device } = await renderScreen('Map', { user: buildWorker(user) });
+  await waitFor(() => expect(device.webSocket.connections).toHaveLength(1));
   await act(async () => device.webSocket.acceptConnection());
   await waitUntilSeenIdsAreStored();
   return {
