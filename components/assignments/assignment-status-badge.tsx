@@ -7,7 +7,7 @@ import type { Tone } from '@/lib/theme';
 const STATUS_TONES: Record<AssignmentStatus, Tone> = {
   active: 'accent',
   reported: 'warning',
-  correction_requested: 'info',
+  correction_requested: 'warning',
   approved: 'success',
   rejected: 'danger',
   cancelled: 'neutral',

@@ -14,10 +14,12 @@ const VIEWPORTS = {
 const LARGE_FONT_SCALE = 2;
 
 function isContentLoaded() {
-  // A lazily loaded image on a covered screen never completes.
+  // A lazily loaded image on a covered screen or far below the viewport never completes.
+  const isShown = (image: Element) =>
+    image.checkVisibility() && image.getBoundingClientRect().top < innerHeight;
   return (
     document.fonts.status === 'loaded' &&
-    [...document.images].every((image) => image.complete || !image.checkVisibility())
+    [...document.images].every((image) => image.complete || !isShown(image))
   );
 }
 
