@@ -1,4 +1,4 @@
-import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
+import { PlusCircleIcon } from 'phosphor-react-native/src/icons/PlusCircle';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,7 +34,7 @@ export function DefectNoteField({ assignmentId, step }: { assignmentId: string; 
         onPress={addNote}
         style={styles.action}
       >
-        <IconText icon={WarningIcon} color="accent" text={t('workerCorrections.defect.add')} />
+        <IconText icon={PlusCircleIcon} color="accent" text={t('workerCorrections.defect.add')} />
       </Touchable>
     );
   }
