@@ -22,7 +22,7 @@ test('correcting a report', async ({ backend, openApp, t }) => {
   const page = await openApp(await backend.signInSeededUser('history'));
   await openMyTasks(page, t);
   const card = getCard(page, t('common.assignmentStatus.correction_requested'));
-  await scrollToCenter(card);
+  const [title] = (await card.getAttribute('aria-label'))!.split(', ');
   await captureScreen(page, 'correction-list');
 
   await card.click();
@@ -41,7 +41,7 @@ test('correcting a report', async ({ backend, openApp, t }) => {
 
   await getButton(page, t('workerCorrections.resubmit')).click();
   await getButton(page, t('assignments.queue.sentToast')).click();
-  await getCard(page, `.*${t('assignments.past.events.reported')}`).click();
+  await page.getByRole('button', { name: `${title}, ¥` }).click();
   await page.getByText(t('assignments.past.events.resubmitted'), { exact: true }).waitFor();
   await captureScreen(page, 'correction-history');
 });

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { DAY_MS, HOUR_MS } from '@/lib/format/dates';
 import type { OfflineStore } from '@/lib/offline-queue/offline-store';
+import { EMPTY_DRAFT } from '@/lib/offline-queue/report-drafts';
 import { buildAssignment } from '@/tests/support/assignments';
 import { createFakePhotoFiles } from '@/tests/support/fake-photo-adapters';
 import { fillDraft, loadTestStore } from '@/tests/support/offline-store';
@@ -29,6 +30,7 @@ it('restores a draft after a restart', async () => {
   await store.drafts.setComment(assignment.id, '異常なし');
   const { drafts } = await loadTestStore(photoFiles);
   expect(drafts.getDraft(assignment.id)).toEqual({
+    ...EMPTY_DRAFT,
     checkedSteps: [1],
     photoNames,
     comment: '異常なし',
