@@ -39,7 +39,7 @@ test('a report is sent back, corrected offline and approved', async ({ backend, 
     await page.context().setOffline(true);
     await page.getByRole('checkbox', { name: 'Check the stairs' }).click();
     await addPhoto(page, page.getByRole('button', { name: 'Take a photo' }));
-    await page.getByRole('button', { name: 'Review and resubmit' }).click();
+    await page.getByRole('button', { name: 'Review report' }).click();
     await page.getByRole('button', { name: 'Resubmit', exact: true }).click();
     await expect(page.getByText('Waiting to send')).toBeVisible();
   });

@@ -6,7 +6,7 @@ export const workerCorrections = defineMessages({
     title: 'Correct your report',
     timeLeft: 'Time left to resubmit',
     dueAt: 'Resubmit by {{time}}',
-    review: 'Review and resubmit',
+    review: 'Review report',
     resubmit: 'Resubmit',
     markedStep: 'To redo',
     markedStepHelp: 'Marked by the reviewer. Tick it once it’s redone.',
