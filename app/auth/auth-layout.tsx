@@ -8,6 +8,7 @@ import { Header } from '@/components/ui/header';
 import { Column, Row } from '@/components/ui/layout';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
+import { PageIntro } from '@/components/ui/page-intro';
 
 interface AuthLayoutProps {
   title: string;
@@ -24,12 +25,7 @@ export function AuthLayout({ title, subtitle, error, alternative, children }: Au
     <Screen>
       <Header action={<SupportLink isIconOnly />} />
       <ScrollBody>
-        <Column gap="sm">
-          <Text role="heading" variant="pageTitle">
-            {title}
-          </Text>
-          <Text color="textSecondary">{subtitle}</Text>
-        </Column>
+        <PageIntro title={title} subtitle={subtitle} />
         {error ? <Banner tone="danger" title={error} /> : null}
         <Column gap="xl">{children}</Column>
         <Row isWrapping gap="xs" style={styles.alternative}>

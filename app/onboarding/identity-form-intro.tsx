@@ -5,7 +5,7 @@ import { Banner } from '@/components/ui/banner';
 import { Column } from '@/components/ui/layout';
 import { useMe } from '@/lib/api/me';
 
-import { OnboardingTitle } from './onboarding-title';
+import { PageIntro } from '@/components/ui/page-intro';
 
 /** Says why the worker is asked for an ID. */
 export function IdentityFormIntro() {
@@ -15,7 +15,7 @@ export function IdentityFormIntro() {
   if (status === 'rejected') {
     return (
       <Column>
-        <OnboardingTitle
+        <PageIntro
           title={t('onboarding.identity.rejected.title')}
           subtitle={t('onboarding.identity.rejected.message')}
         />
@@ -28,7 +28,7 @@ export function IdentityFormIntro() {
   }
   const messageGroup = status === 'superseded' ? 'superseded' : 'first';
   return (
-    <OnboardingTitle
+    <PageIntro
       title={t(`onboarding.identity.${messageGroup}.title`)}
       subtitle={t(`onboarding.identity.${messageGroup}.message`)}
     />

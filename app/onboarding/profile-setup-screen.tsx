@@ -14,7 +14,7 @@ import { useUpdateProfileMutation } from '@/lib/api/account';
 import { getErrorMessage } from '@/lib/api/errors';
 import type { ScreenProps } from '@/lib/navigation/routes';
 
-import { OnboardingTitle } from './onboarding-title';
+import { PageIntro } from '@/components/ui/page-intro';
 
 export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>) {
   const { t } = useTranslation();
@@ -47,7 +47,7 @@ export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>) 
           </Footer>
         }
       >
-        <OnboardingTitle
+        <PageIntro
           title={t('onboarding.profile.title')}
           subtitle={t('onboarding.profile.subtitle')}
         />

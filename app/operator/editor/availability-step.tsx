@@ -14,7 +14,7 @@ import { buildWindow, parseDateTime, splitDateTime } from '@/lib/task-editor/val
 import { spacing } from '@/lib/theme';
 
 import { RecurrenceFields, RecurrenceTabs } from './recurrence-fields';
-import { StepIntro } from './step-intro';
+import { PageIntro } from '@/components/ui/page-intro';
 import type { TaskFormControl } from './steps';
 
 const PRESET_DAY_COUNTS = [1, 3, 7, 14, 30];
@@ -71,7 +71,7 @@ export function AvailabilityStep({ control, canRepeat }: AvailabilityStepProps) 
 
   return (
     <>
-      <StepIntro
+      <PageIntro
         title={t('taskEditor.availability.title')}
         subtitle={t('taskEditor.availability.subtitle')}
       />

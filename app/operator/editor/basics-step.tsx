@@ -18,7 +18,7 @@ import { formatHourlyYen, parseTypedInteger } from '@/lib/format/numbers';
 import { TASK_LIMITS } from '@/lib/task-editor/schema';
 import { colors, radii } from '@/lib/theme';
 
-import { StepIntro } from './step-intro';
+import { PageIntro } from '@/components/ui/page-intro';
 import type { TaskFormControl } from './steps';
 
 const CATEGORIES: TaskCategory[] = ['inspection', 'light_check', 'sweeping', 'cleaning', 'other'];
@@ -93,7 +93,7 @@ export function BasicsStep({ control, isLocked, isSeriesEdit }: BasicsStepProps)
 
   return (
     <>
-      <StepIntro title={t('taskEditor.basics.title')} subtitle={t('taskEditor.basics.subtitle')} />
+      <PageIntro title={t('taskEditor.basics.title')} subtitle={t('taskEditor.basics.subtitle')} />
       {isSeriesEdit && (
         <Banner
           tone="info"

@@ -12,7 +12,7 @@ import { Column } from '@/components/ui/layout';
 import { OptionRow } from '@/components/ui/option-row';
 import type { Position } from '@/lib/geo/distance';
 
-import { StepIntro } from './step-intro';
+import { PageIntro } from '@/components/ui/page-intro';
 import type { TaskFormControl } from './steps';
 
 const MAP_HEIGHT = 220;
@@ -46,7 +46,7 @@ export function LocationStep({
 
   return (
     <>
-      <StepIntro
+      <PageIntro
         title={t('taskEditor.location.title')}
         subtitle={t('taskEditor.location.subtitle')}
       />

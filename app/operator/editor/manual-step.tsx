@@ -16,7 +16,7 @@ import { TASK_LIMITS } from '@/lib/task-editor/schema';
 import { readableColumn, spacing } from '@/lib/theme';
 
 import { DRAG_DELAY_MS, ManualStepCard } from './manual-step-card';
-import { StepIntro } from './step-intro';
+import { PageIntro } from '@/components/ui/page-intro';
 import type { TaskForm } from './steps';
 
 // The pan must activate after the handle's long press, or it would block scrolling and swiping back.
@@ -94,7 +94,7 @@ export function ManualStep({ form: { control, getValues }, footer }: ManualStepP
           </View>
         )}
         ListHeaderComponent={
-          <StepIntro
+          <PageIntro
             title={t('taskEditor.manual.title')}
             subtitle={t('taskEditor.manual.subtitle')}
           />

@@ -17,7 +17,7 @@ import { buildTaskPreview } from '@/lib/task-editor/values';
 import { colors, radii, spacing } from '@/lib/theme';
 
 import { OccurrencePreview } from './occurrence-list';
-import { StepIntro } from './step-intro';
+import { PageIntro } from '@/components/ui/page-intro';
 import type { EditorStep } from './steps';
 
 interface PreviewStepProps {
@@ -54,7 +54,7 @@ export function PreviewStep({ values, editedSeries, onOpenStep }: PreviewStepPro
 
   return (
     <>
-      <StepIntro
+      <PageIntro
         title={t('taskEditor.preview.title')}
         subtitle={t('taskEditor.preview.subtitle')}
       />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useTaskSeriesQuery } from '@/lib/api/task-series';
 
 import { OccurrenceList } from './occurrence-list';
-import { StepIntro } from './step-intro';
+import { PageIntro } from '@/components/ui/page-intro';
 
 /** Replaces the availability step while a series is edited: its dates are fixed. */
 export function RemainingDatesStep({ seriesId }: { seriesId: string }) {
@@ -11,7 +11,7 @@ export function RemainingDatesStep({ seriesId }: { seriesId: string }) {
   const { data: series, error, refetch } = useTaskSeriesQuery(seriesId);
   return (
     <>
-      <StepIntro title={t('series.edit.datesTitle')} subtitle={t('series.edit.datesSubtitle')} />
+      <PageIntro title={t('series.edit.datesTitle')} subtitle={t('series.edit.datesSubtitle')} />
       <OccurrenceList
         label={t('series.remaining')}
         occurrences={series?.tasks.filter(({ id }) => series.remaining_task_ids.includes(id))}
