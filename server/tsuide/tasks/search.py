@@ -5,6 +5,8 @@ from math import ceil, log2
 from typing import Any
 
 from sqlalchemy import (
+    BindParameter,
+    Double,
     Executable,
     Integer,
     ScalarSelect,
@@ -55,16 +57,22 @@ NEAREST_TASKS_QUERY = (
     .limit(build_opaque_limit(MAX_SEARCH_RESULTS))
 )
 
+
+def bind_literal(name: str) -> BindParameter[float]:
+    """Show the planner the box: its generic plan expects a few rows, and is twice as slow."""
+    return bindparam(name, type_=Double, literal_execute=True)
+
+
 GRID_TASKS = (
     select(
         Task.lat,
         Task.lng,
-        func.floor(Task.lat / bindparam("cell_degrees")).label("grid_row"),
-        func.floor(Task.lng / bindparam("cell_degrees")).label("grid_column"),
+        func.floor(Task.lat / bind_literal("cell_degrees")).label("grid_row"),
+        func.floor(Task.lng / bind_literal("cell_degrees")).label("grid_column"),
     )
     .where(
-        Task.lat.between(bindparam("south"), bindparam("north")),
-        Task.lng.between(bindparam("west"), bindparam("east")),
+        Task.lat.between(bind_literal("south"), bind_literal("north")),
+        Task.lng.between(bind_literal("west"), bind_literal("east")),
         *SEARCH_CONDITIONS,
     )
     # OFFSET 0 prevents inlining. Inlined, the planner expects one group a task and sorts on disk.
