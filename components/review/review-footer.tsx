@@ -1,4 +1,3 @@
-import { ArrowUUpLeftIcon } from 'phosphor-react-native/src/icons/ArrowUUpLeft';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -83,7 +82,6 @@ export function ReviewFooter(props: ReviewFooterProps) {
           {sendBack ? (
             <Button
               label={sendBack.label}
-              icon={ArrowUUpLeftIcon}
               variant="secondary"
               isDisabled={isDisabled}
               onPress={() => showSheet('send_back')}

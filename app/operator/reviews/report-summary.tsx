@@ -11,6 +11,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import type { ReportReview } from '@/lib/api/generated';
 
+import { listDefects } from './report-notes';
 import { ReviewFlagBadges } from './review-flag-badges';
 
 /** The task, and the worker with their record. */
@@ -30,7 +31,11 @@ export function ReportSummary({ review }: { review: ReportReview }) {
           {assignment.title}
         </Text>
         <IconText icon={MapPinIcon} text={assignment.address} />
-        <ReviewFlagBadges flags={review.flags} revision={report.revision} />
+        <ReviewFlagBadges
+          flags={review.flags}
+          revision={report.revision}
+          defectCount={listDefects(report.checklist).length}
+        />
       </Column>
       <Divider />
       <Row gap="md">

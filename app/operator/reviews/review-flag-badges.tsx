@@ -9,10 +9,10 @@ import { DefectBadge } from './report-notes';
 interface ReviewFlagBadgesProps {
   flags: ReviewFlag[];
   revision: number;
-  defectCount?: number;
+  defectCount: number;
 }
 
-export function ReviewFlagBadges({ flags, revision, defectCount = 0 }: ReviewFlagBadgesProps) {
+export function ReviewFlagBadges({ flags, revision, defectCount }: ReviewFlagBadgesProps) {
   const { t } = useTranslation();
   if (flags.length === 0 && revision === 1 && defectCount === 0) return null;
   return (

@@ -62,7 +62,7 @@ export const correctionReview = defineMessages({
     action: '差し戻し',
     requested: '差し戻しました：{{title}}',
     limitReached: 'この報告は、これ以上差し戻せません。',
-    awaitingRevision: '差し戻し中です（再提出の期限 {{time}}）',
+    awaitingRevision: '差し戻し中です。\n再提出の期限：{{time}}',
     superseded: 'この報告は再提出されています',
     openLatest: '最新の報告を開く',
     step: '{{number}}. {{text}}',
