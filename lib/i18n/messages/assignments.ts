@@ -242,7 +242,7 @@ export const assignments = defineMessages({
       photosOptional: 'このタスクの写真は任意です（最大{{max}}枚）。',
       comment: 'コメント',
       commentLabel: 'コメント（任意）',
-      commentPlaceholder: '現地で気づいたことがあればご記入ください',
+      commentPlaceholder: '現地で気づいたことなど',
       submit: '報告を送信',
       offline: 'このまま送信できます。電波が戻ると自動で届きます。',
       stepsLeft_one: '未チェックの手順が{{count}}件あります。',

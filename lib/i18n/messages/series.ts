@@ -99,7 +99,7 @@ export const series = defineMessages({
       noticeTitle: '残りの日程をまとめて編集します',
       noticeMessage: '日程ごとに加えた変更は、この内容で上書きされます。',
       datesTitle: '変更される日程',
-      datesSubtitle: '募集の日時は変わりません。日時は日程ごとに編集できます。',
+      datesSubtitle: '募集の日時は変わりません。変更は日程ごとに行えます。',
       save: '残りの日程に保存',
       conflict: 'ほかの担当者がこの日程を編集しました。もう一度保存すると上書きします。',
       skippedTitle: '{{dates}}は変更していません',
@@ -108,7 +108,7 @@ export const series = defineMessages({
     withdraw: {
       action: '残りの募集をまとめて停止',
       title: '残りの日程の募集を停止しますか？',
-      message: 'ワーカーの地図に表示されなくなります。担当ワーカーがいる日程はそのまま残ります。',
+      message: 'ワーカーのマップに表示されなくなります。担当ワーカーがいる日程はそのまま残ります。',
       done: '残りの募集を停止しました',
       skipped: '{{dates}}は担当ワーカーがいるため、停止していません。',
     },
@@ -116,7 +116,7 @@ export const series = defineMessages({
       published: {
         title_one: '{{count}}回分を公開しました',
         title_other: '{{count}}回分を公開しました',
-        message: '各回の開始日時になると、ワーカーの地図に表示されます。',
+        message: '各回の開始日時になると、ワーカーのマップに表示されます。',
       },
       updated: {
         title_one: '{{count}}回分を更新しました',
