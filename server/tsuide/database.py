@@ -1,9 +1,13 @@
 """The declarative base and the engine factory."""
 
 import enum
+import select
 from datetime import datetime
+from typing import Any
 
-from sqlalchemy import URL, CheckConstraint, DateTime, Double, Enum, MetaData, Text, make_url
+from sqlalchemy import URL, CheckConstraint, DateTime, Double, Enum, MetaData, Text, event, make_url
+from sqlalchemy.engine import AdaptedConnection
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
 
@@ -11,6 +15,14 @@ from tsuide.settings import DatabaseSettings
 
 CONNECT_TIMEOUT_SECONDS = 3
 POOL_TIMEOUT_SECONDS = 10
+# A database host that vanishes closes no socket. These libpq options detect it within about 10 s.
+CONNECTION_OPTIONS: dict[str, Any] = {
+    "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+    "keepalives_idle": 5,
+    "keepalives_interval": 2,
+    "keepalives_count": 3,
+    "tcp_user_timeout": 10_000,
+}
 
 
 class Base(DeclarativeBase):
@@ -48,13 +60,26 @@ def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
+def reject_closed_connection(connection: AdaptedConnection, *_: object) -> None:
+    """Make the pool replace a connection that PostgreSQL closed while it was idle.
+
+    The socket of such a connection is readable. Unlike `pool_pre_ping`, this needs no round trip.
+    """
+    poller = select.poll()
+    poller.register(connection.driver_connection.fileno(), select.POLLIN)
+    if poller.poll(0):
+        raise DisconnectionError("PostgreSQL closed the idle connection")
+
+
 def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         parse_database_url(settings.database_url),
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         # Bound parameters hold personal data, which must stay out of logged exceptions.
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        connect_args={**CONNECTION_OPTIONS, "options": "-c timezone=UTC"},
     )
+    event.listen(engine.sync_engine, "checkout", reject_closed_connection)
+    return engine

@@ -15,6 +15,8 @@ from tsuide.logs import REQUEST_ID_HEADER, get_request_id
 
 logger = structlog.get_logger()
 
+# A body can hold tens of thousands of unknown fields, and each is an error.
+MAX_FIELD_ERRORS = 100
 ERROR_CODES_BY_HTTP_STATUS = {
     404: ErrorCode.NOT_FOUND,
     405: ErrorCode.METHOD_NOT_ALLOWED,
@@ -49,7 +51,7 @@ def register_error_handlers(app: FastAPI) -> None:
                 code=detail["type"],
                 message=detail["msg"],
             )
-            for detail in error.errors()
+            for detail in error.errors()[:MAX_FIELD_ERRORS]
         ]
         message = "; ".join(f"{item.field}: {item.message}" for item in field_errors)
         return build_error_response(422, ErrorCode.VALIDATION_FAILED, message, field_errors)

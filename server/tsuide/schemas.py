@@ -14,9 +14,11 @@ from pydantic import (
     Field,
     StringConstraints,
 )
-from pydantic_core import PydanticCustomError
+from pydantic_core import PydanticCustomError, PydanticKnownError
 
 MAX_COMMENT_LENGTH = 500
+# The longest input that is normalized before its own limit applies: an email address.
+MAX_NORMALIZED_LENGTH = 254
 MIN_INSTANT = datetime(2000, 1, 1, tzinfo=UTC)
 MAX_INSTANT = datetime(2200, 1, 1, tzinfo=UTC)
 
@@ -50,14 +52,24 @@ def clean_text(value: object) -> object:
 def clean_single_line(value: object) -> object:
     """Like clean_text, and replace each line break or tab with a space."""
     text = clean_text(value)
-    return re.sub(r"\s*[^\S \u3000]\s*", " ", text) if isinstance(text, str) else text
+    if not isinstance(text, str):
+        return text
+    # Matching whole runs takes linear time. A pattern that starts with `\s*` is quadratic.
+    return re.sub(r"\s+", lambda run: " " if run[0].strip(" \u3000") else run[0], text)
+
+
+def normalize_width(text: str) -> str:
+    """Apply NFKC, which turns `５` into `5`. It is quadratic on a run of combining marks."""
+    if len(text) > MAX_NORMALIZED_LENGTH:
+        raise PydanticKnownError("string_too_long", {"max_length": MAX_NORMALIZED_LENGTH})
+    return unicodedata.normalize("NFKC", text)
 
 
 def parse_typed_integer(value: object) -> object:
     """Accept `５００`, `1,200`, `¥500` and `500円` as integers."""
     if not isinstance(value, str):
         return value
-    match = TYPED_INTEGER_PATTERN.fullmatch(unicodedata.normalize("NFKC", value).strip())
+    match = TYPED_INTEGER_PATTERN.fullmatch(normalize_width(value).strip())
     return match[1].replace(",", "") if match else value
 
 

@@ -1,4 +1,4 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, BackgroundTasks
 
 from tsuide.account_deletion.schemas import AccountDeletionRequest, DeletionPreconditions
 from tsuide.account_deletion.service import delete_worker_account, fetch_deletion_preconditions
@@ -6,6 +6,7 @@ from tsuide.auth.client_address import ClientAddressDep
 from tsuide.auth.dependencies import CurrentWorker
 from tsuide.auth.service import require_current_password
 from tsuide.dependencies import NowDep, ResourcesDep, SessionDep
+from tsuide.uploads.deletion import delete_discarded_uploads
 
 router = APIRouter(tags=["account_deletion"])
 
@@ -24,6 +25,9 @@ async def delete_account(
     resources: ResourcesDep,
     client_address: ClientAddressDep,
     now: NowDep,
+    background_tasks: BackgroundTasks,
 ) -> None:
     await require_current_password(resources, caller.id, body.password, client_address, now)
-    await delete_worker_account(resources, caller.id, now)
+    photo_paths = await delete_worker_account(resources, caller.id, now)
+    # The deletion has committed, so unresponsive storage must not delay its response.
+    background_tasks.add_task(delete_discarded_uploads, resources, photo_paths)

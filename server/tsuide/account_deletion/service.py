@@ -13,7 +13,6 @@ from tsuide.earnings.models import UNPAID_STATUSES, Earning
 from tsuide.errors import ConflictError, ErrorCode
 from tsuide.identity.retention import erase_identity_documents
 from tsuide.resources import Resources
-from tsuide.uploads.deletion import delete_discarded_uploads
 from tsuide.users.service import erase_user, lock_user
 
 
@@ -36,7 +35,8 @@ async def fetch_deletion_preconditions(
     return DeletionPreconditions.model_validate(result.one())
 
 
-async def delete_worker_account(resources: Resources, worker_id: UUID, now: datetime) -> None:
+async def delete_worker_account(resources: Resources, worker_id: UUID, now: datetime) -> list[str]:
+    """Return the paths of the discarded ID photos, for `delete_discarded_uploads`."""
     async with resources.session_factory.begin() as session:
         # Apply, reports and reviews take the same lock, so no blocker appears after the check.
         user = await lock_user(session, worker_id)
@@ -48,4 +48,4 @@ async def delete_worker_account(resources: Resources, worker_id: UUID, now: date
         await delete_user_codes(session, worker_id)
         await revoke_sessions(session, worker_id, now)
         erase_user(user, now)
-    await delete_discarded_uploads(resources, photo_paths)
+    return photo_paths

@@ -9,7 +9,7 @@ from pydantic_core import PydanticCustomError
 from tsuide.assignments.models import AssignmentStatus
 from tsuide.assignments.schemas import MAX_REPORT_PHOTOS, AssignmentFields, Report
 from tsuide.schemas import Reason, RequestModel, ResponseModel, UploadPath
-from tsuide.tasks.manual import ManualStep
+from tsuide.tasks.manual import MAX_MANUAL_STEPS, ManualStep
 from tsuide.tasks.models import TaskCategory
 
 
@@ -27,7 +27,7 @@ class CorrectionRequestBody(RequestModel):
     """`steps` holds the `order` of each step at fault, and `photo_paths` the photos at fault."""
 
     reason: Reason
-    steps: list[int]
+    steps: Annotated[list[int], Field(max_length=MAX_MANUAL_STEPS)]
     photo_paths: list[UploadPath] = Field(default_factory=list, max_length=MAX_REPORT_PHOTOS)
 
     @model_validator(mode="after")

@@ -16,7 +16,7 @@ from tsuide.schemas import (
     ResponseModel,
     UploadPath,
 )
-from tsuide.tasks.manual import ManualStep
+from tsuide.tasks.manual import MAX_MANUAL_STEPS, ManualStep
 from tsuide.tasks.models import TaskCategory
 
 MAX_REPORT_PHOTOS = 10
@@ -71,7 +71,7 @@ class ReportRequest(RequestModel):
     """The client generates `id` once, so that a retry returns the stored report."""
 
     id: UUID
-    checklist: list[ChecklistItem]
+    checklist: Annotated[list[ChecklistItem], Field(max_length=MAX_MANUAL_STEPS)]
     photo_paths: Annotated[list[UploadPath], Field(max_length=MAX_REPORT_PHOTOS)]
     comment: Comment | None = None
     client_submitted_at: Instant

@@ -1,5 +1,7 @@
 """Confirms and changes a user's email address."""
 
+import asyncio
+from contextlib import suppress
 from datetime import datetime
 from uuid import UUID
 
@@ -13,6 +15,8 @@ from tsuide.mail.mailer import Mail, try_send_mail
 from tsuide.resources import Resources
 from tsuide.users.service import lock_user, mark_email_confirmed, replace_email
 
+# Shorter than the app's request timeout of 15 seconds.
+RESEND_TIMEOUT_SECONDS = 8
 PURPOSE = CodePurpose.EMAIL_CONFIRMATION
 
 
@@ -43,8 +47,11 @@ async def resend_confirmation_mail(
             return
         await limiter.count_attempt(session, now)
         mail = await issue_code_mail(session, resources.settings, user, PURPOSE, now)
-    if not await try_send_mail(resources.mailer, mail):
-        raise ServiceUnavailableError(ErrorCode.SERVICE_UNAVAILABLE, "mail server is unavailable")
+    with suppress(TimeoutError):
+        async with asyncio.timeout(RESEND_TIMEOUT_SECONDS):
+            if await try_send_mail(resources.mailer, mail):
+                return
+    raise ServiceUnavailableError(ErrorCode.SERVICE_UNAVAILABLE, "mail server is unavailable")
 
 
 async def change_user_email(

@@ -1,21 +1,20 @@
 import re
-import unicodedata
 from typing import Annotated
 
 from pydantic import BeforeValidator, EmailStr, StringConstraints
 
-from tsuide.schemas import VERBATIM, RequestModel, ResponseModel
+from tsuide.schemas import VERBATIM, RequestModel, ResponseModel, normalize_width
 from tsuide.users.models import Locale
 
 
 def normalize_email(value: object) -> object:
-    return unicodedata.normalize("NFKC", value).strip().lower() if isinstance(value, str) else value
+    return normalize_width(value).strip().lower() if isinstance(value, str) else value
 
 
 def normalize_code(value: object) -> object:
     if not isinstance(value, str):
         return value
-    return re.sub(r"[\s,\-ー]", "", unicodedata.normalize("NFKC", value))
+    return re.sub(r"[\s,\-ー]", "", normalize_width(value))
 
 
 Code = Annotated[

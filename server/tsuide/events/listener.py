@@ -10,7 +10,7 @@ from psycopg import sql
 from pydantic import TypeAdapter, ValidationError
 from sqlalchemy import make_url
 
-from tsuide.database import CONNECT_TIMEOUT_SECONDS
+from tsuide.database import CONNECTION_OPTIONS
 from tsuide.events.hub import EventHub
 from tsuide.events.schemas import Event
 from tsuide.events.service import EVENT_CHANNEL
@@ -27,11 +27,7 @@ async def open_listener_connection(database_url: str) -> psycopg.AsyncConnection
         make_url(database_url).set(drivername="postgresql").render_as_string(hide_password=False),
         autocommit=True,
         application_name=LISTENER_APPLICATION_NAME,
-        connect_timeout=CONNECT_TIMEOUT_SECONDS,
-        # The connection never writes, so only keepalives reveal a peer that has vanished.
-        keepalives_idle=10,
-        keepalives_interval=5,
-        keepalives_count=3,
+        **CONNECTION_OPTIONS,
     )
 
 

@@ -1,6 +1,7 @@
 import asyncio
 import smtplib
 import ssl
+from concurrent.futures import ThreadPoolExecutor
 from email.message import EmailMessage
 from email.policy import SMTP
 from email.utils import formatdate, make_msgid
@@ -9,15 +10,21 @@ from tsuide.mail.mailer import Mail, MailDeliveryError
 from tsuide.settings import MailSettings
 
 SMTP_TIMEOUT_SECONDS = 10
+THREAD_COUNT = 8
 
 
 class SmtpMailer:
     def __init__(self, settings: MailSettings) -> None:
         self.settings = settings
+        # In asyncio's default executor, an unresponsive server would block password hashing too.
+        self.executor = ThreadPoolExecutor(THREAD_COUNT, thread_name_prefix="smtp")
 
     async def send_mail(self, mail: Mail) -> None:
+        loop = asyncio.get_running_loop()
         try:
-            await asyncio.to_thread(self._deliver_message, self._build_message(mail))
+            await loop.run_in_executor(
+                self.executor, self._deliver_message, self._build_message(mail)
+            )
         except OSError as error:
             raise MailDeliveryError(type(error).__name__) from error
 

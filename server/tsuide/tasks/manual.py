@@ -7,6 +7,8 @@ from tsuide.tasks.models import StoredManualStep
 from tsuide.uploads.service import DOWNLOAD_URL_LIFETIME
 from tsuide.uploads.storage import ObjectStorage
 
+MAX_MANUAL_STEPS = 30
+
 
 class ManualStep(ResponseModel):
     """`image_url` changes with every response; `image_path` is the stable cache key."""

@@ -21,10 +21,9 @@ from tsuide.schemas import (
 )
 from tsuide.task_series.durations import MeasuredDuration
 from tsuide.tasks.actions import TaskActionBlockers
-from tsuide.tasks.manual import ManualStep
+from tsuide.tasks.manual import MAX_MANUAL_STEPS, ManualStep
 from tsuide.tasks.models import TaskCategory, TaskStatus
 
-MAX_MANUAL_STEPS = 30
 MAX_EQUIPMENT_ITEMS = 10
 
 

@@ -1,5 +1,8 @@
 import asyncio
+from collections.abc import Callable
+from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
+from typing import TypeVar
 
 import boto3
 from botocore.config import Config
@@ -8,10 +11,18 @@ from botocore.exceptions import BotoCoreError, ClientError
 from tsuide.settings import StorageSettings
 from tsuide.uploads.storage import SignedUpload, StorageUnavailableError
 
+THREAD_COUNT = 16
+# Includes the retry and the wait for a thread.
+OPERATION_TIMEOUT_SECONDS = 6
+
+Result = TypeVar("Result")
+
 
 class S3ObjectStorage:
     def __init__(self, settings: StorageSettings) -> None:
         self.bucket = settings.s3_bucket
+        # In asyncio's default executor, unresponsive storage would block password hashing too.
+        self.executor = ThreadPoolExecutor(THREAD_COUNT, thread_name_prefix="storage")
         self.client = boto3.client(
             "s3",
             region_name=settings.s3_region,
@@ -20,6 +31,7 @@ class S3ObjectStorage:
             aws_secret_access_key=settings.s3_secret_access_key.get_secret_value(),
             config=Config(
                 signature_version="s3v4",
+                max_pool_connections=THREAD_COUNT,
                 connect_timeout=2,
                 read_timeout=5,
                 retries={"total_max_attempts": 2},
@@ -52,19 +64,21 @@ class S3ObjectStorage:
         return url
 
     async def read_object(self, path: str) -> bytes | None:
-        try:
-            return await asyncio.to_thread(self._download_object, path)
-        except self.client.exceptions.NoSuchKey:
-            return None
-        except (BotoCoreError, ClientError) as error:
-            raise StorageUnavailableError from error
+        return await self._run_operation(lambda: self._download_object(path))
 
     async def delete_object(self, path: str) -> None:
+        await self._run_operation(lambda: self.client.delete_object(Bucket=self.bucket, Key=path))
+
+    async def _run_operation(self, operation: Callable[[], Result]) -> Result:
         try:
-            await asyncio.to_thread(self.client.delete_object, Bucket=self.bucket, Key=path)
-        except (BotoCoreError, ClientError) as error:
+            async with asyncio.timeout(OPERATION_TIMEOUT_SECONDS):
+                return await asyncio.get_running_loop().run_in_executor(self.executor, operation)
+        except (BotoCoreError, ClientError, TimeoutError) as error:
             raise StorageUnavailableError from error
 
-    def _download_object(self, path: str) -> bytes:
-        content: bytes = self.client.get_object(Bucket=self.bucket, Key=path)["Body"].read()
+    def _download_object(self, path: str) -> bytes | None:
+        try:
+            content: bytes = self.client.get_object(Bucket=self.bucket, Key=path)["Body"].read()
+        except self.client.exceptions.NoSuchKey:
+            return None
         return content
