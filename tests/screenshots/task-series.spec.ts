@@ -61,6 +61,6 @@ test('a series in progress', async ({ backend, openApp, t }) => {
   await editor.getButton(t('series.success.view')).click();
   await editor.getButton(t('series.withdraw.action')).click();
   await editor.getButton(t('operatorTasks.actions.withdraw')).click();
-  await page.getByText(t('series.withdraw.done')).waitFor();
+  await editor.getButton(t('series.repeatAgain')).waitFor();
   await captureScreen(page, 'series-withdrawn');
 });
