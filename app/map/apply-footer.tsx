@@ -3,64 +3,17 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Footer } from '@/components/ui/footer';
 import { useIsOnline } from '@/lib/api/connectivity';
 import { getErrorMessage } from '@/lib/api/errors';
 import type { TaskDetail } from '@/lib/api/generated';
 import { useMe } from '@/lib/api/me';
-import { formatDate } from '@/lib/format/dates';
-import { type ApplyBlocker, findApplyBlocker } from '@/lib/map/apply-blocker';
+import { findApplyBlocker } from '@/lib/map/apply-blocker';
 import { useHasQueuedAction } from '@/lib/offline-queue/hooks';
 
+import { BlockerBanner } from './blocker-banner';
 import { useApply } from './use-apply';
-
-const OPEN_ID_UPLOAD = StackActions.push('IdUpload');
-const OPEN_MAP = StackActions.popTo('WorkerTabs', { screen: 'Map' });
-
-function buildMyTasksAction(tab?: 'active') {
-  return StackActions.popTo('WorkerTabs', { screen: 'MyTasks', params: { tab } });
-}
-
-const REMEDIES = {
-  queued: { tone: 'info', label: 'myTasks', navigationAction: buildMyTasksAction() },
-  taken: { tone: 'neutral', label: 'otherTasks', navigationAction: OPEN_MAP },
-  ended: { tone: 'neutral', label: 'otherTasks', navigationAction: OPEN_MAP },
-  notStarted: { tone: 'info', label: 'otherTasks', navigationAction: OPEN_MAP },
-  offline: { tone: 'warning', label: 'reconnect', navigationAction: null },
-  identityMissing: { tone: 'accent', label: 'submitId', navigationAction: OPEN_ID_UPLOAD },
-  identityPending: { tone: 'info', label: 'viewId', navigationAction: OPEN_ID_UPLOAD },
-  identityRejected: { tone: 'danger', label: 'resubmitId', navigationAction: OPEN_ID_UPLOAD },
-  activeLimit: {
-    tone: 'warning',
-    label: 'myTasks',
-    navigationAction: buildMyTasksAction('active'),
-  },
-} as const satisfies Record<ApplyBlocker, unknown>;
-
-function BlockerBanner({
-  blocker,
-  query,
-}: {
-  blocker: ApplyBlocker;
-  query: UseQueryResult<TaskDetail>;
-}) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { tone, label, navigationAction } = REMEDIES[blocker];
-  const time = query.data && formatDate(query.data.available_from, 'dayAndTime');
-  return (
-    <Banner
-      tone={tone}
-      title={t(`tasks.blocker.${blocker}`, { time })}
-      action={{
-        label: t(`tasks.remedy.${label}`),
-        onPress: () => (navigationAction ? navigation.dispatch(navigationAction) : query.refetch()),
-      }}
-    />
-  );
-}
 
 /** Apply, or the reason that it is disabled together with the remedy. */
 export function ApplyFooter({
@@ -120,7 +73,11 @@ export function ApplyFooter({
   if (blocker) {
     return (
       <Footer>
-        <BlockerBanner blocker={blocker} query={query} />
+        <BlockerBanner
+          blocker={blocker}
+          availableFrom={query.data?.available_from}
+          onReconnect={query.refetch}
+        />
         <Button label={t('tasks.apply')} isDisabled onPress={apply} />
       </Footer>
     );

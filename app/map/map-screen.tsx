@@ -24,6 +24,7 @@ import { FloatingButton } from './floating-button';
 import { MapControls } from './map-controls';
 import { MapHeader } from './map-header';
 import { MapNotice } from './map-notice';
+import { RoutePlannerEntry } from './route-planner-entry';
 import { SelectedTasks } from './selected-tasks';
 import { TaskList } from './task-list';
 import { TaskMap } from './task-map';
@@ -64,6 +65,7 @@ function MapContent() {
   const selectedTasks = selectedTaskIds.flatMap(
     (taskId) => search.result?.tasks.find(({ id }) => id === taskId) ?? [],
   );
+  const hasTasks = Boolean(search.result?.tasks.length);
 
   function selectTasks(taskIds: string[]) {
     if (taskIds.length > 0) playSelectionHaptic();
@@ -150,6 +152,7 @@ function MapContent() {
               userPosition={location.position}
             />
           )}
+          {!isListShown && hasTasks && selectedTasks.length === 0 && <RoutePlannerEntry />}
           {!isListShown && !camera.hasLeftSearchArea && renderEmptyResult('card')}
         </View>
       </View>

@@ -3,18 +3,12 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useCacheAssignment } from '@/lib/api/assignments';
-import { toApiError } from '@/lib/api/errors';
+import { isRefusal } from '@/lib/api/errors';
 import { applyForTask } from '@/lib/api/generated';
 import { queryRoots } from '@/lib/api/query-keys';
 import { removeTaskFromResults, taskKeys } from '@/lib/api/tasks';
 import { useApiMutation } from '@/lib/api/use-api-mutation';
 import { playSuccessHaptic } from '@/lib/haptics';
-
-/** Only a 4xx proves that the server created no assignment. */
-function isRefusal(error: Error): boolean {
-  const { status } = toApiError(error);
-  return status !== undefined && status >= 400 && status < 500;
-}
 
 /**
  * Applies for the task and opens Active task. After a timeout or a lost response, the refetched

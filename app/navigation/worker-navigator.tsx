@@ -7,6 +7,7 @@ import { PayoutDetailScreen } from '@/app/earnings/payout-detail-screen';
 import { TaskDetailScreen } from '@/app/map/task-detail-screen';
 import { IdUploadScreen } from '@/app/onboarding/id-upload-screen';
 import { ProfileSetupScreen } from '@/app/onboarding/profile-setup-screen';
+import { RoutePlannerScreen } from '@/app/route-planning/route-planner-screen';
 import { DeleteAccountScreen } from '@/app/settings/delete-account-screen';
 import { EditProfileScreen } from '@/app/settings/edit-profile-screen';
 import type { Me } from '@/lib/api/generated';
@@ -46,6 +47,7 @@ export function WorkerNavigator() {
       <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
       <Stack.Screen name="IdUpload" component={IdUploadScreen} />
       <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
+      <Stack.Screen name="RoutePlanner" component={RoutePlannerScreen} />
       <Stack.Screen name="ActiveTask" component={AssignmentScreen} />
       <Stack.Screen name="CompletionReport" component={CompletionReportScreen} />
       <Stack.Screen name="AssignmentDetail" component={AssignmentScreen} />

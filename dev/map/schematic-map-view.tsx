@@ -11,7 +11,9 @@ import {
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
 import type { MapMarker, MapViewProps } from '@/lib/device/map';
+import type { Position } from '@/lib/geo/distance';
 import type { Point } from '@/lib/geo/mercator';
+import { routeLine } from '@/lib/theme';
 
 import {
   type Camera,
@@ -50,6 +52,7 @@ export function SchematicMapView(props: MapViewProps) {
 function MapSurface({
   targetBounds,
   markers,
+  polyline,
   accessibilityLabel,
   isInteractive = true,
   onBoundsChange,
@@ -121,10 +124,31 @@ function MapSurface({
       }}
     >
       <canvas ref={canvasRef} style={{ width, height }} onClick={reportPress} />
+      {polyline && <PolylineOverlay positions={polyline} camera={camera} />}
       {markers.map((marker) => (
         <MarkerOverlay key={marker.id} marker={marker} camera={camera} />
       ))}
     </div>
+  );
+}
+
+function PolylineOverlay({ positions, camera }: { positions: Position[]; camera: Camera }) {
+  const pixels = positions.map((position) => convertPositionToPixel(camera, position));
+  return (
+    <svg
+      aria-hidden
+      width={camera.width}
+      height={camera.height}
+      style={{ position: 'absolute', inset: 0, pointerEvents: 'none' }}
+    >
+      <polyline
+        points={pixels.map(({ x, y }) => `${x},${y}`).join(' ')}
+        fill="none"
+        stroke={routeLine.color}
+        strokeWidth={routeLine.width}
+        strokeLinejoin="round"
+      />
+    </svg>
   );
 }
 

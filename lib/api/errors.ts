@@ -42,6 +42,12 @@ export function hasErrorCode(error: unknown, ...codes: FailureCode[]): boolean {
   return error instanceof ApiError && codes.includes(error.code);
 }
 
+/** Only a 4xx proves that the request changed nothing on the server. */
+export function isRefusal(error: unknown): boolean {
+  const { status } = toApiError(error);
+  return status !== undefined && status >= 400 && status < 500;
+}
+
 /** Turns any error into text for the user. A code from a newer server gets the generic text. */
 export function getErrorMessage(error: unknown): string {
   return i18n.t([`errors.${toApiError(error).code}`, 'errors.unknown']);

@@ -20,6 +20,8 @@ export interface MapViewProps {
   /** The map fits these bounds at first, and again whenever it receives a new object. */
   targetBounds: Bounds;
   markers: MapMarker[];
+  /** Straight lines join these positions in order, below the markers. */
+  polyline?: Position[];
   accessibilityLabel: string;
   isInteractive?: boolean;
   /** Called with the visible bounds once the map has loaded, and after each movement ends. */

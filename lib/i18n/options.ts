@@ -14,6 +14,7 @@ import { photos } from './messages/photos';
 import { places } from './messages/places';
 import { reviews } from './messages/reviews';
 import { series } from './messages/series';
+import { routePlanning } from './messages/route-planning';
 import { taskEditor } from './messages/task-editor';
 import { taskFacts } from './messages/task-facts';
 import { tasks } from './messages/tasks';
@@ -37,6 +38,7 @@ const areas = {
   places,
   reviews,
   series,
+  routePlanning,
   taskEditor,
   taskFacts,
   tasks,

@@ -33,6 +33,7 @@ export type RootStackParams = {
   ProfileSetup: undefined;
   IdUpload: undefined;
   TaskDetail: { taskId: string };
+  RoutePlanner: undefined;
   ActiveTask: { assignmentId: string };
   CompletionReport: { assignmentId: string };
   AssignmentDetail: { assignmentId: string };

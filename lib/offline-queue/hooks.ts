@@ -25,12 +25,15 @@ export function useQueuedActions(): QueuedAction[] {
   );
 }
 
-/** Whether a report or a cancellation for the task has yet to reach the server. */
+/** Returns the tasks whose report or cancellation has yet to reach the server. */
+export function useQueuedTaskIds(): string[] {
+  return useQueuedActions()
+    .filter((action) => action.type !== 'start' && !isRefused(action))
+    .map((action) => action.assignment.task_id);
+}
+
 export function useHasQueuedAction(taskId: string): boolean {
-  return useQueuedActions().some(
-    (action) =>
-      action.assignment.task_id === taskId && action.type !== 'start' && !isRefused(action),
-  );
+  return useQueuedTaskIds().includes(taskId);
 }
 
 /** Whether nothing is waiting to be sent. A refused report is not waiting. */

@@ -68,6 +68,8 @@ export const sizes = { touchTarget: 44, control: 48, readableWidth: 680 } as con
 
 export const opacities = { pressed: 0.9, disabled: 0.5 } as const;
 
+export const routeLine = { color: colors.accent, width: 4 } as const;
+
 export const floatingShadow = { boxShadow: '0 4px 12px rgba(0, 0, 0, 0.12)' } as const;
 
 /** Centres a column of content on a tablet. */

@@ -3,17 +3,19 @@ import { Pressable, View } from 'react-native';
 import type { MapViewProps } from '@/lib/device/map';
 
 /**
- * Renders each marker as a button. Find it by test id `map-view`, read its `targetBounds` prop,
- * and fire `mapPress` with a position or `boundsChange` with bounds and `{ isGesture }`.
+ * Renders each marker as a button. Find it by test id `map-view`, read its `targetBounds` and
+ * `polyline` props, and fire `mapPress` with a position or `boundsChange` with bounds and
+ * `{ isGesture }`.
  */
 export function FakeMapView({
   markers,
+  polyline,
   accessibilityLabel,
   targetBounds,
   onPress,
   onBoundsChange,
 }: MapViewProps) {
-  const mapProps = { targetBounds, onMapPress: onPress, onBoundsChange };
+  const mapProps = { targetBounds, polyline, onMapPress: onPress, onBoundsChange };
   return (
     <View testID="map-view" aria-label={accessibilityLabel} {...mapProps}>
       {markers.map((marker) => (

@@ -1,9 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapView, {
+  type LatLng,
   type MapPressEvent,
   type MapStyleElement,
   Marker,
+  Polyline,
   PROVIDER_GOOGLE,
   type Region,
 } from 'react-native-maps';
@@ -11,6 +13,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import type { MapMarker, MapViewProps } from '@/lib/device/map';
 import { type Bounds, getBoundsCenter } from '@/lib/geo/bounds';
+import type { Position } from '@/lib/geo/distance';
+import { routeLine } from '@/lib/theme';
 
 const ANIMATION_DURATION_MS = 350;
 const MARKER_DRAW_DELAY_MS = 300;
@@ -19,6 +23,10 @@ const MARKER_ANCHORS = { bottom: { x: 0.5, y: 1 }, center: { x: 0.5, y: 0.5 } };
 const MAP_STYLE: MapStyleElement[] = [
   { featureType: 'poi.business', stylers: [{ visibility: 'off' }] },
 ];
+
+function convertToCoordinate({ lat, lng }: Position): LatLng {
+  return { latitude: lat, longitude: lng };
+}
 
 function convertToRegion(bounds: Bounds): Region {
   const center = getBoundsCenter(bounds);
@@ -45,6 +53,7 @@ function convertToBounds(region: Region): Bounds {
 export function GoogleMapView({
   targetBounds,
   markers,
+  polyline,
   accessibilityLabel,
   isInteractive = true,
   onBoundsChange,
@@ -92,6 +101,13 @@ export function GoogleMapView({
       }
       onPress={reportPress}
     >
+      {polyline && (
+        <Polyline
+          coordinates={polyline.map(convertToCoordinate)}
+          strokeColor={routeLine.color}
+          strokeWidth={routeLine.width}
+        />
+      )}
       {markers.map((marker) => (
         <StaticMarker key={marker.id} marker={marker} />
       ))}
@@ -110,7 +126,7 @@ function StaticMarker({ marker }: { marker: MapMarker }) {
 
   return (
     <Marker
-      coordinate={{ latitude: marker.position.lat, longitude: marker.position.lng }}
+      coordinate={convertToCoordinate(marker.position)}
       anchor={MARKER_ANCHORS[marker.anchor]}
       zIndex={marker.zIndex}
       tracksViewChanges={!isDrawn}

@@ -16,6 +16,7 @@ jest.mock('react-native-maps', () => {
       useImperativeHandle(ref, () => ({ animateToRegion: mockAnimateToRegion }));
       return <View testID="map" {...props} />;
     },
+    Polyline: (props: object) => <View testID="polyline" {...props} />,
     Marker: (props: object) => <View testID="marker" {...props} />,
   };
 });
@@ -118,4 +119,13 @@ it('turns tracksViewChanges off once a marker is drawn', () => {
   act(() => jest.runOnlyPendingTimers());
 
   expect(screen.getByTestId('marker')).toHaveProp('tracksViewChanges', false);
+});
+
+it('draws the polyline through its positions', () => {
+  render(createMap({ polyline: [MARKER.position, { lat: 35, lng: 140 }] }));
+
+  expect(screen.getByTestId('polyline').props.coordinates).toEqual([
+    COORDINATE,
+    { latitude: 35, longitude: 140 },
+  ]);
 });
