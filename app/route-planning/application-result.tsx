@@ -8,11 +8,11 @@ import { StyleSheet } from 'react-native';
 import { useOpenMyTasks } from '@/app/assignments/use-open-my-tasks';
 import { Button } from '@/components/ui/button';
 import { DividedCard } from '@/components/ui/card';
+import { CenteredText } from '@/components/ui/centered-text';
 import { Footer } from '@/components/ui/footer';
 import { Illustration } from '@/components/ui/illustration';
 import { Column } from '@/components/ui/layout';
 import { ScrollBody } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
 import { formatYen } from '@/lib/format/numbers';
 import type { StopOutcome } from '@/lib/route-planning/use-route-application';
 
@@ -76,12 +76,12 @@ export function ApplicationResult({ outcomes, onRetry, onPlanAgain }: Applicatio
     >
       <Column gap="sm" style={styles.heading}>
         <Illustration {...ILLUSTRATIONS[kind]} />
-        <Text role="heading" aria-live="polite" variant="pageTitle" isCentered>
+        <CenteredText role="heading" aria-live="polite" variant="pageTitle">
           {t(`routePlanning.result.${kind}.title`, values)}
-        </Text>
-        <Text color="textSecondary" isCentered>
+        </CenteredText>
+        <CenteredText color="textSecondary">
           {t(`routePlanning.result.${kind}.message`, values)}
-        </Text>
+        </CenteredText>
       </Column>
       <DividedCard>
         {outcomes.map((outcome, index) => (

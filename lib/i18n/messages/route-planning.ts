@@ -66,7 +66,7 @@ export const routePlanning = defineMessages({
     entryHint: '30分から。いちばん稼げる道順を提案',
     currentLocation: '現在地',
     fromOrigin: '{{label}}から',
-    originNeeded: '出発地が必要です。\n現在地を使うか、自宅・職場を選んでください。',
+    originNeeded: '出発地が必要です。現在地を使うか、自宅・職場を選んでください。',
     mapLabel: 'ルートの地図',
     stop: '{{number}}件目',
     totalTime: '合計 約{{minutes}}分',
@@ -82,12 +82,12 @@ export const routePlanning = defineMessages({
     fewerStops_other: '同時に担当できるのは3件までです。\nあと{{count}}件以内で提案しています。',
     limit: {
       title: '担当中のタスクが3件あります',
-      message: '報告かキャンセルをすると、\n新しいプランを作れます。',
+      message: '報告かキャンセルをすると、新しいプランを作れます。',
     },
     empty: {
       title: '{{minutes}}分で回れるタスクがありません',
       message: '時間か出発地を変えてみてください。',
-      longestMessage: '出発地を変えるか、\n地図で範囲を広げて探してください。',
+      longestMessage: '出発地を変えるか、地図で範囲を広げて探してください。',
       tryLonger: '{{minutes}}分で探す',
     },
     backToMap: '地図に戻る',
@@ -96,7 +96,7 @@ export const routePlanning = defineMessages({
     confirm: {
       title_one: '応募しますか？',
       title_other: '{{count}}件に応募しますか？',
-      message: '報告の期限は応募から24時間です。\nいつでも無料でキャンセルできます。',
+      message: '報告の期限は応募から24時間です。いつでも無料でキャンセルできます。',
       total: '合計',
     },
     status: {
@@ -109,16 +109,16 @@ export const routePlanning = defineMessages({
       pending: { title: '応募しています…', message: '1件ずつ順番に応募します。' },
       unconfirmed: {
         title: '未確認の応募があります',
-        message: '接続を確認して再試行してください。\n二重に応募されることはありません。',
+        message: '接続を確認して再試行してください。二重に応募されることはありません。',
       },
       all: {
         title_one: '1件確定しました',
         title_other: '{{count}}件すべて確定しました',
-        message: '報酬は合計{{reward}}です。\n24時間以内に完了報告をしてください。',
+        message: '報酬は合計{{reward}}です。24時間以内に完了報告をしてください。',
       },
       some: {
         title: '{{total}}件中{{count}}件が確定しました',
-        message: '報酬は合計{{reward}}です。\n24時間以内に完了報告をしてください。',
+        message: '報酬は合計{{reward}}です。24時間以内に完了報告をしてください。',
       },
       none: { title: '応募できませんでした', message: '募集中のタスクでプランを作り直せます。' },
     },
