@@ -117,7 +117,7 @@ export const map = defineMessages({
       cluster_other: '{{count}}件のタスク、拡大する',
     },
     empty: {
-      title: 'この付近にはまだタスクがありません。\n対象エリアは順次拡大中です。',
+      title: 'まだタスクがありません。\nエリアは順次拡大中です。',
       action: '範囲を広げて検索',
     },
     filteredOut: { title: '条件に合うタスクがありません。', action: '条件をクリア' },
