@@ -1,15 +1,13 @@
 from datetime import datetime
 from itertools import accumulate, pairwise
-from math import ceil, cos, degrees, radians
+from math import ceil
 from uuid import UUID
 
 from sqlalchemy import select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tsuide.assignments.active_limit import MAX_ACTIVE_ASSIGNMENTS, count_active_assignments
-from tsuide.geo import EARTH_RADIUS_METERS
 from tsuide.route_planning.optimizer import (
-    DETOUR_FACTOR,
     WALKING_METERS_PER_MINUTE,
     Position,
     estimate_walk_meters,
@@ -24,18 +22,14 @@ MAX_CANDIDATE_COUNT = 40
 
 ORIGIN_SQL = MERCATOR_POINT_SQL.format(lat=":lat", lng=":lng")
 
+# No radius condition: PostgreSQL underestimates its matches, and then sorts every task inside it
+# instead of reading the nearest from the index.
 CANDIDATES_QUERY = (
     select(*(Task.__table__.columns[name] for name in TaskSummary.model_fields))
-    .where(text(f"{TASK_POINT_SQL} <@ circle({ORIGIN_SQL}, :radius_degrees)"), *SEARCH_CONDITIONS)
+    .where(*SEARCH_CONDITIONS)
     .order_by(text(f"{TASK_POINT_SQL} <-> {ORIGIN_SQL}"))
     .limit(build_opaque_limit(MAX_CANDIDATE_COUNT))
 )
-
-
-def compute_reach_degrees(request: RoutePlanRequest) -> float:
-    """Return the Mercator radius at which walking there and back takes the whole budget."""
-    reach_meters = request.budget_minutes * WALKING_METERS_PER_MINUTE / DETOUR_FACTOR / 2
-    return degrees(reach_meters / EARTH_RADIUS_METERS) / cos(radians(request.lat))
 
 
 async def find_candidates(
@@ -47,7 +41,6 @@ async def find_candidates(
         {
             "lat": request.lat,
             "lng": request.lng,
-            "radius_degrees": compute_reach_degrees(request),
             "max_minutes": request.budget_minutes,
             "min_reward": 0,
             "now": now,
