@@ -1,4 +1,4 @@
-import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
+import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { MapTrifoldIcon } from 'phosphor-react-native/src/icons/MapTrifold';
 import { PersonSimpleWalkIcon } from 'phosphor-react-native/src/icons/PersonSimpleWalk';
 import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
@@ -21,8 +21,8 @@ import { OutcomeRow } from './outcome-row';
 const ILLUSTRATIONS = {
   pending: { icon: PersonSimpleWalkIcon, tone: 'accent' },
   unconfirmed: { icon: WifiSlashIcon, tone: 'warning' },
-  all: { icon: CheckIcon, tone: 'success' },
-  some: { icon: CheckIcon, tone: 'accent' },
+  all: { icon: CheckCircleIcon, tone: 'success' },
+  some: { icon: CheckCircleIcon, tone: 'accent' },
   none: { icon: MapTrifoldIcon, tone: 'neutral' },
 } as const;
 

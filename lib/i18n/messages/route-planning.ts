@@ -3,7 +3,7 @@ import { defineMessages } from '../define-messages';
 export const routePlanning = defineMessages({
   en: {
     title: 'Plan a walk',
-    entryHint: 'Got 30 minutes? See what pays best.',
+    entryHint: 'Got 30 min? Earn the most.',
     currentLocation: 'My location',
     fromOrigin: '{{label}}',
     originNeeded: 'A walk needs a starting point. Use your location, or pick Home or Work above.',
@@ -63,7 +63,7 @@ export const routePlanning = defineMessages({
   },
   ja: {
     title: 'おさんぽプラン',
-    entryHint: '30分から。いちばん稼げる道順を提案',
+    entryHint: '30分から、稼げる道順を提案',
     currentLocation: '現在地',
     fromOrigin: '{{label}}から',
     originNeeded: '出発地が必要です。現在地を使うか、自宅・職場を選んでください。',
@@ -78,8 +78,8 @@ export const routePlanning = defineMessages({
     shortWalk: '徒歩1分未満',
     estimateNote:
       '徒歩の時間は、直線距離の1.3倍を分速80mで歩いた場合の目安です。地図の線は回る順番を示すもので、実際の道とは異なります。',
-    fewerStops_one: '同時に担当できるのは3件までです。\nあと1件で提案しています。',
-    fewerStops_other: '同時に担当できるのは3件までです。\nあと{{count}}件以内で提案しています。',
+    fewerStops_one: '同時に担当できるのは3件までです。\nあと{{count}}件まで応募できます。',
+    fewerStops_other: '同時に担当できるのは3件までです。\nあと{{count}}件まで応募できます。',
     limit: {
       title: '担当中のタスクが3件あります',
       message: '報告かキャンセルをすると、新しいプランを作れます。',
@@ -91,10 +91,10 @@ export const routePlanning = defineMessages({
       tryLonger: '{{minutes}}分で探す',
     },
     backToMap: '地図に戻る',
-    apply_one: 'このタスクに応募する',
-    apply_other: '{{count}}件まとめて応募する',
+    apply_one: '{{count}}件に応募する',
+    apply_other: '{{count}}件に応募する',
     confirm: {
-      title_one: '応募しますか？',
+      title_one: '{{count}}件に応募しますか？',
       title_other: '{{count}}件に応募しますか？',
       message: '報告の期限は応募から24時間です。いつでも無料でキャンセルできます。',
       total: '合計',
@@ -112,8 +112,8 @@ export const routePlanning = defineMessages({
         message: '接続を確認して再試行してください。二重に応募されることはありません。',
       },
       all: {
-        title_one: '1件確定しました',
-        title_other: '{{count}}件すべて確定しました',
+        title_one: '{{count}}件が確定しました',
+        title_other: '{{count}}件が確定しました',
         message: '報酬は合計{{reward}}です。24時間以内に完了報告をしてください。',
       },
       some: {
