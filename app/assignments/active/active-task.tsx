@@ -14,13 +14,13 @@ import { formatDate } from '@/lib/format/dates';
 import { AssignmentHeading } from '../assignment-heading';
 import { CorrectionRequestCard } from '../correction/correction-request-card';
 import { DraftPhotos } from '../draft-photos';
-import { TermsLink } from '../terms/terms-link';
 import { ActiveTaskFooter } from './active-task-footer';
 import { AddressCard } from './address-card';
 import { CancelButton } from './cancel-button';
 import { Countdown } from './countdown';
 import { ManualTimeline } from './manual-timeline';
 import { OfflineCopyStatus } from './offline-copy-status';
+import { TermsLink } from '../terms/terms-link';
 
 export function ActiveTask({ assignment }: { assignment: AssignmentDetail }) {
   const { t } = useTranslation();
