@@ -1,4 +1,4 @@
-import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
+import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -24,7 +24,7 @@ interface SuccessContentProps {
 export function SuccessContent({
   title,
   subtitle,
-  icon = CheckIcon,
+  icon = CheckCircleIcon,
   tone = 'success',
   children,
 }: SuccessContentProps) {

@@ -64,7 +64,11 @@ function findSqueezedTexts(elements: HTMLElement[]) {
 
   function isNarrowColumn(element: HTMLElement) {
     const { fontSize, lineHeight } = getComputedStyle(element);
-    const lineCount = Math.round(element.offsetHeight / parseFloat(lineHeight));
+    const range = new Range();
+    range.selectNodeContents(element);
+    // The element may be stretched beyond its text, or truncate it.
+    const textHeight = Math.min(range.getBoundingClientRect().height, element.offsetHeight);
+    const lineCount = Math.round(textHeight / parseFloat(lineHeight));
     return lineCount > 2 && element.offsetWidth < MIN_WRAPPED_WIDTH_EM * parseFloat(fontSize);
   }
 

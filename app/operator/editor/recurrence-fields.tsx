@@ -126,7 +126,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.button,
-    backgroundColor: colors.recessed,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
   },
-  checked: { backgroundColor: colors.accent },
+  checked: { borderColor: colors.accent, backgroundColor: colors.accent },
 });

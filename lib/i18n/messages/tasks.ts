@@ -72,7 +72,7 @@ export const tasks = defineMessages({
       message: '好きな時間に作業できます。キャンセルはいつでもでき、ペナルティはありません。',
     },
     apply: '応募する',
-    applyHint: '面接なし。応募するとすぐに確定します。',
+    applyHint: '面接なしで、応募するとすぐに確定します。',
     openAssignment: '担当タスクを開く',
     alreadyApplied: 'このタスクには応募済みです。',
     blocker: {
@@ -83,7 +83,7 @@ export const tasks = defineMessages({
       offline: 'オフラインです。接続後に応募できます。',
       identityMissing: '応募には本人確認が必要です。',
       identityPending: '本人確認の審査中です。',
-      identityRejected: '本人確認書類を確認できませんでした。再提出してください。',
+      identityRejected: '本人確認書類の再提出が必要です。',
       activeLimit: '担当中のタスクが3件あります。報告かキャンセルをすると応募できます。',
     },
     remedy: {
