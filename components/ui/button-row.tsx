@@ -14,5 +14,5 @@ export function ButtonRow({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  cell: { flexGrow: 1, minWidth: '36%', maxWidth: '100%' },
+  cell: { flexGrow: 1, maxWidth: '100%' },
 });
