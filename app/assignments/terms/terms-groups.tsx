@@ -91,7 +91,12 @@ export function StepsGroup({ terms }: GroupProps) {
 
 const styles = StyleSheet.create({
   note: { paddingHorizontal: spacing.xs },
-  step: { flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.md },
+  step: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+  },
   stepNumber: { minWidth: spacing.xl },
   stepText: { flex: 1 },
 });
