@@ -20,6 +20,8 @@ from tsuide.uploads import router as uploads
 from tsuide.users import router as users
 
 ROUTERS = [
+    # Routes are matched in order, and the map search is the most requested.
+    tasks.router,
     health.router,
     auth.router,
     users.router,
@@ -28,7 +30,6 @@ ROUTERS = [
     identity.router,
     places.router,
     events.router,
-    tasks.router,
     route_planning.router,
     operator_tasks.router,
     task_series.router,
