@@ -11,6 +11,7 @@ from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
 
+from tsuide.connection_pool import FifoConnectionPool
 from tsuide.settings import DatabaseSettings
 
 CONNECT_TIMEOUT_SECONDS = 3
@@ -74,6 +75,7 @@ def reject_closed_connection(connection: AdaptedConnection, *_: object) -> None:
 def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
     engine = create_async_engine(
         parse_database_url(settings.database_url),
+        poolclass=FifoConnectionPool,
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
