@@ -135,7 +135,7 @@ test('report review and payouts', async ({ backend, openApp, t }) => {
     pathPattern: new RegExp(`^/operator/reports/${report.id}$`),
     async openScreen() {
       await selectTab(page, t('common.tabs.Reviews'));
-      await pressButton(page, `${TITLE}, 山田 花子`);
+      await pressButton(page, new RegExp(`^${TITLE}, 山田 花子`));
     },
   });
 });
