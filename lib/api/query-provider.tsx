@@ -62,7 +62,12 @@ function createPersister(userId: string | undefined) {
 export function QueryProvider({ userId, children }: { userId?: string; children: ReactNode }) {
   const [queryClient] = useState(createQueryClient);
   const [persister] = useState(() => createPersister(userId));
-  useEffect(() => () => queryClient.clear(), [queryClient]);
+  useEffect(
+    // Deferred until the persister has unsubscribed, or it would store the empty cache. Android
+    // unmounts the app without a sign-out when it destroys the activity.
+    () => () => void Promise.resolve().then(() => queryClient.clear()),
+    [queryClient],
+  );
 
   return (
     <PersistQueryClientProvider
