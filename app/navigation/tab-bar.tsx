@@ -92,7 +92,14 @@ export function TabBar({
       name={route.name as TabName}
       isFocused={index === state.index}
       count={Number(descriptors[route.key]?.options.tabBarBadge ?? 0)}
-      onPress={() => navigation.navigate(route.name)}
+      onPress={() => {
+        const event = navigation.emit({
+          type: 'tabPress',
+          target: route.key,
+          canPreventDefault: true,
+        });
+        if (!event.defaultPrevented) navigation.navigate(route.name);
+      }}
     />
   ));
   const middleIndex = tabs.length / 2;

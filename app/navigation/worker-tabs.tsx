@@ -25,6 +25,13 @@ export function WorkerTabs({ route }: ScreenProps<'WorkerTabs'>) {
         name="MyTasks"
         component={MyTasksScreen}
         options={{ tabBarBadge: badges.MyTasks }}
+        listeners={({ navigation }) => ({
+          tabPress(event) {
+            if (!badges.areUnseenDecisionsFinal) return;
+            event.preventDefault();
+            navigation.navigate('MyTasks', { tab: 'done' });
+          },
+        })}
       />
       <Tabs.Screen
         name="Earnings"

@@ -11,8 +11,8 @@ function createSeenIdStorage(userId: string, tabName: string) {
   return createStoredValue<string[]>(buildUserKey(userId, 'preferences', `seen/${tabName}`), 1);
 }
 
-/** Counts the `ids` that were not there when the worker last had the tab on screen. */
-function useUnseenCount(tabName: string, ids: string[] | undefined, visibleTabName?: string) {
+/** Returns the `ids` that were not there when the worker last had the tab on screen. */
+function useUnseenIds(tabName: string, ids: string[] | undefined, visibleTabName?: string) {
   const userId = useMe().id;
   const queryClient = useQueryClient();
   const { data: seenIds } = useQuery({
@@ -35,11 +35,11 @@ function useUnseenCount(tabName: string, ids: string[] | undefined, visibleTabNa
       .catch(() => undefined);
   }, [ids, seenIds, tabName, visibleTabName, userId, queryClient]);
 
-  return ids && seenIds ? ids.filter((id) => !seenIds.includes(id)).length : 0;
+  return ids && seenIds ? ids.filter((id) => !seenIds.includes(id)) : [];
 }
 
 /** Approvals, rejections and open correction requests. */
-function useReportDecisionIds(): string[] | undefined {
+function useReportDecisions(): { ids: string[]; correctionIds: string[] } | undefined {
   const heldPages = useAssignmentListQuery('active').data;
   const reviewIds = useQuery({
     queryKey: [...queryRoots.assignments, 'decisions'],
@@ -51,7 +51,7 @@ function useReportDecisionIds(): string[] | undefined {
     ({ id, correction_request: correction }) =>
       correction ? `${id}/${correction.requested_at}` : [],
   );
-  return [...reviewIds, ...correctionIds];
+  return { ids: [...reviewIds, ...correctionIds], correctionIds };
 }
 
 function usePayoutOutcomeIds(): string[] | undefined {
@@ -72,9 +72,14 @@ function usePayoutOutcomeIds(): string[] | undefined {
 export function useWorkerTabBadges(visibleTabName?: string) {
   const status = useMe().identity_status;
   const identityDecisionIds = status === 'approved' || status === 'rejected' ? [status] : [];
+  const decisions = useReportDecisions();
+  const unseenDecisionIds = useUnseenIds('MyTasks', decisions?.ids, visibleTabName);
+  const hasUnseenCorrection = unseenDecisionIds.some((id) => decisions?.correctionIds.includes(id));
   return {
-    MyTasks: useUnseenCount('MyTasks', useReportDecisionIds(), visibleTabName),
-    Earnings: useUnseenCount('Earnings', usePayoutOutcomeIds(), visibleTabName),
-    Settings: useUnseenCount('Settings', identityDecisionIds, visibleTabName),
+    MyTasks: unseenDecisionIds.length,
+    Earnings: useUnseenIds('Earnings', usePayoutOutcomeIds(), visibleTabName).length,
+    Settings: useUnseenIds('Settings', identityDecisionIds, visibleTabName).length,
+    /** Whether the Done tab lists everything that the badge of My tasks counts. */
+    areUnseenDecisionsFinal: unseenDecisionIds.length > 0 && !hasUnseenCorrection,
   };
 }

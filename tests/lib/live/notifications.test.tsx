@@ -141,6 +141,18 @@ describe('tab badges', () => {
     expect(screen.queryByRole('tab', { name: /new/ })).toBeNull();
   });
 
+  it.each<[RegExp, ServerState]>([
+    [/^Done/, { done: [APPROVED_ASSIGNMENT] }],
+    [/^Active/, { done: [APPROVED_ASSIGNMENT], active: [buildReturnedAssignment()] }],
+  ])('opens My tasks on %s, which lists the most urgent decision', async (expectedTab, state) => {
+    await launchApp();
+    await relaunchApp(state);
+
+    fireEvent.press(await screen.findByRole('tab', { name: /^My tasks, \d new/ }));
+
+    expect(await screen.findByRole('tab', { name: expectedTab })).toBeSelected();
+  });
+
   it('clears the badge once the tab has been opened', async () => {
     await launchApp();
     await relaunchApp({ done: [APPROVED_ASSIGNMENT] });
