@@ -1,6 +1,7 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
+import { openObservedApp } from './support/live';
 
 const SHIBUYA_STATION = { lat: 35.658, lng: 139.7016 };
 
@@ -41,6 +42,26 @@ test('acceptance 2: Apply after approval', async ({ backend, openApp }) => {
   await expect(getTaskPin(otherPage)).toBeHidden();
 });
 
+test('acceptance 3: Concurrent apply', async ({ backend, openApp }) => {
+  await backend.publishTask();
+  const workers = [await backend.createWorker(), await backend.createWorker()];
+  const pages = await Promise.all(workers.map((worker) => openApp(worker)));
+  const heldRequests: Route[] = [];
+  for (const page of pages) {
+    await page.route('**/apply', (route) => void heldRequests.push(route));
+    await openTaskDetail(page);
+    await getApplyButton(page).click();
+  }
+  await expect.poll(() => heldRequests).toHaveLength(2);
+
+  await Promise.all(heldRequests.map((route) => route.continue()));
+
+  const outcomes = await Promise.all(
+    pages.map((page) => page.getByText(/^(Already taken\.|Report completion)$/).innerText()),
+  );
+  expect(outcomes.sort()).toEqual(['Already taken.', 'Report completion']);
+});
+
 test('acceptance 10: Location denied', async ({ backend, openApp }) => {
   await backend.publishTask(SHIBUYA_STATION);
   const page = await openApp(await backend.createWorker(), { position: null });
@@ -50,6 +71,24 @@ test('acceptance 10: Location denied', async ({ backend, openApp }) => {
   await page.getByRole('button', { name: /^渋谷/ }).first().click();
 
   await expect(getTaskPin(page)).toBeVisible();
+});
+
+test('a taken task leaves another worker’s map within a second', async ({ backend, openApp }) => {
+  const task = await backend.publishTask();
+  const applicant = await backend.createWorker();
+  const { page, waitForMessage } = await openObservedApp(openApp, await backend.createWorker());
+  await expect(getTaskPin(page)).toBeVisible();
+  await waitForMessage('subscribed');
+  // On a paused clock and without searches, the result is independent of the machine's load.
+  await page.route('**/tasks?*', () => {});
+  await page.clock.install({ time: 0 });
+  await page.clock.pauseAt(Date.now());
+
+  await backend.applyForTask(applicant, task);
+  await waitForMessage('task_changed');
+  await page.clock.runFor(1000);
+
+  await expect(getTaskPin(page)).toBeHidden();
 });
 
 test('a cancelled task returns to the map', async ({ backend, openApp }) => {
