@@ -1,0 +1,187 @@
+import { focusManager } from '@tanstack/react-query';
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { getBoundsCenter } from '@/lib/geo/bounds';
+import type { Position } from '@/lib/geo/distance';
+import { neverRespond } from '@/tests/support/fake-api';
+import { createFakeDevice, DEVICE_POSITION } from '@/tests/support/fake-device';
+import {
+  chooseShibuya,
+  findButton,
+  getLastSearch,
+  getTargetBounds,
+  matchPosition,
+  panTo,
+  pressButton,
+  restartApp,
+  serveMapRoutes,
+  SHIBUYA,
+  TASK_PIN,
+} from '@/tests/support/map-screen';
+import { renderScreen } from '@/tests/support/render';
+
+const TOKYO_STATION = { lat: 35.6812, lng: 139.7671 };
+
+beforeEach(serveMapRoutes);
+
+afterEach(() => jest.useRealTimers());
+
+function createDeviceWithPermission(permission: string) {
+  const device = createFakeDevice();
+  device.location.getPermission.mockResolvedValue(permission);
+  return device;
+}
+
+describe('location', () => {
+  it('centres on the worker', async () => {
+    const device = createFakeDevice();
+    device.location.getCurrentPosition.mockResolvedValue({ lat: SHIBUYA.lat, lng: SHIBUYA.lng });
+    await renderScreen('Map', { device });
+
+    await waitFor(() => expect(getBoundsCenter(getTargetBounds())).toEqual(matchPosition(SHIBUYA)));
+  });
+
+  it('returns to the worker on the locate button', async () => {
+    await renderScreen('Map');
+    await pressButton('Search for a place');
+    await chooseShibuya();
+    await pressButton('Go to my location');
+
+    expect(getBoundsCenter(getTargetBounds())).toEqual(matchPosition(DEVICE_POSITION));
+  });
+
+  it('gives the reason before it prompts', async () => {
+    const { device } = await renderScreen('Map', {
+      device: createDeviceWithPermission('undetermined'),
+    });
+    await screen.findByText('Find tasks near you');
+
+    expect(device.location.requestPermission).not.toHaveBeenCalled();
+  });
+
+  it.each([
+    ['undetermined', 'Use my location'],
+    ['denied', 'Allow location'],
+  ])('prompts from the banner when the permission is %s', async (permission, action) => {
+    const { device } = await renderScreen('Map', {
+      device: createDeviceWithPermission(permission),
+    });
+    await pressButton(action);
+
+    expect(device.location.requestPermission).toHaveBeenCalledTimes(1);
+  });
+
+  it('links to the system settings when the permission is blocked', async () => {
+    const { device } = await renderScreen('Map', { device: createDeviceWithPermission('blocked') });
+    await pressButton('Open Settings');
+
+    expect(device.browser.openSystemSettings).toHaveBeenCalled();
+  });
+
+  it('notices a permission granted in the system settings', async () => {
+    const { device } = await renderScreen('Map', { device: createDeviceWithPermission('blocked') });
+    await findButton('Open Settings');
+
+    device.location.getPermission.mockResolvedValue('granted');
+    act(() => focusManager.setFocused(false));
+    act(() => focusManager.setFocused(true));
+
+    expect(await screen.findByLabelText('Your location')).toBeOnTheScreen();
+  });
+
+  it('keeps a dismissed banner hidden after a restart', async () => {
+    const { device } = await renderScreen('Map', { device: createDeviceWithPermission('blocked') });
+    await pressButton('Close');
+    await restartApp({ device });
+    await findButton(TASK_PIN);
+
+    expect(screen.queryByText('Open Settings')).toBeNull();
+  });
+
+  it('says when location services are off', async () => {
+    const device = createFakeDevice();
+    device.location.hasServicesEnabled.mockResolvedValue(false);
+    await renderScreen('Map', { device });
+
+    expect(await screen.findByText('Location services are off')).toBeOnTheScreen();
+  });
+
+  it('says when the fix fails', async () => {
+    const device = createFakeDevice();
+    device.location.getCurrentPosition.mockRejectedValue(new Error('position is unavailable'));
+    await renderScreen('Map', { device });
+
+    expect(await screen.findByText('Couldn’t find your location')).toBeOnTheScreen();
+  });
+
+  it('says when the fix is slow', async () => {
+    // React schedules its work with these; one left on the fake clock would stall later tests.
+    jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick', 'setImmediate'] });
+    const device = createFakeDevice();
+    device.location.getCurrentPosition.mockImplementation(neverRespond);
+    await renderScreen('Map', { device });
+    await findButton(TASK_PIN);
+
+    await act(() => jest.advanceTimersByTimeAsync(8000));
+
+    expect(screen.getByText('Still finding your location')).toBeOnTheScreen();
+  });
+
+  it('ignores a fix that arrives after the worker has panned', async () => {
+    const device = createFakeDevice();
+    let resolveFix = (_position: Position) => {};
+    device.location.getCurrentPosition.mockReturnValue(
+      new Promise((resolve) => (resolveFix = resolve)),
+    );
+    await renderScreen('Map', { device });
+    await findButton(TASK_PIN);
+    const boundsBeforeFix = getTargetBounds();
+
+    panTo(SHIBUYA);
+    resolveFix(DEVICE_POSITION);
+    await screen.findByLabelText('Your location');
+
+    expect(getTargetBounds()).toBe(boundsBeforeFix);
+  });
+
+  it('opens on Tokyo Station at a first launch without location', async () => {
+    await renderScreen('Map', { device: createDeviceWithPermission('blocked') });
+    await findButton(TASK_PIN);
+
+    expect(getLastSearch().center).toEqual(matchPosition(TOKYO_STATION));
+  });
+
+  it('opens on the last searched place without location', async () => {
+    const { device } = await renderScreen('Map', { device: createDeviceWithPermission('blocked') });
+    await pressButton('Search for a place');
+    await chooseShibuya();
+    await restartApp({ device });
+    await screen.findByText('渋谷駅');
+
+    expect(getBoundsCenter(getTargetBounds())).toEqual(matchPosition(SHIBUYA));
+  });
+});
+
+describe('saved locations', () => {
+  it('moves to Home with one tap after a restart', async () => {
+    await renderScreen('Map');
+    await pressButton('Set Home');
+    await chooseShibuya();
+    await restartApp();
+    await findButton(TASK_PIN);
+    await pressButton('Home');
+
+    expect(getLastSearch().center).toEqual(matchPosition(SHIBUYA));
+  });
+
+  it('removes a saved location', async () => {
+    await renderScreen('Map');
+    await pressButton('Set Work');
+    await pressButton(/^Use the centre of the map/);
+    await pressButton('Search for a place');
+    await pressButton('Change Work');
+    await pressButton('Remove Work');
+
+    expect(await findButton('Set Work')).toBeOnTheScreen();
+  });
+});
