@@ -11,6 +11,7 @@ import { Column } from '@/components/ui/layout';
 import { OfflineBanner } from '@/components/ui/offline-banner';
 import { QueryContent } from '@/components/ui/query-content';
 import { Screen, ScrollBody } from '@/components/ui/screen';
+import { useOpenMyTasks } from '@/hooks/use-open-my-tasks';
 import { useAssignmentQuery } from '@/lib/api/assignments';
 import type { AssignmentDetail } from '@/lib/api/generated';
 import { useApiMutation } from '@/lib/api/use-api-mutation';
@@ -35,7 +36,6 @@ import { PastAssignment } from './past/past-assignment';
 import { ReportChecklist } from './report-checklist';
 import { useDraftEditor } from './use-draft-editor';
 import { useLocalAssignment } from './use-local-assignment';
-import { useOpenMyTasks } from './use-open-my-tasks';
 
 export function CompletionReportScreen({ route }: ScreenProps<'CompletionReport'>) {
   const { t } = useTranslation();

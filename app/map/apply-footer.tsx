@@ -9,8 +9,9 @@ import { useIsOnline } from '@/lib/api/connectivity';
 import { getErrorMessage } from '@/lib/api/errors';
 import type { TaskDetail } from '@/lib/api/generated';
 import { useMe } from '@/lib/api/me';
+import { TABS_BY_ACTION_TYPE } from '@/lib/assignments/local-state';
 import { findApplyBlocker } from '@/lib/map/apply-blocker';
-import { useHasQueuedAction } from '@/lib/offline-queue/hooks';
+import { useApplyBlockingActions } from '@/lib/offline-queue/hooks';
 
 import { BlockerBanner } from './blocker-banner';
 import { useApply } from './use-apply';
@@ -30,11 +31,14 @@ export function ApplyFooter({
     taskId,
     ownAssignmentId,
   );
+  const queuedAction = useApplyBlockingActions().find(
+    ({ assignment }) => assignment.task_id === taskId,
+  );
   const blocker = findApplyBlocker({
     task: query.data,
     identityStatus: useMe().identity_status,
     isOnline: useIsOnline(),
-    hasQueuedAction: useHasQueuedAction(taskId),
+    hasQueuedAction: queuedAction !== undefined,
   });
 
   useEffect(() => {
@@ -76,6 +80,7 @@ export function ApplyFooter({
         <BlockerBanner
           blocker={blocker}
           availableFrom={query.data?.available_from}
+          myTasksTab={queuedAction && TABS_BY_ACTION_TYPE[queuedAction.type]}
           onReconnect={query.refetch}
         />
         <Button label={t('tasks.apply')} isDisabled onPress={apply} />

@@ -5,7 +5,6 @@ import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useOpenMyTasks } from '@/app/assignments/use-open-my-tasks';
 import { Button } from '@/components/ui/button';
 import { DividedCard } from '@/components/ui/card';
 import { CenteredText } from '@/components/ui/centered-text';
@@ -13,6 +12,7 @@ import { Footer } from '@/components/ui/footer';
 import { Illustration } from '@/components/ui/illustration';
 import { Column } from '@/components/ui/layout';
 import { ScrollBody } from '@/components/ui/screen';
+import { useOpenMyTasks } from '@/hooks/use-open-my-tasks';
 import { formatYen } from '@/lib/format/numbers';
 import type { StopOutcome } from '@/lib/route-planning/use-route-application';
 

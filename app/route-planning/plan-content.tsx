@@ -4,13 +4,13 @@ import { PersonSimpleWalkIcon } from 'phosphor-react-native/src/icons/PersonSimp
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useOpenMyTasks } from '@/app/assignments/use-open-my-tasks';
 import { Banner } from '@/components/ui/banner';
 import { Column } from '@/components/ui/layout';
 import { QueryContent, StaleDataBanner } from '@/components/ui/query-content';
 import { ScrollBody } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
+import { useOpenMyTasks } from '@/hooks/use-open-my-tasks';
 import { useIsOnline } from '@/lib/api/connectivity';
 import type { RoutePlan, TaskSummary } from '@/lib/api/generated';
 import { type BudgetMinutes, useRoutePlanQuery } from '@/lib/api/route-plans';

@@ -20,7 +20,7 @@ import {
 import type { DeletionPreconditions } from '@/lib/api/generated';
 import { passwordSchema } from '@/lib/auth/credential-schemas';
 import { createFormErrorHandler } from '@/lib/auth/form-errors';
-import { useIsQueueEmpty } from '@/lib/offline-queue/hooks';
+import { usePendingActions } from '@/lib/offline-queue/hooks';
 import { tones } from '@/lib/theme';
 
 import { DeletionBlockers } from './deletion-blockers';
@@ -33,8 +33,8 @@ interface DeletionFormProps {
 function DeletionForm({ preconditions, onRefresh }: DeletionFormProps) {
   const { t } = useTranslation();
   const deleteAccount = useDeleteAccountMutation();
-  const isQueueEmpty = useIsQueueEmpty();
-  const isBlocked = !preconditions.is_deletable || !isQueueEmpty;
+  const pendingAction = usePendingActions().at(-1);
+  const isBlocked = !preconditions.is_deletable || pendingAction !== undefined;
   const form = useForm({ resolver: zodResolver(passwordSchema), defaultValues: { password: '' } });
   const submitForm = form.handleSubmit((values) =>
     deleteAccount.mutate(values, {
@@ -68,7 +68,7 @@ function DeletionForm({ preconditions, onRefresh }: DeletionFormProps) {
         <Text color="textSecondary">{t('accounts.deletion.kept')}</Text>
       </Card>
       {isBlocked ? (
-        <DeletionBlockers preconditions={preconditions} isQueueEmpty={isQueueEmpty} />
+        <DeletionBlockers preconditions={preconditions} pendingAction={pendingAction} />
       ) : (
         <FormInput
           {...CURRENT_PASSWORD_INPUT}

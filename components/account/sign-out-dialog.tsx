@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/banner';
 import { Dialog } from '@/components/ui/dialog';
 import { useSignOutMutation } from '@/lib/api/auth';
-import { useIsQueueEmpty } from '@/lib/offline-queue/hooks';
+import { usePendingActions } from '@/lib/offline-queue/hooks';
 
 export function SignOutDialog({ isOpen, onClose }: { isOpen: boolean; onClose: () => void }) {
   const { t } = useTranslation();
   const signOut = useSignOutMutation();
-  const isQueueEmpty = useIsQueueEmpty();
+  const isQueueEmpty = usePendingActions().length === 0;
   return (
     <Dialog
       isOpen={isOpen}

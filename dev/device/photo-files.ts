@@ -1,6 +1,6 @@
 import axios from 'axios';
 
-import type { PhotoFiles } from '@/lib/device/photo-adapters';
+import type { PhotoFiles, PhotoLifetime } from '@/lib/device/photo-adapters';
 import { computeEncodedSize, JPEG_QUALITY } from '@/lib/photos/encoding';
 import { DiskFullError } from '@/lib/photos/errors';
 
@@ -22,8 +22,8 @@ export async function loadStoredPhotos(): Promise<void> {
   }
 }
 
-async function storePhoto(blob: Blob): Promise<string> {
-  const name = `photos/${crypto.randomUUID()}.jpg`;
+async function storePhoto(blob: Blob, lifetime: PhotoLifetime): Promise<string> {
+  const name = `${lifetime}/${crypto.randomUUID()}.jpg`;
   const cache = await caches.open(CACHE_NAME);
   try {
     await cache.put(`/${name}`, new Response(blob));
@@ -50,13 +50,13 @@ async function encodeJpeg(source: Blob): Promise<Blob> {
 }
 
 export const photoFiles: PhotoFiles = {
-  async importPhoto(sourceUri) {
+  async importPhoto(sourceUri, lifetime) {
     const source = await fetchBlob(sourceUri);
     URL.revokeObjectURL(sourceUri);
-    return storePhoto(await encodeJpeg(source));
+    return storePhoto(await encodeJpeg(source), lifetime);
   },
 
-  downloadPhoto: async (url) => storePhoto(await fetchBlob(url)),
+  downloadPhoto: async (url) => storePhoto(await fetchBlob(url), 'persistent'),
 
   getPhotoUri: (name) => photosByName.get(name)?.uri ?? `blob:${name}`,
 
@@ -65,6 +65,11 @@ export const photoFiles: PhotoFiles = {
   async deletePhoto(name) {
     photosByName.delete(name);
     await (await caches.open(CACHE_NAME)).delete(`/${name}`);
+  },
+
+  async deleteTemporaryPhotos() {
+    const names = [...photosByName.keys()].filter((name) => name.startsWith('temporary/'));
+    await Promise.all(names.map(photoFiles.deletePhoto));
   },
 
   async putPhoto(name, url, { headers, signal, onProgress }) {

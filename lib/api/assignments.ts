@@ -11,6 +11,7 @@ import {
 import { getReportDeadline } from '@/lib/assignments/corrections';
 import { applyLocalState, ASSIGNMENT_TABS, TABS_BY_STATUS } from '@/lib/assignments/local-state';
 import {
+  useDraftAssignmentIds,
   useOfflineStore,
   useQueuedActions,
   useSavedAssignmentIds,
@@ -31,7 +32,6 @@ import {
 import { CURSOR_PAGINATION } from './pagination';
 import { queryRoots } from './query-keys';
 import { PERSISTED_QUERY } from './query-provider';
-import { getServerNow } from './server-clock';
 
 type AssignmentPages = InfiniteData<ListAssignmentsResponse>;
 
@@ -91,11 +91,6 @@ export function useHeldAssignments(now: number): AssignmentSummary[] {
   );
 }
 
-/** Returns the assignments that the worker has yet to report. */
-export function useActiveAssignments(): AssignmentSummary[] {
-  return useHeldAssignments(getServerNow()).filter(({ status }) => status === 'active');
-}
-
 function buildAssignmentQuery(store: OfflineStore, assignmentId: string) {
   return queryOptions({
     queryKey: assignmentKeys.detail(assignmentId),
@@ -116,13 +111,16 @@ export function useAssignmentQuery(assignmentId: string) {
   return useQuery(buildAssignmentQuery(useOfflineStore(), assignmentId));
 }
 
-/** Fetches each held or saved assignment, which saves a new one and frees one that has ended. */
+/** Fetches each held, saved or drafted assignment: a new one is saved, and an ended one freed. */
 export function useHeldAssignmentQueries(): void {
   const store = useOfflineStore();
   const savedIds = useSavedAssignmentIds();
+  const draftIds = useDraftAssignmentIds();
   const heldIds = listPageItems(useAssignmentListQuery('active').data).map(({ id }) => id);
   useQueries({
-    queries: [...new Set([...heldIds, ...savedIds])].map((id) => buildAssignmentQuery(store, id)),
+    queries: [...new Set([...heldIds, ...savedIds, ...draftIds])].map((id) =>
+      buildAssignmentQuery(store, id),
+    ),
   });
 }
 

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import type { Position } from '@/lib/geo/distance';
-import { useQueuedTaskIds } from '@/lib/offline-queue/hooks';
+import { useApplyBlockingActions } from '@/lib/offline-queue/hooks';
 
 import { planRoute, type RoutePlanRequest } from './generated';
 import { queryRoots } from './query-keys';
@@ -9,7 +9,8 @@ import { queryRoots } from './query-keys';
 export type BudgetMinutes = RoutePlanRequest['budget_minutes'];
 
 export function useRoutePlanQuery({ lat, lng }: Position, budgetMinutes: BudgetMinutes) {
-  const body = { lat, lng, budget_minutes: budgetMinutes, excluded_task_ids: useQueuedTaskIds() };
+  const queuedTaskIds = useApplyBlockingActions().map(({ assignment }) => assignment.task_id);
+  const body = { lat, lng, budget_minutes: budgetMinutes, excluded_task_ids: queuedTaskIds };
   return useQuery({
     queryKey: [...queryRoots.tasks, 'route-plan', body],
     queryFn: async ({ signal }) => (await planRoute({ body, signal })).data,

@@ -20,6 +20,13 @@ export const TABS_BY_STATUS: Record<AssignmentStatus, AssignmentTab> = {
   expired: 'closed',
 };
 
+/** The tab that lists an assignment while an action of this type is queued for it. */
+export const TABS_BY_ACTION_TYPE: Record<QueuedAction['type'], AssignmentTab> = {
+  start: 'active',
+  report: 'reported',
+  cancel: 'closed',
+};
+
 /** Adds what the server may not know yet: queued actions, and a deadline that has since passed. */
 export function applyLocalState<Assignment extends AssignmentSummary>(
   assignment: Assignment,

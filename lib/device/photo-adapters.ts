@@ -56,6 +56,7 @@ export interface PhotoFiles {
   getPhotoSize(name: string): number | null;
   /** Succeeds also if the file is missing. */
   deletePhoto(name: string): Promise<void>;
+  deleteTemporaryPhotos(): Promise<void>;
   /** PUTs the file and resolves to the HTTP status, whatever it is. */
   putPhoto(name: string, url: string, options: FileUploadOptions): Promise<number>;
 }

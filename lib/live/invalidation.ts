@@ -24,7 +24,15 @@ const ROOTS_BY_ACCOUNT_CHANGE: Record<AccountChangedEvent['change'], RootName[]>
 function listAffectedRoots(message: LiveMessage): RootName[] {
   switch (message.type) {
     case 'refetch':
-      return ['me', 'assignments', 'earnings', 'operatorTasks', 'reviews', 'payoutBatches'];
+      return [
+        'me',
+        'assignments',
+        'earnings',
+        'operatorTasks',
+        'overdueWork',
+        'reviews',
+        'payoutBatches',
+      ];
     case 'task_changed':
       return ['operatorTasks'];
     case 'tasks_changed':

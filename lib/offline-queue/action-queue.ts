@@ -138,8 +138,12 @@ export class ActionQueue {
     void this.flush();
   }
 
+  /** The entry codes are omitted, because a queued action outlives a sign-out. */
   private buildActionFields(assignment: AssignmentDetail) {
-    return { assignment, createdAt: new Date(this.dependencies.getNow()).toISOString() };
+    return {
+      assignment: { ...assignment, access_notes: null },
+      createdAt: new Date(this.dependencies.getNow()).toISOString(),
+    };
   }
 
   /** Calls run in sequence, so that a double tap cannot replace a report with one of another id. */

@@ -25,20 +25,14 @@ export function useQueuedActions(): QueuedAction[] {
   );
 }
 
-/** Returns the tasks whose report or cancellation has yet to reach the server. */
-export function useQueuedTaskIds(): string[] {
-  return useQueuedActions()
-    .filter((action) => action.type !== 'start' && !isRefused(action))
-    .map((action) => action.assignment.task_id);
+/** Returns the actions that have yet to reach the server. A refused report is not pending. */
+export function usePendingActions(): QueuedAction[] {
+  return useQueuedActions().filter((action) => !isRefused(action));
 }
 
-export function useHasQueuedAction(taskId: string): boolean {
-  return useQueuedTaskIds().includes(taskId);
-}
-
-/** Whether nothing is waiting to be sent. A refused report is not waiting. */
-export function useIsQueueEmpty(): boolean {
-  return useQueuedActions().every(isRefused);
+/** Returns the pending reports and cancellations. Each blocks Apply for its task. */
+export function useApplyBlockingActions(): QueuedAction[] {
+  return usePendingActions().filter(({ type }) => type !== 'start');
 }
 
 export function useSendState(assignmentId: string): SendState {
@@ -58,6 +52,13 @@ export function useReportDraft(assignmentId: string): ReportDraft {
 export function useSavedAssignmentIds(): string[] {
   return useStore(
     useOfflineStore().savedAssignments.records.state,
+    useShallow((records) => Object.keys(records)),
+  );
+}
+
+export function useDraftAssignmentIds(): string[] {
+  return useStore(
+    useOfflineStore().drafts.records.state,
     useShallow((records) => Object.keys(records)),
   );
 }

@@ -50,8 +50,7 @@ export async function loadOfflineStore({ userId, storage, ...dependencies }: Off
     queue.stop();
     for (const action of records.actions.listRecords()) await queue.discardAction(action);
     for (const id of Object.keys(records.drafts.state.getState())) await drafts.discardDraft(id);
-    for (const { assignment } of records.assignments.listRecords())
-      await savedAssignments.removeAssignment(assignment.id);
+    await savedAssignments.removeAllAssignments();
   }
 
   return { drafts, queue, savedAssignments, syncAssignment, eraseAll };

@@ -64,6 +64,12 @@ export class SavedAssignments {
     await this.records.removeRecord(assignmentId);
   }
 
+  async removeAllAssignments(): Promise<void> {
+    await Promise.all(
+      this.records.listRecords().map(({ assignment }) => this.removeAssignment(assignment.id)),
+    );
+  }
+
   private async downloadMissingImages(assignment: AssignmentDetail): Promise<void> {
     const { id } = assignment;
     for (const { path, url } of listImages(assignment)) {

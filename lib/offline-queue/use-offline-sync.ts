@@ -40,7 +40,10 @@ export function useOfflineSync(): void {
       focusManager.subscribe(flushWhenTrue),
       // The unmount comes a render later, and the queue must not send anything in between.
       useSessionStore.subscribe(({ session }, previous) => {
-        if (session?.userId !== previous.session?.userId) queue.stop();
+        if (session?.userId === previous.session?.userId) return;
+        queue.stop();
+        // They hold entry codes, and the next sign-in downloads them again.
+        store.savedAssignments.removeAllAssignments().catch(() => undefined);
       }),
     ];
     return () => {

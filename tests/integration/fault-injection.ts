@@ -69,6 +69,7 @@ export class FaultyDevice {
     getPhotoUri: (name) => `file:///documents/${name}`,
     getPhotoSize: (name) => this.files.get(name)?.length ?? null,
     deletePhoto: (name) => this.runStep(async () => void this.files.delete(name)),
+    deleteTemporaryPhotos: () => Promise.reject(new Error('the queue stores no temporary photos')),
     putPhoto: async (name, url, { headers }) => {
       // A portal cannot answer for storage, which is reached over TLS at another address.
       const adapter = this.createHttpAdapter({ hasCaptivePortal: false });

@@ -51,6 +51,7 @@ export function createFakePhotoFiles(): jest.Mocked<PhotoFiles> & { names: Set<s
     getPhotoUri: jest.fn((name) => `file:///documents/${name}`),
     getPhotoSize: jest.fn((name) => (names.has(name) ? PHOTO_SIZE_BYTES : null)),
     deletePhoto: jest.fn(async (name) => void names.delete(name)),
+    deleteTemporaryPhotos: jest.fn(async () => {}),
     putPhoto: jest.fn(async (_name, _url, _options) => 200),
   };
 }

@@ -5,13 +5,12 @@ import { Button } from '@/components/ui/button';
 import { Chip, ChipGroup } from '@/components/ui/chip';
 import { Dialog } from '@/components/ui/dialog';
 import { Field } from '@/components/ui/field';
+import { useOpenMyTasks } from '@/hooks/use-open-my-tasks';
 import type { AssignmentDetail, CancelReason } from '@/lib/api/generated';
 import { useApiMutation } from '@/lib/api/use-api-mutation';
 import { useOfflineStore } from '@/lib/offline-queue/hooks';
 import { getPhotoErrorMessage } from '@/lib/photos/error-message';
 import { showToast } from '@/lib/toast-store';
-
-import { useOpenMyTasks } from '../use-open-my-tasks';
 
 const CANCEL_REASONS: CancelReason[] = [
   'could_not_enter',

@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 import { computeEncodedSize, JPEG_QUALITY } from '@/lib/photos/encoding';
@@ -80,6 +80,11 @@ export const photoFiles: PhotoFiles = {
   },
 
   deletePhoto: async (name) => deleteFileIfExists(getFile(name)),
+
+  async deleteTemporaryPhotos() {
+    const directory = new Directory(Paths.cache, DIRECTORY_NAMES.temporary);
+    if (directory.exists) directory.delete();
+  },
 
   async putPhoto(name, url, { headers, signal, onProgress }) {
     const { status } = await getFile(name).upload(url, {

@@ -9,7 +9,12 @@ from tsuide.assignments.models import Assignment
 from tsuide.database import Base
 from tsuide.earnings.models import Earning, EarningStatus
 
-NO_BLOCKERS = {"active_assignment_count": 0, "pending_report_count": 0, "unpaid_yen": 0}
+NO_BLOCKERS = {
+    "active_assignment_count": 0,
+    "open_correction_count": 0,
+    "pending_report_count": 0,
+    "unpaid_yen": 0,
+}
 
 
 async def delete_account(client, user, password=PASSWORD):

@@ -97,6 +97,13 @@ async def test_correction_blocks_account_deletion(client, worker):
 
 
 @pytest.mark.usefixtures("returned_assignment")
+async def test_deletion_preconditions_count_correction_apart_from_pending_reports(client, worker):
+    counts = (await client.get("/me/deletion-preconditions", auth=worker)).json()
+
+    assert (counts["open_correction_count"], counts["pending_report_count"]) == (1, 0)
+
+
+@pytest.mark.usefixtures("returned_assignment")
 async def test_report_leaves_queue(client, operator):
     assert (await client.get("/operator/reports", auth=operator)).json()["items"] == []
 

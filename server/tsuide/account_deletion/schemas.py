@@ -12,10 +12,16 @@ class DeletionPreconditions(ResponseModel):
     """Deletion requires each number to be zero."""
 
     active_assignment_count: int
+    open_correction_count: int
     pending_report_count: int
     unpaid_yen: int
 
     @computed_field  # type: ignore[prop-decorator]
     @property
     def is_deletable(self) -> bool:
-        return not (self.active_assignment_count or self.pending_report_count or self.unpaid_yen)
+        return not (
+            self.active_assignment_count
+            or self.open_correction_count
+            or self.pending_report_count
+            or self.unpaid_yen
+        )

@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tsuide.account_deletion.schemas import DeletionPreconditions
 from tsuide.assignments.erasure import erase_assignment_details
-from tsuide.assignments.models import AWAITING_DECISION_STATUSES, Assignment, build_active_condition
+from tsuide.assignments.models import Assignment, AssignmentStatus, build_active_condition
 from tsuide.auth.codes import delete_user_codes
 from tsuide.auth.sessions import revoke_sessions
 from tsuide.earnings.models import UNPAID_STATUSES, Earning
@@ -21,13 +21,17 @@ async def fetch_deletion_preconditions(
 ) -> DeletionPreconditions:
     assignment_count = select(func.count()).where(Assignment.worker_id == worker_id)
     active_count = assignment_count.where(build_active_condition(now))
-    pending_count = assignment_count.where(Assignment.status.in_(AWAITING_DECISION_STATUSES))
+    correction_count = assignment_count.where(
+        Assignment.status == AssignmentStatus.CORRECTION_REQUESTED
+    )
+    pending_count = assignment_count.where(Assignment.status == AssignmentStatus.REPORTED)
     unpaid_yen = select(func.coalesce(func.sum(Earning.amount_yen), 0)).where(
         Earning.worker_id == worker_id, Earning.status.in_(UNPAID_STATUSES)
     )
     result = await session.execute(
         select(
             active_count.label("active_assignment_count"),
+            correction_count.label("open_correction_count"),
             pending_count.label("pending_report_count"),
             unpaid_yen.label("unpaid_yen"),
         )

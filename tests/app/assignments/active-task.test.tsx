@@ -73,7 +73,7 @@ describe('countdown', () => {
     await screen.findByText('Saved for offline');
     const waitForTick = async () => {
       const digits = screen.getByText(/^23:5\d:\d\d$/).props.children.props.children;
-      await waitFor(() => expect(screen.queryByText(digits)).toBeNull());
+      await waitFor(() => expect(screen.queryByText(digits)).not.toBeOnTheScreen());
     };
     await waitForTick();
     textSpy.mockClear();

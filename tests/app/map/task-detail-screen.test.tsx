@@ -123,6 +123,18 @@ describe('disabled Apply', () => {
     expectBlocker(/^Your report or cancellation for this task is waiting/, 'Open My tasks');
   });
 
+  it('opens Reported from a queued report’s remedy', async () => {
+    const device = createFakeDevice();
+    await storeQueuedReport(device.photoFiles, ASSIGNMENT);
+    fakeApi.setRoute('POST /uploads', neverRespond);
+    fakeApi.setRoute(DETAIL_ROUTE, buildTaskDetail());
+    await renderScreen('TaskDetail', { params: { taskId: 'task-1' }, device });
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Open My tasks' }));
+
+    expect(await screen.findByRole('tab', { name: /^Reported/ })).toBeSelected();
+  });
+
   it('explains being offline', async () => {
     const { device } = await openLoadedDetail();
 

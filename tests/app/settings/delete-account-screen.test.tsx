@@ -17,6 +17,7 @@ import { buildWorker } from '@/tests/support/users';
 const PRECONDITIONS_ROUTE = 'GET /me/deletion-preconditions';
 const NO_BLOCKERS = {
   active_assignment_count: 0,
+  open_correction_count: 0,
   pending_report_count: 0,
   unpaid_yen: 0,
   is_deletable: true,
@@ -77,6 +78,18 @@ it.each([
   expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
 });
 
+it.each([
+  [{ open_correction_count: 1 }, '1 report to correct', /^Active/],
+  [{ pending_report_count: 1 }, '1 report in review', /^Reported/],
+])('opens the tab of My tasks that lists %j', async (blockers, label, expectedTab) => {
+  setBlockers(blockers);
+  await renderScreen('DeleteAccount');
+
+  await pressButton(label);
+
+  expect(await screen.findByRole('tab', { name: expectedTab })).toBeSelected();
+});
+
 it('opens Earnings from the unpaid money', async () => {
   setBlockers({ unpaid_yen: 500 });
   await renderScreen('DeleteAccount');
@@ -127,6 +140,14 @@ describe('with a queued cancellation', () => {
 
     expect(await screen.findByText('Some work hasn’t been sent')).toBeVisible();
     expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
+  });
+
+  it('opens the tab of My tasks that lists the cancellation', async () => {
+    await renderScreen('DeleteAccount');
+
+    await pressButton('Some work hasn’t been sent');
+
+    expect(await screen.findByRole('tab', { name: /^Cancelled/ })).toBeSelected();
   });
 
   it('warns before sign-out', async () => {

@@ -34,6 +34,19 @@ function arrangeSourcePhoto(uprightSize = { width: 4000, height: 3000 }) {
 
 afterEach(() => jest.restoreAllMocks());
 
+describe('deleteTemporaryPhotos', () => {
+  it.each([
+    ['temporary', null],
+    ['persistent', ENCODED_CONTENT.length],
+  ] as const)('leaves a %s photo with size=%s', async (lifetime, expectedSize) => {
+    const name = await photoFiles.importPhoto(arrangeSourcePhoto().source.uri, lifetime);
+
+    await photoFiles.deleteTemporaryPhotos();
+
+    expect(photoFiles.getPhotoSize(name)).toBe(expectedSize);
+  });
+});
+
 describe('importPhoto', () => {
   it('stores the re-encoded file in the document directory under a relative name', async () => {
     const { source } = arrangeSourcePhoto();
