@@ -21,10 +21,14 @@ export function describeBatchStatus(batch: PayoutBatchSummary): { label: string;
 export function BatchProgress({ batch }: { batch: PayoutBatchSummary }) {
   const { t } = useTranslation();
   const processedCount = batch.paid_count + batch.skipped_count + batch.failed_count;
-  const label = t('payouts.batch.progress', {
-    processed: formatInteger(processedCount),
-    total: formatInteger(batch.worker_count),
-  });
+  // The server lists a batch's workers just after it has started the batch.
+  const label =
+    batch.worker_count === 0
+      ? t('payouts.batch.preparing')
+      : t('payouts.batch.progress', {
+          processed: formatInteger(processedCount),
+          total: formatInteger(batch.worker_count),
+        });
   return (
     <Column gap="sm">
       <ProgressBar fraction={processedCount / Math.max(1, batch.worker_count)} label={label} />

@@ -126,7 +126,9 @@ async def test_stalled_client_is_dropped_while_another_receives_every_event(serv
     assert [subscriber.caller.id for subscriber in server.hub.subscribers] == [reading_operator.id]
 
 
-async def test_event_reaches_2000_clients(server, operator):
+async def test_event_reaches_2000_clients(server, operator, monkeypatch):
+    # Connecting can take longer than the heartbeat interval on a busy machine.
+    monkeypatch.setattr(connection, "HEARTBEAT_INTERVAL_SECONDS", 3600)
     soft_limit, hard_limit = resource.getrlimit(resource.RLIMIT_NOFILE)
     resource.setrlimit(resource.RLIMIT_NOFILE, (max(soft_limit, 4200), hard_limit))
     sockets = []

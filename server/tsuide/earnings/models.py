@@ -27,6 +27,12 @@ class Earning(Base):
         Index("ix_earnings_worker", "worker_id", "created_at", "id"),
         Index("ix_earnings_payout", "payout_id"),
         Index(
+            "ix_earnings_unpaid_age",
+            "created_at",
+            "worker_id",
+            postgresql_where=text("paid_at IS NULL"),
+        ),
+        Index(
             "ix_earnings_unpaid_worker",
             "worker_id",
             "created_at",

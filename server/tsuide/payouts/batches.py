@@ -66,8 +66,14 @@ async def create_batch(
         .on_conflict_do_nothing()
         .returning(PayoutBatch)
     )
-    if batch is None:
-        return None
+    return batch
+
+
+async def add_batch_items(session: AsyncSession, batch_id: UUID) -> None:
+    """List the workers with unpaid earnings, unless a resumed batch already has its list."""
+    batch = await session.get_one(PayoutBatch, batch_id, with_for_update=True)
+    if batch.worker_count > 0 or batch.finished_at is not None:
+        return
     # The stored status may be stale, so accounts that are not enabled are included too.
     workers = select(literal(batch.id), PayoutAccount.user_id).where(
         PayoutAccount.provider_account_id.is_not(None),
@@ -76,7 +82,6 @@ async def create_batch(
     await session.execute(insert(PayoutBatchItem).from_select(["batch_id", "worker_id"], workers))
     item_count = select(func.count()).where(PayoutBatchItem.batch_id == batch.id)
     batch.worker_count = (await session.execute(item_count)).scalar_one()
-    return batch
 
 
 async def process_unfinished_batch(resources: Resources) -> None:
@@ -93,7 +98,8 @@ async def process_unfinished_batch(resources: Resources) -> None:
 
 
 async def process_batch(resources: Resources, batch_id: UUID) -> None:
-    async with resources.session_factory() as session:
+    async with resources.session_factory.begin() as session:
+        await add_batch_items(session, batch_id)
         result = await session.execute(
             select(PayoutAccount.user_id, PayoutAccount.provider_account_id)
             .select_from(PayoutBatchItem)

@@ -3,8 +3,9 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import and_, exists, func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
 
 from tsuide.earnings.models import IS_UNPAID, Earning
 from tsuide.earnings.queries import fetch_payout_earnings
@@ -32,7 +33,6 @@ UNPAID_TOTALS = (
     select(
         Earning.worker_id,
         func.sum(Earning.amount_yen).label("unpaid_yen"),
-        func.min(Earning.created_at).label("waiting_since"),
     )
     .where(IS_UNPAID)
     .group_by(Earning.worker_id)
@@ -104,26 +104,29 @@ async def fetch_payout_preview(
 async def fetch_waiting_workers_page(
     session: AsyncSession, page_request: PageRequest
 ) -> Page[WaitingWorker]:
-    # As subqueries, the user columns are read for the rows of one page only.
-    is_worker = User.id == UNPAID_TOTALS.c.worker_id
+    """Walk each worker's oldest unpaid earning, so that a page reads only its own workers."""
+    other = aliased(Earning)
+    is_other_unpaid = and_(other.worker_id == Earning.worker_id, other.paid_at.is_(None))
+    is_other_older = tuple_(other.created_at, other.id) < tuple_(Earning.created_at, Earning.id)
     query = (
         select(
-            UNPAID_TOTALS.c.worker_id.label("id"),
-            UNPAID_TOTALS.c.unpaid_yen,
-            UNPAID_TOTALS.c.waiting_since,
+            User.id,
+            User.full_name,
+            User.email,
             ACCOUNT_STATUS.label("account_status"),
-            select(User.full_name).where(is_worker).label("full_name"),
-            select(User.email).where(is_worker).label("email"),
+            Earning.created_at.label("waiting_since"),
+            select(func.sum(other.amount_yen)).where(is_other_unpaid).label("unpaid_yen"),
         )
-        .select_from(UNPAID_WORKERS)
-        .where(~IS_ENABLED)
+        .join_from(Earning, User)
+        .outerjoin(PayoutAccount, PayoutAccount.user_id == Earning.worker_id)
+        .where(IS_UNPAID, ~IS_ENABLED, ~exists().where(is_other_unpaid, is_other_older))
     )
     rows, next_cursor = await fetch_page(
         session,
         query,
         page_request,
-        sort_time=UNPAID_TOTALS.c.waiting_since,
-        sort_id=UNPAID_TOTALS.c.worker_id,
+        sort_time=Earning.created_at,
+        sort_id=Earning.worker_id,
         newest_first=False,
     )
     return Page(items=[WaitingWorker.model_validate(row) for row in rows], next_cursor=next_cursor)
