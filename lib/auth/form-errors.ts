@@ -4,7 +4,7 @@ import { type FailureCode, getErrorMessage, toApiError } from '@/lib/api/errors'
 import { i18n } from '@/lib/i18n';
 
 /** Like `getErrorMessage`, and says how long a rate limit lasts. */
-export function getAccountErrorMessage(error: unknown): string {
+function getAccountErrorMessage(error: unknown): string {
   const { retryAfterSeconds } = toApiError(error);
   if (!retryAfterSeconds) return getErrorMessage(error);
   return i18n.t('accounts.rateLimited', { count: Math.ceil(retryAfterSeconds / 60) });

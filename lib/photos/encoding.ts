@@ -1,4 +1,4 @@
-export const MAX_PHOTO_SIDE_PX = 1600;
+const MAX_PHOTO_SIDE_PX = 1600;
 export const JPEG_QUALITY = 0.7;
 
 type Size = { width: number; height: number };

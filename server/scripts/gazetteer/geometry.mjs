@@ -5,7 +5,7 @@ export function computeDistanceKm(from, to) {
   return KM_PER_DEGREE * Math.hypot(from.lat - to.lat, (from.lng - to.lng) * lngScale);
 }
 
-export function findMinimum(items, getValue) {
+function findMinimum(items, getValue) {
   let minimum = { item: undefined, value: Infinity };
   for (const item of items) {
     const value = getValue(item);
