@@ -6,9 +6,9 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Header } from '@/components/ui/header';
 import { Column, Row } from '@/components/ui/layout';
+import { PageIntro } from '@/components/ui/page-intro';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { PageIntro } from '@/components/ui/page-intro';
 
 interface AuthLayoutProps {
   title: string;

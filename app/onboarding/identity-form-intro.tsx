@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { SupportLink } from '@/components/support/support-link';
 import { Banner } from '@/components/ui/banner';
 import { Column } from '@/components/ui/layout';
-import { useMe } from '@/lib/api/me';
-
 import { PageIntro } from '@/components/ui/page-intro';
+import { useMe } from '@/lib/api/me';
 
 /** Says why the worker is asked for an ID. */
 export function IdentityFormIntro() {

@@ -9,12 +9,11 @@ import { Button } from '@/components/ui/button';
 import { Footer } from '@/components/ui/footer';
 import { StepHeader } from '@/components/ui/header';
 import { IconButton } from '@/components/ui/icon-button';
+import { PageIntro } from '@/components/ui/page-intro';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { useUpdateProfileMutation } from '@/lib/api/account';
 import { getErrorMessage } from '@/lib/api/errors';
 import type { ScreenProps } from '@/lib/navigation/routes';
-
-import { PageIntro } from '@/components/ui/page-intro';
 
 export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>) {
   const { t } = useTranslation();

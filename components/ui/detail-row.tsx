@@ -16,9 +16,7 @@ export function DetailRow({
 }) {
   return (
     <View accessible style={styles.row}>
-      <Text color="textSecondary">
-        {label}
-      </Text>
+      <Text color="textSecondary">{label}</Text>
       <Text variant="label" color={color}>
         {value}
       </Text>
@@ -27,5 +25,12 @@ export function DetailRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.lg, rowGap: spacing.xs, paddingVertical: spacing.md },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.lg,
+    rowGap: spacing.xs,
+    paddingVertical: spacing.md,
+  },
 });

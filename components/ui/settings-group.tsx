@@ -38,10 +38,13 @@ function RowLabel({ icon, label, description, value, tone }: RowLabelProps) {
     <>
       <IconTile icon={icon} tone={tone} />
       <View style={styles.label}>
-<Row isSpread isWrapping>        <Text variant="label" color={tone === 'danger' ? 'danger' : 'text'}>
-          {label}
-        </Text>
-{value ? <Text color="textSecondary">{value}</Text> : null}</Row>
+        <Row isSpread isWrapping>
+          {' '}
+          <Text variant="label" color={tone === 'danger' ? 'danger' : 'text'}>
+            {label}
+          </Text>
+          {value ? <Text color="textSecondary">{value}</Text> : null}
+        </Row>
         {description ? (
           <Text variant="metadata" color="textSecondary">
             {description}

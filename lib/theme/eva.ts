@@ -116,7 +116,10 @@ export const evaMapping = {
       },
       {
         basic: {},
-        danger: { borderColor: tones.danger.text, state: { focused: { borderColor: tones.danger.text } } },
+        danger: {
+          borderColor: tones.danger.text,
+          state: { focused: { borderColor: tones.danger.text } },
+        },
         search: {
           minHeight: sizes.touchTarget,
           backgroundColor: colors.recessed,

@@ -8,13 +8,13 @@ import { Chip, ChipGroup } from '@/components/ui/chip';
 import { DateField } from '@/components/ui/date-field';
 import { Field } from '@/components/ui/field';
 import { Column, Row } from '@/components/ui/layout';
+import { PageIntro } from '@/components/ui/page-intro';
 import { getServerNow } from '@/lib/api/server-clock';
 import { DAY_MS } from '@/lib/format/dates';
 import { buildWindow, parseDateTime, splitDateTime } from '@/lib/task-editor/values';
 import { spacing } from '@/lib/theme';
 
 import { RecurrenceFields, RecurrenceTabs } from './recurrence-fields';
-import { PageIntro } from '@/components/ui/page-intro';
 import type { TaskFormControl } from './steps';
 
 const PRESET_DAY_COUNTS = [1, 3, 7, 14, 30];

@@ -12,13 +12,13 @@ import { Field } from '@/components/ui/field';
 import { FormInput } from '@/components/ui/form-input';
 import { IconButton } from '@/components/ui/icon-button';
 import { Column, Row } from '@/components/ui/layout';
+import { PageIntro } from '@/components/ui/page-intro';
 import { Text } from '@/components/ui/text';
 import type { TaskCategory } from '@/lib/api/generated';
 import { formatHourlyYen, parseTypedInteger } from '@/lib/format/numbers';
 import { TASK_LIMITS } from '@/lib/task-editor/schema';
 import { colors, radii } from '@/lib/theme';
 
-import { PageIntro } from '@/components/ui/page-intro';
 import type { TaskFormControl } from './steps';
 
 const CATEGORIES: TaskCategory[] = ['inspection', 'light_check', 'sweeping', 'cleaning', 'other'];

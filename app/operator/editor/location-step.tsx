@@ -10,9 +10,9 @@ import { FormInput } from '@/components/ui/form-input';
 import { Input } from '@/components/ui/input';
 import { Column } from '@/components/ui/layout';
 import { OptionRow } from '@/components/ui/option-row';
+import { PageIntro } from '@/components/ui/page-intro';
 import type { Position } from '@/lib/geo/distance';
 
-import { PageIntro } from '@/components/ui/page-intro';
 import type { TaskFormControl } from './steps';
 
 const MAP_HEIGHT = 220;

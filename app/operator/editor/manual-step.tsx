@@ -10,13 +10,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
+import { PageIntro } from '@/components/ui/page-intro';
 import { Text } from '@/components/ui/text';
 import { useKeyboardDidShow } from '@/hooks/use-keyboard-did-show';
 import { TASK_LIMITS } from '@/lib/task-editor/schema';
 import { readableColumn, spacing } from '@/lib/theme';
 
 import { DRAG_DELAY_MS, ManualStepCard } from './manual-step-card';
-import { PageIntro } from '@/components/ui/page-intro';
 import type { TaskForm } from './steps';
 
 // The pan must activate after the handle's long press, or it would block scrolling and swiping back.

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { TaskDetailBody } from '@/components/tasks/task-detail-body';
+import { PageIntro } from '@/components/ui/page-intro';
 import { SettingsGroup, SettingsRow } from '@/components/ui/settings-group';
 import type { TaskSeriesSummary } from '@/lib/api/generated';
 import { useDevice } from '@/lib/device/context';
@@ -17,7 +18,6 @@ import { buildTaskPreview } from '@/lib/task-editor/values';
 import { colors, radii, spacing } from '@/lib/theme';
 
 import { OccurrencePreview } from './occurrence-list';
-import { PageIntro } from '@/components/ui/page-intro';
 import type { EditorStep } from './steps';
 
 interface PreviewStepProps {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { PageIntro } from '@/components/ui/page-intro';
 import { useTaskSeriesQuery } from '@/lib/api/task-series';
 
 import { OccurrenceList } from './occurrence-list';
-import { PageIntro } from '@/components/ui/page-intro';
 
 /** Replaces the availability step while a series is edited: its dates are fixed. */
 export function RemainingDatesStep({ seriesId }: { seriesId: string }) {
