@@ -41,33 +41,45 @@ function createQueryClient(): QueryClient {
   });
 }
 
-function createPersister(userId: string | undefined) {
-  if (!userId) return createAsyncStoragePersister({ storage: null });
-  return createAsyncStoragePersister({
-    key: buildUserKey(userId, 'cache', 'queries'),
-    throttleTime: 250,
-    storage: {
-      getItem: (key) => AsyncStorage.getItem(key),
-      removeItem: (key) => AsyncStorage.removeItem(key),
-      // Writes are throttled, so one could otherwise land after sign-out has cleared the cache.
-      async setItem(key, value) {
-        if (useSessionStore.getState().session?.userId === userId)
-          await AsyncStorage.setItem(key, value);
-      },
+/** Writes are throttled, so one could otherwise land after a sign-out or over a newer cache. */
+function createCacheStorage(userId: string | undefined) {
+  let isOpen = true;
+  return {
+    getItem: (key: string) => AsyncStorage.getItem(key),
+    removeItem: (key: string) => AsyncStorage.removeItem(key),
+    async setItem(key: string, value: string) {
+      const isSignedIn = useSessionStore.getState().session?.userId === userId;
+      if (isOpen && isSignedIn) await AsyncStorage.setItem(key, value);
     },
-  });
+    setOpen(value: boolean) {
+      isOpen = value;
+    },
+  };
+}
+
+function createPersister(
+  userId: string | undefined,
+  storage: ReturnType<typeof createCacheStorage>,
+) {
+  if (!userId) return createAsyncStoragePersister({ storage: null });
+  const key = buildUserKey(userId, 'cache', 'queries');
+  return createAsyncStoragePersister({ key, storage, throttleTime: 250 });
 }
 
 /** Give it `key={userId}`, so that no account sees another's cache. */
 export function QueryProvider({ userId, children }: { userId?: string; children: ReactNode }) {
   const [queryClient] = useState(createQueryClient);
-  const [persister] = useState(() => createPersister(userId));
-  useEffect(
-    // Deferred until the persister has unsubscribed, or it would store the empty cache. Android
-    // unmounts the app without a sign-out when it destroys the activity.
-    () => () => void Promise.resolve().then(() => queryClient.clear()),
-    [queryClient],
-  );
+  const [storage] = useState(() => createCacheStorage(userId));
+  const [persister] = useState(() => createPersister(userId, storage));
+  useEffect(() => {
+    storage.setOpen(true);
+    // Android unmounts the app without a sign-out when it destroys the activity. Closing the
+    // storage first keeps the cleared cache from replacing the stored one.
+    return () => {
+      storage.setOpen(false);
+      queryClient.clear();
+    };
+  }, [queryClient, storage]);
 
   return (
     <PersistQueryClientProvider

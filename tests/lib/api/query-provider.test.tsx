@@ -20,9 +20,7 @@ function MeQueryObserver() {
 const flushThrottledWrites = () => act(() => jest.advanceTimersByTimeAsync(1000));
 const readStoredCache = () => AsyncStorage.getItem(buildUserKey(WORKER.id, 'cache', 'queries'));
 
-afterEach(() => jest.useRealTimers());
-
-it('keeps the stored cache when the app unmounts without a sign-out', async () => {
+beforeEach(async () => {
   jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick', 'setImmediate'] });
   configureApiClient(API_URL);
   await signIn(createFakeDevice(), WORKER);
@@ -31,6 +29,11 @@ it('keeps the stored cache when the app unmounts without a sign-out', async () =
       <MeQueryObserver />
     </QueryProvider>,
   );
+});
+
+afterEach(() => jest.useRealTimers());
+
+it('keeps the stored cache when the app unmounts without a sign-out', async () => {
   await flushThrottledWrites();
   await flushThrottledWrites();
   expect(await readStoredCache()).toContain(WORKER.email);
@@ -39,4 +42,14 @@ it('keeps the stored cache when the app unmounts without a sign-out', async () =
   await flushThrottledWrites();
 
   expect(await readStoredCache()).toContain(WORKER.email);
+});
+
+it('drops a throttled write that is still pending when the app unmounts', async () => {
+  await act(() => jest.advanceTimersByTimeAsync(10));
+
+  screen.unmount();
+  await AsyncStorage.clear();
+  await flushThrottledWrites();
+
+  expect(await readStoredCache()).toBeNull();
 });

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { fakeApi } from '@/tests/support/fake-api';
 import { pressButton } from '@/tests/support/forms';
@@ -7,13 +7,11 @@ import { buildOperatorTask } from '@/tests/support/operator-tasks';
 import { renderScreen } from '@/tests/support/render';
 import { buildOperator } from '@/tests/support/users';
 
-const describeOnAndroid = Platform.OS === 'android' ? describe : describe.skip;
-
 async function pressHardwareBack() {
   await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
 }
 
-describeOnAndroid('Android’s back button', () => {
+describe('Android’s back button', () => {
   beforeEach(async () => {
     fakeApi.setRoute('GET /operator/tasks/task-1', buildOperatorTask());
     const params = { taskId: 'task-1', mode: 'edit' };
