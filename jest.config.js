@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const UNTRANSPILED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
@@ -38,4 +40,6 @@ const integrationProject = {
 module.exports = {
   projects: [...['ios', 'android'].map(createProject), integrationProject],
   testTimeout: 60_000,
+  // On two cores Jest's default is to run the files one after another, without workers.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
 };
