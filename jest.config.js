@@ -35,6 +35,8 @@ const integrationProject = {
   ...createProject('ios'),
   displayName: 'integration',
   testMatch: ['**/*.integration.ts'],
+  // Without the fake API and the fake timers.
+  setupFilesAfterEnv: [],
 };
 
 module.exports = {

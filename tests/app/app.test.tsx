@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { ErrorBoundary } from '@/app/error-boundary';
 import { Button } from '@/components/ui/button';
@@ -8,6 +8,7 @@ import { useApiMutation } from '@/lib/api/use-api-mutation';
 import { neverRespond } from '@/tests/support/fake-api';
 import { renderComponent, renderScreen } from '@/tests/support/render';
 import { buildOperator } from '@/tests/support/users';
+import { advanceTimers } from '@/tests/support/timers';
 
 function SaveButton({ save }) {
   const mutation = useApiMutation({ mutationFn: save });
@@ -64,7 +65,7 @@ it('sends one request for a double tap', async () => {
 
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
-  await act(async () => {});
+  await advanceTimers();
 
   expect(save).toHaveBeenCalledTimes(1);
 });

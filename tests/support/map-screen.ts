@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getBoundsAround, getBoundsCenter } from '@/lib/geo/bounds';
 import type { Position } from '@/lib/geo/distance';
@@ -6,6 +6,7 @@ import type { Position } from '@/lib/geo/distance';
 import { fakeApi } from './fake-api';
 import { renderScreen } from './render';
 import { buildTaskSummary } from './tasks';
+import { advanceTimers } from './timers';
 
 export const TASK = buildTaskSummary();
 export const TASK_PIN = '¥500, Check bulbs';
@@ -28,7 +29,7 @@ export function findButton(name: string | RegExp) {
 
 export async function pressButton(name: string | RegExp) {
   fireEvent.press(await findButton(name));
-  await act(async () => {});
+  await advanceTimers();
 }
 
 export function getTargetBounds() {

@@ -9,6 +9,7 @@ import { restoreSession, saveSession } from '@/lib/auth/session-store';
 
 import { API_URL, fakeApi } from './fake-api';
 import { createFakeDevice, type FakeDevice } from './fake-device';
+import { advanceTimers } from './timers';
 import { buildWorker } from './users';
 
 const TAB_NAMES = ['Map', 'MyTasks', 'Earnings', 'Settings', 'Tasks', 'Reviews', 'Payouts'];
@@ -43,7 +44,7 @@ export async function renderScreen(name?: string, options: RenderOptions = {}) {
   if (user) await signIn(device, user);
   const initialState = name ? buildNavigationState(name, params, user) : undefined;
   render(<App apiUrl={API_URL} device={device} initialNavigationState={initialState} />);
-  await act(async () => {});
+  await advanceTimers();
   await waitFor(() => expect(screen.queryByTestId('account-loading')).toBeNull());
   return { device };
 }
@@ -55,7 +56,7 @@ export async function renderComponent(element: ReactElement, device = createFake
       <QueryProvider>{element}</QueryProvider>
     </Providers>,
   );
-  await act(async () => {});
+  await advanceTimers();
   return { device };
 }
 

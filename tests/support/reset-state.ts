@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager, onlineManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 
 import { useModalQueueStore } from '@/hooks/use-modal-queue';
 import { restoreServerClockOffset } from '@/lib/api/server-clock';
@@ -11,10 +11,11 @@ import { hideToast } from '@/lib/toast-store';
 import { fakeApi } from './fake-api';
 
 configure({ asyncUtilTimeout: 15_000 });
-// TanStack Query notifies components from a timer, which React would report as outside act().
-notifyManager.setNotifyFunction((notify) => void act(notify));
 
 beforeEach(async () => {
+  // Timers fire only while a test waits, so no result depends on the machine's speed. React
+  // schedules its own work with the three functions that stay real.
+  jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick', 'setImmediate'] });
   await AsyncStorage.clear();
   await restoreServerClockOffset();
   await i18n.changeLanguage('en');

@@ -10,6 +10,7 @@ import { buildAssignment } from '@/tests/support/assignments';
 import { createErrorResponse, fakeApi, FakeResponse, neverRespond } from '@/tests/support/fake-api';
 import { createFakeDevice, DEVICE_POSITION } from '@/tests/support/fake-device';
 import { renderScreen, setOnline } from '@/tests/support/render';
+import { advanceTimers } from '@/tests/support/timers';
 
 const DETAIL_ROUTE = 'GET /assignments/assignment-1';
 const START_ROUTE = 'POST /assignments/assignment-1/start';
@@ -157,7 +158,7 @@ describe('Cancel', () => {
     await openActiveTask();
     press('Cancel');
     fireEvent.press(await screen.findByLabelText('Keep task'));
-    await act(async () => {});
+    await advanceTimers();
     expect(fakeApi.getRequests(CANCEL_ROUTE)).toEqual([]);
   });
 

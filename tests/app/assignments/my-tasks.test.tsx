@@ -15,6 +15,7 @@ import { createFakeDevice, type FakeDevice } from '@/tests/support/fake-device';
 import { storeQueuedReport } from '@/tests/support/offline-store';
 import { renderScreen, setOnline } from '@/tests/support/render';
 import { buildWorker } from '@/tests/support/users';
+import { advanceTimers } from '@/tests/support/timers';
 
 const REPORT_ROUTE = 'POST /assignments/assignment-1/report';
 const assignment = buildAssignment();
@@ -157,7 +158,7 @@ describe('a queued report', () => {
     await openFailedReport();
     const previousCount = countReportRequests();
     triggerFlush();
-    await act(async () => {});
+    await advanceTimers();
     expect(countReportRequests()).toBeGreaterThan(previousCount);
   });
 

@@ -19,12 +19,11 @@ import {
   TASK_PIN,
 } from '@/tests/support/map-screen';
 import { renderScreen } from '@/tests/support/render';
+import { advanceTimers } from '@/tests/support/timers';
 
 const TOKYO_STATION = { lat: 35.6812, lng: 139.7671 };
 
 beforeEach(serveMapRoutes);
-
-afterEach(() => jest.useRealTimers());
 
 function createDeviceWithPermission(permission: string) {
   const device = createFakeDevice();
@@ -115,14 +114,12 @@ describe('location', () => {
   });
 
   it('says when the fix is slow', async () => {
-    // React schedules its work with these; one left on the fake clock would stall later tests.
-    jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick', 'setImmediate'] });
     const device = createFakeDevice();
     device.location.getCurrentPosition.mockImplementation(neverRespond);
     await renderScreen('Map', { device });
     await findButton(TASK_PIN);
 
-    await act(() => jest.advanceTimersByTimeAsync(8000));
+    await advanceTimers(8000);
 
     expect(screen.getByText('Still finding your location')).toBeOnTheScreen();
   });
@@ -169,6 +166,8 @@ describe('saved locations', () => {
     await chooseShibuya();
     await restartApp();
     await findButton(TASK_PIN);
+    // The launch also searched around Home, and that result leaves the cache on a timer.
+    await advanceTimers();
     await pressButton('Home');
 
     expect(getLastSearch().center).toEqual(matchPosition(SHIBUYA));

@@ -14,6 +14,7 @@ import { createFakeDevice, DEVICE_POSITION } from '@/tests/support/fake-device';
 import { renderScreen, setOnline } from '@/tests/support/render';
 import { buildTaskChangedEvent, buildTaskSummary } from '@/tests/support/tasks';
 import { buildWorker } from '@/tests/support/users';
+import { advanceTimers } from '@/tests/support/timers';
 
 const PLAN_ROUTE = 'POST /route-plans';
 const FIRST_APPLY_ROUTE = 'POST /tasks/task-1/apply';
@@ -46,7 +47,7 @@ beforeEach(() => {
 
 async function pressButton(name: string) {
   fireEvent.press(await screen.findByLabelText(name));
-  await act(async () => {});
+  await advanceTimers();
 }
 
 async function confirmPlan() {

@@ -28,8 +28,6 @@ beforeEach(async () => {
   await saveSession('worker-1', OLD_TOKENS);
 });
 
-afterEach(() => jest.useRealTimers());
-
 describe('with an expired access token', () => {
   beforeEach(() => {
     fakeApi.setRoute('GET /me', ({ authorization }) =>
@@ -141,7 +139,6 @@ it.each([2, -2])(
 );
 
 it('goes back online when the server answers although the system reports no network', async () => {
-  jest.useFakeTimers();
   fakeApi.setRoute('GET /health', { status: 'ok' });
   device.network.setConnected(false);
   const stopWatching = watchConnectivity(device.network);

@@ -1,14 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, render, screen } from '@testing-library/react-native';
+import { renderAsync, screen } from '@testing-library/react-native';
 
-import { configureApiClient } from '@/lib/api/http-client';
 import { useMeQuery } from '@/lib/api/me';
 import { QueryProvider } from '@/lib/api/query-provider';
 import { buildUserKey } from '@/lib/storage/stored-value';
-import { API_URL } from '@/tests/support/fake-api';
 import { createFakeDevice } from '@/tests/support/fake-device';
 import { signIn } from '@/tests/support/render';
 import { buildWorker } from '@/tests/support/users';
+import { advanceTimers } from '@/tests/support/timers';
 
 const WORKER = buildWorker();
 
@@ -17,37 +16,33 @@ function MeQueryObserver() {
   return null;
 }
 
-const flushThrottledWrites = () => act(() => jest.advanceTimersByTimeAsync(1000));
+const flushThrottledWrites = () => advanceTimers(1000);
 const readStoredCache = () => AsyncStorage.getItem(buildUserKey(WORKER.id, 'cache', 'queries'));
 
 beforeEach(async () => {
-  jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick', 'setImmediate'] });
-  configureApiClient(API_URL);
   await signIn(createFakeDevice(), WORKER);
-  render(
+  await renderAsync(
     <QueryProvider userId={WORKER.id}>
       <MeQueryObserver />
     </QueryProvider>,
   );
 });
 
-afterEach(() => jest.useRealTimers());
-
 it('keeps the stored cache when the app unmounts without a sign-out', async () => {
   await flushThrottledWrites();
   await flushThrottledWrites();
   expect(await readStoredCache()).toContain(WORKER.email);
 
-  screen.unmount();
+  await screen.unmountAsync();
   await flushThrottledWrites();
 
   expect(await readStoredCache()).toContain(WORKER.email);
 });
 
 it('drops a throttled write that is still pending when the app unmounts', async () => {
-  await act(() => jest.advanceTimersByTimeAsync(10));
+  await advanceTimers(10);
 
-  screen.unmount();
+  await screen.unmountAsync();
   await AsyncStorage.clear();
   await flushThrottledWrites();
 

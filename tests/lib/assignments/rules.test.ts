@@ -9,8 +9,6 @@ import type { QueuedReport } from '@/lib/offline-queue/records';
 import { buildAssignment } from '@/tests/support/assignments';
 import { createFakeDevice, DEVICE_POSITION } from '@/tests/support/fake-device';
 
-afterEach(() => jest.useRealTimers());
-
 it.each([
   [DAY_MS, '24:00:00'],
   [HOUR_MS + 61_999, '01:01:01'],
@@ -38,7 +36,6 @@ it('builds the platform’s map link with the address escaped', () => {
 });
 
 it('falls back to the last known position when the fix times out', async () => {
-  jest.useFakeTimers();
   const { location } = createFakeDevice();
   location.getCurrentPosition.mockReturnValue(new Promise(() => {}));
   location.getLastKnownPosition.mockResolvedValue(DEVICE_POSITION);

@@ -9,7 +9,6 @@ async function connectClient() {
   const { secureStore, webSocket } = createFakeDevice();
   await restoreSession(secureStore);
   await saveSession('worker-1', { access_token: 'access-1', refresh_token: 'refresh-1' });
-  jest.useFakeTimers();
   const client = new LiveClient(webSocket, 'ws://api.test/events', jest.fn());
   client.connect();
   return { client, webSocket };
@@ -25,7 +24,6 @@ function measureRetryDelayMs(): number {
 beforeEach(() => jest.spyOn(Math, 'random').mockReturnValue(1));
 
 afterEach(() => {
-  jest.useRealTimers();
   jest.mocked(Math.random).mockRestore();
 });
 

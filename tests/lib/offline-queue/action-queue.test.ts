@@ -44,14 +44,12 @@ const listReportBodies = () => fakeApi.getRequests(REPORT_ROUTE).map(({ body }) 
 const listUploadedNames = () => photoFiles.putPhoto.mock.calls.map(([name]) => name);
 
 beforeEach(() => {
-  jest.useFakeTimers();
   photoFiles = createFakePhotoFiles();
   serveAssignments(assignment, otherAssignment);
 });
 
 afterEach(() => {
   runningStore?.queue.stop();
-  jest.useRealTimers();
 });
 
 describe('a confirmed report', () => {

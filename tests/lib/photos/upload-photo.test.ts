@@ -21,12 +21,10 @@ function startStalledUpload(signal?: AbortSignal): Promise<FileUploadOptions> {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   photoFiles = createFakePhotoFiles();
   photoFiles.names.add(PHOTO_NAME);
   fakeApi.setRoute('POST /uploads', TARGET);
 });
-afterEach(() => jest.useRealTimers());
 
 it.each([200, 412])('resolves to the storage path when the PUT returns %i', async (status) => {
   photoFiles.putPhoto.mockResolvedValue(status);

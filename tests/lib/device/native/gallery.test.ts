@@ -10,9 +10,6 @@ jest.mock('expo-image-picker', () => ({
 
 const ASSET = { uri: 'file:///cache/a.heic', width: 4000, height: 3000 };
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 async function pickPhotos(maxCount: number) {
   const selection = gallery.pickPhotos(maxCount);
   await jest.runAllTimersAsync();

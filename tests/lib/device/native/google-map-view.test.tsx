@@ -42,11 +42,8 @@ function fireMapEvent(name: string, ...parameters: unknown[]) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   mockAnimateToRegion.mockClear();
 });
-
-afterEach(() => jest.useRealTimers());
 
 it('opens Google’s map on the target bounds', () => {
   render(createMap());
