@@ -13,6 +13,10 @@ function indexPhoto(name: string, blob: Blob): void {
   photosByName.set(name, { blob, uri: URL.createObjectURL(blob) });
 }
 
+function listPhotos(lifetime: PhotoLifetime): string[] {
+  return [...photosByName.keys()].filter((name) => name.startsWith(`${lifetime}/`));
+}
+
 /** Await it before the app renders. */
 export async function loadStoredPhotos(): Promise<void> {
   const cache = await caches.open(CACHE_NAME);
@@ -62,14 +66,15 @@ export const photoFiles: PhotoFiles = {
 
   getPhotoSize: (name) => photosByName.get(name)?.blob.size ?? null,
 
+  listPersistentPhotos: () => listPhotos('persistent'),
+
   async deletePhoto(name) {
     photosByName.delete(name);
     await (await caches.open(CACHE_NAME)).delete(`/${name}`);
   },
 
   async deleteTemporaryPhotos() {
-    const names = [...photosByName.keys()].filter((name) => name.startsWith('temporary/'));
-    await Promise.all(names.map(photoFiles.deletePhoto));
+    await Promise.all(listPhotos('temporary').map(photoFiles.deletePhoto));
   },
 
   async putPhoto(name, url, { headers, signal, onProgress }) {

@@ -1,9 +1,9 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { endSession } from '@/lib/auth/session-store';
+import { useDevice } from '@/lib/device/context';
 import { i18n } from '@/lib/i18n';
-import { useOfflineStore } from '@/lib/offline-queue/hooks';
-import { clearUserScope } from '@/lib/storage/stored-value';
+import { deleteUserData } from '@/lib/storage/user-data';
 import { showToast } from '@/lib/toast-store';
 
 import { hasErrorCode } from './errors';
@@ -25,14 +25,14 @@ export function useDeletionPreconditionsQuery() {
 
 export function useDeleteAccountMutation() {
   const queryClient = useQueryClient();
-  const { eraseAll } = useOfflineStore();
+  const { photoFiles } = useDevice();
   const userId = useMe().id;
   return useApiMutation({
     mutationFn: (body: AccountDeletionRequest) => deleteAccount({ body }),
     async onSuccess() {
-      // The account is already gone, so a storage failure must not keep its session on screen.
-      await Promise.allSettled([eraseAll(), clearUserScope(userId, 'preferences')]);
-      await endSession();
+      // The session ends first, so that the queue writes no more records. The account is already
+      // gone, so a storage failure is not reported as a failed deletion.
+      await Promise.allSettled([endSession(), deleteUserData(userId, photoFiles)]);
       showToast({ tone: 'success', message: i18n.t('accounts.deletion.deleted') });
     },
     async onError(error) {

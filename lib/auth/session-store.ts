@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import { getMe, type TokenPair } from '@/lib/api/generated';
 import type { SecureStoreAdapter } from '@/lib/device/types';
-import { clearUserScope } from '@/lib/storage/stored-value';
+import { clearUserCache } from '@/lib/storage/stored-value';
 
 const SESSION_KEY = 'session.v1';
 
@@ -45,5 +45,5 @@ export async function endSession(): Promise<void> {
   const { session } = useSessionStore.getState();
   if (!session) return;
   useSessionStore.setState({ session: null });
-  await Promise.all([secureStore.removeItem(SESSION_KEY), clearUserScope(session.userId, 'cache')]);
+  await Promise.all([secureStore.removeItem(SESSION_KEY), clearUserCache(session.userId)]);
 }

@@ -54,6 +54,8 @@ export interface PhotoFiles {
   getPhotoUri(name: string): string;
   /** The size in bytes, or null if the file is missing. */
   getPhotoSize(name: string): number | null;
+  /** Returns the names of every user's photos. */
+  listPersistentPhotos(): string[];
   /** Succeeds also if the file is missing. */
   deletePhoto(name: string): Promise<void>;
   deleteTemporaryPhotos(): Promise<void>;

@@ -45,13 +45,5 @@ export async function loadOfflineStore({ userId, storage, ...dependencies }: Off
     }
   }
 
-  /** Deletes every record and file, for an account that no longer exists. */
-  async function eraseAll(): Promise<void> {
-    queue.stop();
-    for (const action of records.actions.listRecords()) await queue.discardAction(action);
-    for (const id of Object.keys(records.drafts.state.getState())) await drafts.discardDraft(id);
-    await savedAssignments.removeAllAssignments();
-  }
-
-  return { drafts, queue, savedAssignments, syncAssignment, eraseAll };
+  return { drafts, queue, savedAssignments, syncAssignment };
 }

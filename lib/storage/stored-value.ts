@@ -8,8 +8,12 @@ export type KeyValueStorage = Pick<
 /** Sign-out removes a user's `cache` keys and keeps the others. */
 type UserScope = 'cache' | 'preferences' | 'queue';
 
+export function buildUserPrefix(userId: string): string {
+  return `user/${userId}/`;
+}
+
 export function buildUserKey(userId: string, scope: UserScope, name: string): string {
-  return `user/${userId}/${scope}/${name}`;
+  return `${buildUserPrefix(userId)}${scope}/${name}`;
 }
 
 /** A JSON value on the device. One that is unreadable or of another format version reads as null. */
@@ -39,6 +43,6 @@ export async function listKeysWithPrefix(
   return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
 }
 
-export async function clearUserScope(userId: string, scope: UserScope): Promise<void> {
-  await AsyncStorage.multiRemove(await listKeysWithPrefix(buildUserKey(userId, scope, '')));
+export async function clearUserCache(userId: string): Promise<void> {
+  await AsyncStorage.multiRemove(await listKeysWithPrefix(buildUserKey(userId, 'cache', '')));
 }

@@ -68,6 +68,7 @@ export class FaultyDevice {
     downloadPhoto: () => Promise.reject(new Error('the test manuals have no images')),
     getPhotoUri: (name) => `file:///documents/${name}`,
     getPhotoSize: (name) => this.files.get(name)?.length ?? null,
+    listPersistentPhotos: () => [...this.files.keys()],
     deletePhoto: (name) => this.runStep(async () => void this.files.delete(name)),
     deleteTemporaryPhotos: () => Promise.reject(new Error('the queue stores no temporary photos')),
     putPhoto: async (name, url, { headers }) => {

@@ -50,6 +50,7 @@ export function createFakePhotoFiles(): jest.Mocked<PhotoFiles> & { names: Set<s
     downloadPhoto: jest.fn((_url) => storePhoto()),
     getPhotoUri: jest.fn((name) => `file:///documents/${name}`),
     getPhotoSize: jest.fn((name) => (names.has(name) ? PHOTO_SIZE_BYTES : null)),
+    listPersistentPhotos: jest.fn(() => [...names]),
     deletePhoto: jest.fn(async (name) => void names.delete(name)),
     deleteTemporaryPhotos: jest.fn(async () => {}),
     putPhoto: jest.fn(async (_name, _url, _options) => 200),

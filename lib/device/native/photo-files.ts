@@ -79,6 +79,12 @@ export const photoFiles: PhotoFiles = {
     return file.exists ? file.size : null;
   },
 
+  listPersistentPhotos() {
+    const directory = new Directory(Paths.document, DIRECTORY_NAMES.persistent);
+    if (!directory.exists) return [];
+    return directory.list().map((file) => `${DIRECTORY_NAMES.persistent}/${file.name}`);
+  },
+
   deletePhoto: async (name) => deleteFileIfExists(getFile(name)),
 
   async deleteTemporaryPhotos() {

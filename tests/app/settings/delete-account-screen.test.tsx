@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { createRecordStores, getActionId, type QueuedAction } from '@/lib/offline-queue/records';
-import { buildUserKey, createStoredValue } from '@/lib/storage/stored-value';
+import { buildUserKey } from '@/lib/storage/stored-value';
 import { buildAssignment } from '@/tests/support/assignments';
 import {
   createErrorResponse,
@@ -120,16 +120,18 @@ it('shows a refusal on the password field', async () => {
   expect(await screen.findByHintText('The password is incorrect.')).toBeVisible();
 });
 
-it('removes the preferences of the deleted user from the device', async () => {
-  const preference = createStoredValue(buildUserKey(USER_ID, 'preferences', 'sample'), 1);
-  await preference.write('home');
+it.each([
+  ['preferences', buildUserKey(USER_ID, 'preferences', 'sample')],
+  ['an unreadable queue record', buildUserKey(USER_ID, 'queue', 'action/assignment-1/report')],
+])('removes %s of the deleted user from the device', async (_, key) => {
+  await AsyncStorage.setItem(key, '{"formatVersion":1,"val');
   fakeApi.setRoute('DELETE /me', {});
   await renderScreen('DeleteAccount');
 
   await submitPassword();
 
   await screen.findByText('Your account was deleted.');
-  expect(await preference.read()).toBeNull();
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
 
 describe('with a queued cancellation', () => {

@@ -47,6 +47,24 @@ describe('deleteTemporaryPhotos', () => {
   });
 });
 
+describe('listPersistentPhotos', () => {
+  it.each([
+    ['persistent', true],
+    ['temporary', false],
+  ] as const)('includes a %s photo: %s', async (lifetime, isExpected) => {
+    const name = await photoFiles.importPhoto(arrangeSourcePhoto().source.uri, lifetime);
+
+    expect(photoFiles.listPersistentPhotos().includes(name)).toBe(isExpected);
+  });
+
+  it('is empty before the first photo has created the directory', () => {
+    const directory = new Directory(Paths.document, 'photos');
+    if (directory.exists) directory.delete();
+
+    expect(photoFiles.listPersistentPhotos()).toEqual([]);
+  });
+});
+
 describe('importPhoto', () => {
   it('stores the re-encoded file in the document directory under a relative name', async () => {
     const { source } = arrangeSourcePhoto();
