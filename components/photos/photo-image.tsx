@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { getImageCacheKey } from '@/lib/photos/image-cache';
 import { colors } from '@/lib/theme';
 
 interface PhotoImageProps {
@@ -44,8 +45,7 @@ export function PhotoImage({
         </View>
       ) : (
         <Image
-          // Each response signs a new query string for the same write-once object.
-          source={{ uri, cacheKey: uri.split('?')[0] }}
+          source={{ uri, cacheKey: getImageCacheKey(uri) }}
           accessible={label !== undefined}
           accessibilityLabel={label ?? ''}
           contentFit={contentFit}

@@ -1,7 +1,7 @@
 import { type QueryClient, queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { Image } from 'expo-image';
 
 import { MINUTE_MS } from '@/lib/format/dates';
+import { preloadImages } from '@/lib/photos/image-cache';
 
 import { getIdentityDocument, type IdentityDocumentDetail, listIdentityQueue } from './generated';
 import { CURSOR_PAGINATION } from './pagination';
@@ -20,7 +20,7 @@ export function useIdentityQueueQuery() {
 }
 
 /** Outside `queryRoots.reviews`, which every decision refreshes: each fetch is an audited read. */
-function buildDocumentQueryOptions(documentId: string) {
+function buildDocumentQuery(documentId: string) {
   return queryOptions({
     queryKey: [...queryRoots.identityDocuments, documentId],
     queryFn: async () => (await getIdentityDocument({ path: { document_id: documentId } })).data,
@@ -31,7 +31,7 @@ function buildDocumentQueryOptions(documentId: string) {
 
 export function useIdentityDocumentQuery(documentId: string) {
   return useQuery({
-    ...buildDocumentQueryOptions(documentId),
+    ...buildDocumentQuery(documentId),
     refetchInterval: PHOTO_URL_REFRESH_MS,
   });
 }
@@ -42,8 +42,8 @@ export function getPhotoUrls(document: IdentityDocumentDetail): string[] {
 
 /** Loads a document and its photos into memory. A failure shows when the document is opened. */
 export async function preloadIdentityDocument(queryClient: QueryClient, documentId: string) {
-  const options = buildDocumentQueryOptions(documentId);
+  const options = buildDocumentQuery(documentId);
   await queryClient.prefetchQuery(options);
   const document = queryClient.getQueryData(options.queryKey);
-  if (document) await Image.prefetch(getPhotoUrls(document), 'memory');
+  if (document) await preloadImages(getPhotoUrls(document), 'memory');
 }

@@ -1,5 +1,6 @@
 import { type QueryClient, queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { Image } from 'expo-image';
+
+import { preloadImages } from '@/lib/photos/image-cache';
 
 import { getReportReview, getReviewCounts, listReportQueue } from './generated';
 import { CURSOR_PAGINATION } from './pagination';
@@ -34,5 +35,6 @@ export async function preloadReportReview(queryClient: QueryClient, reportId: st
   const query = buildReportReviewQuery(reportId);
   await queryClient.prefetchQuery(query);
   const photos = queryClient.getQueryData(query.queryKey)?.report.photos ?? [];
-  if (photos.length > 0) await Image.prefetch(photos.map((photo) => photo.url));
+  const urls = photos.map((photo) => photo.url);
+  await preloadImages(urls, 'memory-disk');
 }

@@ -151,10 +151,10 @@ describe('deciding', () => {
     await renderReview();
 
     await waitFor(() =>
-      expect(Image.prefetch).toHaveBeenCalledWith([
-        'https://storage.test/b-1.jpg',
-        'https://storage.test/b-2.jpg',
-      ]),
+      expect(Image.prefetch).toHaveBeenCalledWith(
+        ['https://storage.test/b-1.jpg', 'https://storage.test/b-2.jpg'],
+        'memory-disk',
+      ),
     );
   });
 
