@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { useCacheAssignment } from '@/lib/api/assignments';
+import { useCacheAssignment } from '@/lib/api/assignment-cache';
 import { isRefusal } from '@/lib/api/errors';
 import { applyForTask } from '@/lib/api/generated';
 import { queryRoots } from '@/lib/api/query-keys';

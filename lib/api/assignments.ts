@@ -1,15 +1,13 @@
 import {
   type InfiniteData,
-  type QueryClient,
   queryOptions,
   useInfiniteQuery,
   useQueries,
   useQuery,
-  useQueryClient,
 } from '@tanstack/react-query';
 
 import { getReportDeadline } from '@/lib/assignments/corrections';
-import { applyLocalState, ASSIGNMENT_TABS, TABS_BY_STATUS } from '@/lib/assignments/local-state';
+import { applyLocalState } from '@/lib/assignments/local-state';
 import {
   useDraftAssignmentIds,
   useOfflineStore,
@@ -20,8 +18,6 @@ import type { OfflineStore } from '@/lib/offline-queue/offline-store';
 import { findAction } from '@/lib/offline-queue/records';
 
 import {
-  type AssignmentCounts,
-  type AssignmentDetail,
   type AssignmentSummary,
   type AssignmentTab,
   getAssignment,
@@ -33,14 +29,9 @@ import { CURSOR_PAGINATION } from './pagination';
 import { queryRoots } from './query-keys';
 import { PERSISTED_QUERY } from './query-provider';
 
-type AssignmentPages = InfiniteData<ListAssignmentsResponse>;
+export type AssignmentPages = InfiniteData<ListAssignmentsResponse>;
 
-const NO_PAGES: AssignmentPages = {
-  pages: [{ items: [], next_cursor: null }],
-  pageParams: [undefined],
-};
-
-const assignmentKeys = {
+export const assignmentKeys = {
   list: (tab: AssignmentTab) => [...queryRoots.assignments, 'list', tab],
   counts: [...queryRoots.assignments, 'counts'],
   detail: (assignmentId: string) => [...queryRoots.assignments, 'detail', assignmentId],
@@ -122,59 +113,4 @@ export function useHeldAssignmentQueries(): void {
       buildAssignmentQuery(store, id),
     ),
   });
-}
-
-export function invalidateAssignments(queryClient: QueryClient): void {
-  for (const queryKey of [queryRoots.assignments, queryRoots.tasks, queryRoots.earnings]) {
-    void queryClient.invalidateQueries({ queryKey });
-  }
-}
-
-function moveAssignmentToItsTab(queryClient: QueryClient, assignment: AssignmentDetail): void {
-  const {
-    manual_steps: _steps,
-    access_notes: _notes,
-    report: _report,
-    revisions: _revisions,
-    ...summary
-  } = assignment;
-  for (const tab of ASSIGNMENT_TABS) {
-    const data = queryClient.getQueryData<AssignmentPages>(assignmentKeys.list(tab));
-    const wasInTab = listPageItems(data).some(({ id }) => id === summary.id);
-    const isInTab = TABS_BY_STATUS[summary.status] === tab;
-    // Only Active may be created here: for another tab, one item would pass for the whole list.
-    const pages = data ?? (tab === 'active' && isInTab ? NO_PAGES : undefined);
-    if (!pages || !(wasInTab || isInTab)) continue;
-
-    queryClient.setQueryData(
-      assignmentKeys.list(tab),
-      mapPageItems(pages, (items, pageIndex) => {
-        const otherItems = items.filter(({ id }) => id !== summary.id);
-        return isInTab && pageIndex === 0 ? [summary, ...otherItems] : otherItems;
-      }),
-    );
-    queryClient.setQueryData<AssignmentCounts>(
-      assignmentKeys.counts,
-      (counts) => counts && { ...counts, [tab]: counts[tab] + Number(isInTab) - Number(wasInTab) },
-    );
-  }
-}
-
-/** Writes a changed assignment into every cache, because the network may fail before a refetch. */
-export function cacheAssignment(
-  queryClient: QueryClient,
-  store: OfflineStore,
-  assignment: AssignmentDetail,
-): void {
-  void store.syncAssignment(assignment);
-  queryClient.setQueryData(assignmentKeys.detail(assignment.id), assignment);
-  moveAssignmentToItsTab(queryClient, assignment);
-  invalidateAssignments(queryClient);
-}
-
-/** Returns the function to call with the response of Apply. It also saves the manual's images. */
-export function useCacheAssignment(): (assignment: AssignmentDetail) => void {
-  const queryClient = useQueryClient();
-  const store = useOfflineStore();
-  return (assignment) => cacheAssignment(queryClient, store, assignment);
 }

@@ -6,7 +6,7 @@ import { clearUserCache } from '@/lib/storage/stored-value';
 
 const SESSION_KEY = 'session.v1';
 
-export interface Session {
+interface Session {
   userId: string;
   accessToken: string;
   refreshToken: string;

@@ -59,12 +59,19 @@ function clampMagnitude(value: number, limit: number): number {
   return Math.max(-limit, Math.min(limit, value));
 }
 
+/** Limits each edge to the API's range. The box may be a single point. */
+export function clampEdges({ west, south, east, north }: Bounds): Bounds {
+  return {
+    west: clampMagnitude(west, MAX_LONGITUDE),
+    south: clampMagnitude(south, MAX_LATITUDE),
+    east: clampMagnitude(east, MAX_LONGITUDE),
+    north: clampMagnitude(north, MAX_LATITUDE),
+  };
+}
+
 /** Limits a zoomed-out map's bounds, which can pass the poles or the date line, to the API's range. */
 export function clampBounds(bounds: Bounds): Bounds {
-  const west = clampMagnitude(bounds.west, MAX_LONGITUDE);
-  const east = clampMagnitude(bounds.east, MAX_LONGITUDE);
-  const south = clampMagnitude(bounds.south, MAX_LATITUDE);
-  const north = clampMagnitude(bounds.north, MAX_LATITUDE);
+  const { west, south, east, north } = clampEdges(bounds);
   return {
     ...(west < east ? { west, east } : { west: -MAX_LONGITUDE, east: MAX_LONGITUDE }),
     ...(south < north ? { south, north } : { south: -MAX_LATITUDE, north: MAX_LATITUDE }),

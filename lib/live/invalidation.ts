@@ -53,7 +53,10 @@ export function createQueryInvalidator(queryClient: QueryClient) {
   const deferredRoots = new Set<RootName>();
 
   function invalidateRoot(root: RootName): void {
-    if (timers.has(root)) return void deferredRoots.add(root);
+    if (timers.has(root)) {
+      deferredRoots.add(root);
+      return;
+    }
     void queryClient.invalidateQueries({ queryKey: queryRoots[root] });
     const timer = setTimeout(() => {
       timers.delete(root);

@@ -2,18 +2,14 @@ import { useEffect, useEffectEvent } from 'react';
 import { create } from 'zustand';
 
 import type { SubscribedBox } from '@/lib/api/generated';
+import { clampEdges, containsPosition } from '@/lib/geo/bounds';
 
 import type { LiveMessage } from './live-client';
 
 const MAX_SUBSCRIBED_BOXES = 8;
-const MAX_LATITUDE = 85;
-const MAX_LONGITUDE = 180;
 
 /** After `tasks_changed` or `refetch`, any task may have changed. */
-export type TaskEvent = Extract<
-  LiveMessage,
-  { type: 'task_changed' | 'tasks_changed' | 'refetch' }
->;
+type TaskEvent = Extract<LiveMessage, { type: 'task_changed' | 'tasks_changed' | 'refetch' }>;
 
 const listeners = new Set<(message: LiveMessage) => void>();
 const useBoxStore = create<{ boxes: SubscribedBox[] }>(() => ({ boxes: [] }));
@@ -38,14 +34,6 @@ export function useLiveMessages(listener: (message: LiveMessage) => void): void 
   }, []);
 }
 
-function clampMagnitude(value: number, limit: number): number {
-  return Math.max(-limit, Math.min(limit, value));
-}
-
-function containsPosition(box: SubscribedBox, { lat, lng }: { lat: number; lng: number }) {
-  return box.south <= lat && lat <= box.north && box.west <= lng && lng <= box.east;
-}
-
 /** Calls `listener` for the task changes inside `box`. A box may be a single point. */
 export function useTaskEvents(
   box: SubscribedBox | null | undefined,
@@ -56,12 +44,7 @@ export function useTaskEvents(
   useEffect(() => {
     if (west === undefined || south === undefined || east === undefined || north === undefined)
       return;
-    const clampedBox = {
-      west: clampMagnitude(west, MAX_LONGITUDE),
-      south: clampMagnitude(south, MAX_LATITUDE),
-      east: clampMagnitude(east, MAX_LONGITUDE),
-      north: clampMagnitude(north, MAX_LATITUDE),
-    };
+    const clampedBox = clampEdges({ west, south, east, north });
     useBoxStore.setState(({ boxes }) => ({ boxes: [...boxes, clampedBox] }));
     return () =>
       useBoxStore.setState(({ boxes }) => ({ boxes: boxes.filter((item) => item !== clampedBox) }));

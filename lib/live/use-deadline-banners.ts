@@ -6,15 +6,12 @@ import { useHeldAssignments } from '@/lib/api/assignments';
 import { useMe } from '@/lib/api/me';
 import { getServerNow } from '@/lib/api/server-clock';
 import { getReportDeadline, isReportDue } from '@/lib/assignments/corrections';
-import { formatMinutes, HOUR_MS, MINUTE_MS } from '@/lib/format/dates';
+import { getTimeLeftTone } from '@/lib/assignments/time-left';
+import { formatMinutes, MINUTE_MS } from '@/lib/format/dates';
 import { i18n } from '@/lib/i18n';
 import { showToast } from '@/lib/toast-store';
 
 const CHECK_INTERVAL_MS = 30_000;
-const THRESHOLDS = [
-  { remainingMs: HOUR_MS, tone: 'danger' },
-  { remainingMs: 3 * HOUR_MS, tone: 'warning' },
-] as const;
 
 /** Warns once a launch for each deadline and threshold, if the worker's preference is on. */
 export function useDeadlineBanners(): void {
@@ -30,13 +27,13 @@ export function useDeadlineBanners(): void {
       const { id, title } = assignment;
       const deadline = getReportDeadline(assignment);
       const remainingMs = Date.parse(deadline) - getServerNow();
-      const threshold = THRESHOLDS.find((item) => remainingMs <= item.remainingMs);
-      const key = `${id}/${deadline}/${threshold?.tone}`;
-      if (!threshold || remainingMs <= 0 || shownKeys.current.has(key)) continue;
+      const tone = getTimeLeftTone(remainingMs);
+      const key = `${id}/${deadline}/${tone}`;
+      if (tone === 'accent' || remainingMs <= 0 || shownKeys.current.has(key)) continue;
       shownKeys.current.add(key);
       const duration = formatMinutes(Math.max(1, Math.floor(remainingMs / MINUTE_MS)));
       return showToast({
-        tone: threshold.tone,
+        tone,
         message: i18n.t('live.deadlineNear', { title, duration }),
         onPress: () => navigation.navigate('ActiveTask', { assignmentId: id }),
       });

@@ -17,7 +17,7 @@ export interface SearchArea extends NamedPosition {
   radiusMeters: number;
 }
 
-export interface MapPreferences {
+interface MapPreferences {
   filters: TaskFilters;
   lastSearchArea: SearchArea;
   savedLocations: Partial<Record<SavedLocationKind, NamedPosition>>;

@@ -33,7 +33,7 @@ export interface QueueDependencies {
   createId(): string;
 }
 
-export interface QueueListener {
+interface QueueListener {
   onConfirmed(action: QueuedAction, assignment: AssignmentDetail): void;
   onRefused(action: QueuedAction): void;
 }
@@ -192,16 +192,15 @@ export class ActionQueue {
       try {
         if (action) await this.settleAction(action);
       } catch (error) {
-        if (
-          type !== 'start' ||
-          this.countStartServerErrors(assignmentId, error) < MAX_START_SERVER_ERRORS
-        )
-          return error;
+        if (type !== 'start') return error;
+        const errorCount = this.recordStartFailure(assignmentId, error);
+        if (errorCount < MAX_START_SERVER_ERRORS) return error;
       }
     }
   }
 
-  private countStartServerErrors(assignmentId: string, error: unknown): number {
+  /** Returns how many 5xx responses the assignment's start has had. */
+  private recordStartFailure(assignmentId: string, error: unknown): number {
     const isServerError = (toApiError(error).status ?? 0) >= 500;
     const errorCount =
       (this.startServerErrorCounts.get(assignmentId) ?? 0) + (isServerError ? 1 : 0);
@@ -212,10 +211,8 @@ export class ActionQueue {
   /** Resolves once the server has confirmed or refused the action, and rejects if it needs a retry. */
   private async settleAction(action: QueuedAction): Promise<void> {
     if (!this.session) return;
-    const {
-      listener,
-      controller: { signal },
-    } = this.session;
+    const { listener } = this.session;
+    const { signal } = this.session.controller;
     try {
       const assignment = await sendAction(action, {
         api: this.dependencies.api,

@@ -1,11 +1,8 @@
 import { focusManager, onlineManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import {
-  cacheAssignment,
-  invalidateAssignments,
-  useHeldAssignmentQueries,
-} from '@/lib/api/assignments';
+import { cacheAssignment, invalidateAssignments } from '@/lib/api/assignment-cache';
+import { useHeldAssignmentQueries } from '@/lib/api/assignments';
 import { useSessionStore } from '@/lib/auth/session-store';
 import { playSuccessHaptic } from '@/lib/haptics';
 import { i18n } from '@/lib/i18n';
@@ -34,10 +31,13 @@ export function useOfflineSync(): void {
           showToast({ message: i18n.t('assignments.queue.refusedToast'), tone: 'danger' });
       },
     });
-    const flushWhenTrue = (condition: boolean) => condition && void queue.flush();
-    const subscriptions = [
-      onlineManager.subscribe(flushWhenTrue),
-      focusManager.subscribe(flushWhenTrue),
+    const unsubscribeFunctions = [
+      onlineManager.subscribe((isOnline) => {
+        if (isOnline) void queue.flush();
+      }),
+      focusManager.subscribe((isFocused) => {
+        if (isFocused) void queue.flush();
+      }),
       // The unmount comes a render later, and the queue must not send anything in between.
       useSessionStore.subscribe(({ session }, previous) => {
         if (session?.userId === previous.session?.userId) return;
@@ -47,7 +47,7 @@ export function useOfflineSync(): void {
       }),
     ];
     return () => {
-      subscriptions.forEach((unsubscribe) => unsubscribe());
+      unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
       queue.stop();
     };
   }, [store, queryClient]);

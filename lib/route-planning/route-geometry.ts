@@ -6,7 +6,7 @@ const PADDING_FACTOR = 1.3;
 /** A pin's width, as a fraction of the map's radius. */
 const PIN_SIZE_FRACTION = 0.25;
 
-export interface StopGroup {
+interface StopGroup {
   position: Position;
   stopNumbers: number[];
 }

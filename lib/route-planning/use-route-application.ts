@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { invalidateAssignments, useCacheAssignment } from '@/lib/api/assignments';
+import { invalidateAssignments, useCacheAssignment } from '@/lib/api/assignment-cache';
 import { isRefusal } from '@/lib/api/errors';
 import { applyForTask, type TaskSummary } from '@/lib/api/generated';
 import { queryRoots } from '@/lib/api/query-keys';

@@ -1,6 +1,6 @@
 import type { WebSocketHandlers } from '@/lib/device/web-socket';
 
-export interface FakeConnection {
+interface FakeConnection {
   url: string;
   sentMessages: any[];
   isClosed: boolean;

@@ -5,7 +5,7 @@ import type { TaskCategory } from '@/lib/api/generated';
 
 import { expect } from './fixtures';
 
-export interface TaskInput {
+interface TaskInput {
   title: string;
   category: TaskCategory;
   minutes: string;
