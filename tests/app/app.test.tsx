@@ -7,8 +7,8 @@ import { Text } from '@/components/ui/text';
 import { useApiMutation } from '@/lib/api/use-api-mutation';
 import { neverRespond } from '@/tests/support/fake-api';
 import { renderComponent, renderScreen } from '@/tests/support/render';
-import { buildOperator } from '@/tests/support/users';
 import { advanceTimers } from '@/tests/support/timers';
+import { buildOperator } from '@/tests/support/users';
 
 function SaveButton({ save }) {
   const mutation = useApiMutation({ mutationFn: save });

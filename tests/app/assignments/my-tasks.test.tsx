@@ -14,8 +14,8 @@ import {
 import { createFakeDevice, type FakeDevice } from '@/tests/support/fake-device';
 import { storeQueuedReport } from '@/tests/support/offline-store';
 import { renderScreen, setOnline } from '@/tests/support/render';
-import { buildWorker } from '@/tests/support/users';
 import { advanceTimers } from '@/tests/support/timers';
+import { buildWorker } from '@/tests/support/users';
 
 const REPORT_ROUTE = 'POST /assignments/assignment-1/report';
 const assignment = buildAssignment();

@@ -13,8 +13,8 @@ import {
 import { createFakeDevice, DEVICE_POSITION } from '@/tests/support/fake-device';
 import { renderScreen, setOnline } from '@/tests/support/render';
 import { buildTaskChangedEvent, buildTaskSummary } from '@/tests/support/tasks';
-import { buildWorker } from '@/tests/support/users';
 import { advanceTimers } from '@/tests/support/timers';
+import { buildWorker } from '@/tests/support/users';
 
 const PLAN_ROUTE = 'POST /route-plans';
 const FIRST_APPLY_ROUTE = 'POST /tasks/task-1/apply';

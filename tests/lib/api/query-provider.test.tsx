@@ -6,8 +6,8 @@ import { QueryProvider } from '@/lib/api/query-provider';
 import { buildUserKey } from '@/lib/storage/stored-value';
 import { createFakeDevice } from '@/tests/support/fake-device';
 import { signIn } from '@/tests/support/render';
-import { buildWorker } from '@/tests/support/users';
 import { advanceTimers } from '@/tests/support/timers';
+import { buildWorker } from '@/tests/support/users';
 
 const WORKER = buildWorker();
 
