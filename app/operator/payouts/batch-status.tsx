@@ -9,6 +9,10 @@ import { formatInteger } from '@/lib/format/numbers';
 import { i18n } from '@/lib/i18n';
 import type { Tone } from '@/lib/theme';
 
+export function formatWorkerCount(count: number): string {
+  return i18n.t('payouts.workerCount', { count, total: formatInteger(count) });
+}
+
 export function describeBatchStatus(batch: PayoutBatchSummary): { label: string; tone: Tone } {
   if (isBatchRunning(batch)) return { label: i18n.t('payouts.batch.running'), tone: 'info' };
   if (batch.failed_count === 0) return { label: i18n.t('payouts.batch.finished'), tone: 'success' };

@@ -1,8 +1,8 @@
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
-import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import { useTranslation } from 'react-i18next';
 
 import { AmountLine } from '@/components/payouts/amount-line';
+import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { IconText } from '@/components/ui/icon-text';
 import { Text } from '@/components/ui/text';
@@ -23,10 +23,10 @@ export function FailureCard({ failure }: { failure: PayoutFailure }) {
         title={failure.full_name ?? t('payouts.deletedWorker')}
         amountYen={failure.unpaid_yen}
       />
-      <IconText
-        icon={WarningCircleIcon}
-        color="danger"
-        text={t(`payouts.failure.${reason}.title`)}
+      <Banner
+        tone="danger"
+        title={t(`payouts.failure.${reason}.title`)}
+        message={t(`payouts.failure.${reason}.remedy`)}
       />
       {failure.retryable_at && (
         <IconText
@@ -36,10 +36,11 @@ export function FailureCard({ failure }: { failure: PayoutFailure }) {
           })}
         />
       )}
-      <Text color="textSecondary">{t(`payouts.failure.${reason}.remedy`)}</Text>
-      <Text selectable variant="badge" color="textSecondary">
-        {t('payouts.failure.code', { code: failure.error_code })}
-      </Text>
+      {(reason === 'refused' || reason === 'internal') && (
+        <Text selectable variant="metadata" color="textSecondary">
+          {t('payouts.failure.code', { code: failure.error_code })}
+        </Text>
+      )}
     </Card>
   );
 }

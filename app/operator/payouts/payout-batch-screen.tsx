@@ -11,7 +11,6 @@ import { PagedList } from '@/components/ui/paged-list';
 import { QueryContent } from '@/components/ui/query-content';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
-import { Text } from '@/components/ui/text';
 import type { PayoutBatchSummary } from '@/lib/api/generated';
 import {
   isBatchRunning,
@@ -19,11 +18,11 @@ import {
   usePayoutFailuresQuery,
 } from '@/lib/api/payout-batches';
 import { formatDate } from '@/lib/format/dates';
-import { formatInteger } from '@/lib/format/numbers';
 import type { ScreenProps } from '@/lib/navigation/routes';
 
-import { BatchProgress, describeBatchStatus } from './batch-status';
+import { BatchProgress, describeBatchStatus, formatWorkerCount } from './batch-status';
 import { FailureCard } from './failure-card';
+import { ListHeading } from './list-heading';
 
 export function PayoutBatchScreen({ route }: ScreenProps<'PayoutBatch'>) {
   const { t } = useTranslation();
@@ -87,19 +86,18 @@ function BatchTotals({ batch }: { batch: PayoutBatchSummary }) {
         </Card>
       )}
       <DividedCard>
-        <DetailRow label={t('payouts.batch.paid')} value={formatInteger(batch.paid_count)} />
-        <DetailRow label={t('payouts.batch.skipped')} value={formatInteger(batch.skipped_count)} />
+        <DetailRow label={t('payouts.batch.paid')} value={formatWorkerCount(batch.paid_count)} />
+        <DetailRow
+          label={t('payouts.batch.skipped')}
+          value={formatWorkerCount(batch.skipped_count)}
+        />
         <DetailRow
           label={t('payouts.batch.failed')}
-          value={formatInteger(batch.failed_count)}
+          value={formatWorkerCount(batch.failed_count)}
           color={hasFailures ? 'danger' : undefined}
         />
       </DividedCard>
-      {hasFailures && (
-        <Text role="heading" variant="sectionTitle">
-          {t('payouts.batch.failures')}
-        </Text>
-      )}
+      {hasFailures && <ListHeading title={t('payouts.batch.failures')} />}
     </>
   );
 }

@@ -8,7 +8,9 @@ import { DividedCard } from '@/components/ui/card';
 import { DetailRow } from '@/components/ui/detail-row';
 import type { PayoutPreview } from '@/lib/api/generated';
 import { formatDate } from '@/lib/format/dates';
-import { formatInteger, formatYen } from '@/lib/format/numbers';
+import { formatYen } from '@/lib/format/numbers';
+
+import { formatWorkerCount } from './batch-status';
 
 export function PayoutOverview({ preview }: { preview: PayoutPreview }) {
   const { t } = useTranslation();
@@ -18,7 +20,7 @@ export function PayoutOverview({ preview }: { preview: PayoutPreview }) {
       <AmountCard label={t('payouts.due')} amountYen={preview.due_yen}>
         <AmountCardLine
           label={t('payouts.workers')}
-          value={formatInteger(preview.due_worker_count)}
+          value={formatWorkerCount(preview.due_worker_count)}
         />
         <AmountCardLine
           label={t('payouts.nextBatch')}

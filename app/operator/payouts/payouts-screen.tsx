@@ -3,6 +3,7 @@ import { BankIcon } from 'phosphor-react-native/src/icons/Bank';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '@/components/ui/banner';
 import { PageHeader } from '@/components/ui/header';
 import { PagedList } from '@/components/ui/paged-list';
 import { QueryContent } from '@/components/ui/query-content';
@@ -18,9 +19,11 @@ import {
   useWaitingWorkersQuery,
 } from '@/lib/api/payout-batches';
 import { queryRoots } from '@/lib/api/query-keys';
+import { formatYen } from '@/lib/format/numbers';
 import type { OperatorTabParams } from '@/lib/navigation/routes';
 
 import { BatchCard } from './batch-card';
+import { ListHeading } from './list-heading';
 import { PayoutOverview } from './payout-overview';
 import { RunBatchButton } from './run-batch-button';
 import { WaitingWorkerCard } from './waiting-worker-card';
@@ -38,30 +41,44 @@ export function PayoutsScreen({
 
   return (
     <Screen>
-      <PageHeader title={t('payouts.title')} />
+      <PageHeader title={t('payouts.title')}>
+        <SegmentedTabs
+          segments={[
+            { value: 'batches', label: t('payouts.tabs.batches') },
+            {
+              value: 'waiting',
+              label: t('payouts.tabs.waiting'),
+              count: previewQuery.data?.waiting_worker_count,
+            },
+          ]}
+          value={tab}
+          onChange={(selectedTab) => navigation.setParams({ tab: selectedTab })}
+        />
+      </PageHeader>
       <QueryContent query={{ ...previewQuery, refetch: refreshPayouts }}>
         {(preview) => (
-          // One list for both tabs keeps the scroll position when the tab changes.
           <PagedList<PayoutBatchSummary | WaitingWorker>
+            // Each tab starts at the top of its list.
+            key={tab}
             query={listQueries[tab]}
             onRefresh={refreshPayouts}
             header={
-              <>
-                <PayoutOverview preview={preview} />
-                <RunBatchButton preview={preview} isBatchRunning={isBatchRunning(newestBatch)} />
-                <SegmentedTabs
-                  segments={[
-                    { value: 'batches', label: t('payouts.tabs.batches') },
-                    {
-                      value: 'waiting',
-                      label: t('payouts.tabs.waiting'),
-                      count: preview.waiting_worker_count,
-                    },
-                  ]}
-                  value={tab}
-                  onChange={(selectedTab) => navigation.setParams({ tab: selectedTab })}
-                />
-              </>
+              tab === 'batches' ? (
+                <>
+                  <PayoutOverview preview={preview} />
+                  <RunBatchButton preview={preview} isBatchRunning={isBatchRunning(newestBatch)} />
+                  {newestBatch && <ListHeading title={t('payouts.history')} />}
+                </>
+              ) : (
+                preview.waiting_yen > 0 && (
+                  <Banner
+                    tone="info"
+                    icon={BankIcon}
+                    title={t('payouts.onHold.title', { amount: formatYen(preview.waiting_yen) })}
+                    message={t('payouts.onHold.message')}
+                  />
+                )
+              )
             }
             renderItem={(item) =>
               'started_at' in item ? (

@@ -22,7 +22,8 @@ interface RunBatchButtonProps {
 function getDisabledReason({ preview, isBatchRunning }: RunBatchButtonProps, isOnline: boolean) {
   if (!isOnline) return 'offline';
   if (isBatchRunning) return 'running';
-  return preview.due_yen === 0 ? 'nothingDue' : null;
+  if (preview.due_yen === 0) return 'nothingDue';
+  return preview.due_yen === preview.retry_blocked_yen ? 'retryBlocked' : null;
 }
 
 export function RunBatchButton(props: RunBatchButtonProps) {

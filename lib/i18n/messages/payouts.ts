@@ -4,14 +4,23 @@ export const payouts = defineMessages({
   en: {
     title: 'Payouts',
     due: 'Ready to pay now',
-    workers: 'Workers',
+    workers: 'Recipients',
+    workerCount_one: '{{total}} worker',
+    workerCount_other: '{{total}} workers',
     nextBatch: 'Next weekly run',
     balance: 'Platform balance',
     balanceUnknown: 'Unknown',
     waitingAmount: 'No bank account yet',
     waitingFor: 'Waiting for {{duration}}',
     deletedWorker: 'Deleted account',
-    tabs: { batches: 'History', waiting: 'Waiting' },
+    tabs: { batches: 'Overview', waiting: 'Waiting' },
+    history: 'History',
+    onHold: {
+      title: '{{amount}} is on hold',
+      message: 'Each worker is paid in the first run after their bank account is ready.',
+    },
+    sendEmail: 'Send an email',
+    sendEmailTo: 'Send an email to {{email}}',
     empty: {
       batches: {
         title: 'No runs yet',
@@ -46,6 +55,7 @@ export const payouts = defineMessages({
         offline: 'Connect to the internet to run payouts.',
         running: 'A run is in progress.',
         nothingDue: 'There is nothing to pay right now.',
+        retryBlocked: 'Everything due is waiting for its retry time.',
       },
     },
     batch: {
@@ -63,7 +73,7 @@ export const payouts = defineMessages({
       paidAmount: 'Transferred',
       status: 'Status',
       startedAt: 'Started',
-      paid: 'Workers paid',
+      paid: 'Paid',
       skipped: 'Bank account not ready',
       failed: 'Failed',
       failures: 'Failed transfers',
@@ -95,14 +105,23 @@ export const payouts = defineMessages({
   ja: {
     title: '振込',
     due: 'いま振り込める金額',
-    workers: '対象ワーカー数',
+    workers: '対象ワーカー',
+    workerCount_one: '{{total}}人',
+    workerCount_other: '{{total}}人',
     nextBatch: '次回の定期振込',
     balance: '振込用の残高',
     balanceUnknown: '不明',
     waitingAmount: '口座登録待ち',
     waitingFor: '待機期間 {{duration}}',
     deletedWorker: '退会済みのワーカー',
-    tabs: { batches: '実行履歴', waiting: '口座登録待ち' },
+    tabs: { batches: '概要', waiting: '口座登録待ち' },
+    history: '実行履歴',
+    onHold: {
+      title: '{{amount}}を保留しています',
+      message: '口座の登録後、次の実行で振り込みます。',
+    },
+    sendEmail: 'メールを送る',
+    sendEmailTo: '{{email}}にメールを送る',
     empty: {
       batches: {
         title: '実行履歴はまだありません',
@@ -119,7 +138,7 @@ export const payouts = defineMessages({
     },
     shortfall: {
       title: '残高が{{amount}}不足しています',
-      message: '先に入金してください。拒否された振込は24時間再試行できません。',
+      message: '先に入金してください。\n拒否されると24時間は再試行できません。',
     },
     retryBlocked: {
       title: '{{amount}}はまだ再試行できません',
@@ -137,6 +156,7 @@ export const payouts = defineMessages({
         offline: '実行するにはインターネットに接続してください。',
         running: '振込を実行中です。',
         nothingDue: 'いま振り込める報酬はありません。',
+        retryBlocked: '再試行できる時刻までお待ちください。',
       },
     },
     batch: {
@@ -154,9 +174,9 @@ export const payouts = defineMessages({
       paidAmount: '振込済みの金額',
       status: '状況',
       startedAt: '開始',
-      paid: '振込済み（人）',
-      skipped: '口座の準備待ち（人）',
-      failed: '失敗（人）',
+      paid: '振込済み',
+      skipped: '口座の準備待ち',
+      failed: '失敗',
       failures: '失敗した振込',
       noFailures: '失敗した振込はありません',
       noFailuresYet: 'ここまで失敗はありません',
@@ -164,22 +184,22 @@ export const payouts = defineMessages({
     },
     failure: {
       retryableAt: '{{time}}から再試行できます',
-      code: 'コード: {{code}}',
+      code: 'コード：{{code}}',
       balance: {
         title: '残高が不足していました',
         remedy: '入金後、次回の実行で再試行します。',
       },
       refused: {
         title: '振込サービスに拒否されました',
-        remedy: '振込サービスでコードの内容を確認してください。次回の実行で再試行します。',
+        remedy: '振込サービスでコードの内容を確認してください。\n次回の実行で再試行します。',
       },
       unavailable: {
         title: '振込の結果を確認できませんでした',
-        remedy: '手作業で振り込まないでください。次回の実行で送金済みかを確認します。',
+        remedy: '手作業で振り込まないでください。\n次回の実行で送金済みかを確認します。',
       },
       internal: {
         title: 'サーバーでエラーが発生しました',
-        remedy: '開発担当にコードをお伝えください。次回の実行で送金済みかを確認します。',
+        remedy: '開発担当にコードをお伝えください。\n次回の実行で送金済みかを確認します。',
       },
     },
   },

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import type { WaitingWorker } from '@/lib/api/generated';
 import { DAY_MS } from '@/lib/format/dates';
 import { createErrorResponse, fakeApi } from '@/tests/support/fake-api';
 import { buildBatch, buildFailure, buildPreview, buildSinglePage } from '@/tests/support/payouts';
@@ -19,6 +20,24 @@ function renderPayouts() {
 
 function renderBatch() {
   return renderScreen('PayoutBatch', { user: buildOperator(), params: { batchId: 'batch-1' } });
+}
+
+async function openWaitingWorker(overrides: Partial<WaitingWorker>) {
+  fakeApi.setRoute(
+    'GET /operator/payouts/waiting-workers',
+    buildSinglePage({
+      id: 'worker-1',
+      full_name: '山田 花子',
+      email: 'hanako@example.com',
+      account_status: 'none',
+      unpaid_yen: 800,
+      waiting_since: '2027-01-05T03:00:00Z',
+      ...overrides,
+    }),
+  );
+  const { device } = await renderPayouts();
+  fireEvent.press(await screen.findByRole('tab', { name: 'Waiting' }));
+  return device;
 }
 
 function findRunButton() {
@@ -82,20 +101,20 @@ describe('Payouts', () => {
   });
 
   it('shows how long a worker has waited for a bank account', async () => {
-    const worker = {
-      id: 'worker-1',
-      full_name: '山田 花子',
-      email: 'hanako@example.com',
-      account_status: 'none',
-      unpaid_yen: 800,
-      waiting_since: new Date(Date.now() - 3.5 * DAY_MS).toISOString(),
-    };
-    fakeApi.setRoute('GET /operator/payouts/waiting-workers', buildSinglePage(worker));
-    await renderPayouts();
-
-    fireEvent.press(await screen.findByRole('tab', { name: 'Waiting' }));
+    await openWaitingWorker({ waiting_since: new Date(Date.now() - 3.5 * DAY_MS).toISOString() });
 
     expect(await screen.findByText('Waiting for 3 days')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['hanako@example.com', 'mailto:hanako@example.com'],
+    ['hanako?cc=x@example.com', 'mailto:hanako%3Fcc%3Dx@example.com'],
+  ])('opens a message to the waiting worker %s', async (email, expectedUrl) => {
+    const device = await openWaitingWorker({ email });
+
+    fireEvent.press(await screen.findByRole('button', { name: `Send an email to ${email}` }));
+
+    expect(device.browser.openExternalUrl).toHaveBeenCalledWith(expectedUrl);
   });
 
   it('starts no batch before the confirmation', async () => {
@@ -126,6 +145,14 @@ describe('Payouts', () => {
 
   it('disables Run when nothing is due', async () => {
     fakeApi.setRoute(PREVIEW_ROUTE, buildPreview({ due_yen: 0, due_worker_count: 0 }));
+
+    await renderPayouts();
+
+    expect(await findRunButton()).toBeDisabled();
+  });
+
+  it('disables Run when all that is due awaits its retry time', async () => {
+    fakeApi.setRoute(PREVIEW_ROUTE, buildPreview({ due_yen: 500, retry_blocked_yen: 500 }));
 
     await renderPayouts();
 
@@ -163,6 +190,31 @@ describe('Payouts', () => {
 });
 
 describe('Payout batch', () => {
+  it('says that the workers are being listed before it has any', async () => {
+    fakeApi.setRoute(BATCH_ROUTE, {
+      ...RUNNING_BATCH,
+      worker_count: 0,
+      paid_count: 0,
+      paid_yen: 0,
+    });
+
+    await renderBatch();
+
+    expect(await screen.findByText('Listing the workers to pay…')).toBeOnTheScreen();
+  });
+
+  it('shows the error code of a refusal that it cannot explain', async () => {
+    fakeApi.setRoute(BATCH_ROUTE, buildBatch({ failed_count: 1 }));
+    fakeApi.setRoute(
+      FAILURES_ROUTE,
+      buildSinglePage(buildFailure({ error_code: 'transfers_not_allowed' })),
+    );
+
+    await renderBatch();
+
+    expect(await screen.findByText('Code: transfers_not_allowed')).toBeOnTheScreen();
+  });
+
   it('polls until the batch has finished', async () => {
     await renderBatch();
     await screen.findByText('1 of 3 processed');
