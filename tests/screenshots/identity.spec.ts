@@ -148,7 +148,12 @@ test.describe('with sample data', () => {
     ).click();
     await getButton(page, t('common.close')).waitFor();
     await captureScreen(page, 'identity-viewer');
+    const photo = page.getByRole('img', { name: t('photos.position', { number: 1, total: 2 }) });
+    const getPhotoWidth = async () => (await photo.boundingBox())?.width;
+    // A resize resets the zoom, so the viewer must first return to the phone's width.
+    await expect.poll(getPhotoWidth).toBe(390);
     await page.mouse.dblclick(120, 400);
+    await expect.poll(getPhotoWidth).toBeGreaterThan(390);
     await captureScreen(page, 'identity-viewer-zoomed');
     await getButton(page, t('common.close')).click();
 

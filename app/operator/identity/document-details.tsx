@@ -63,14 +63,6 @@ function ApplicantProfile({ document }: { document: IdentityDocumentDetail }) {
     ERA_DATE_DOCUMENT_TYPES.includes(docType) && formatJapaneseEraDate(worker.birth_date);
   return (
     <Column>
-      <Row isSpread isWrapping>
-        <Badge
-          label={t(`onboarding.documentType.${docType}`)}
-          tone="accent"
-          icon={DOCUMENT_ICONS[docType]}
-        />
-        {document.status === 'pending' && <WaitingTime since={document.submitted_at} />}
-      </Row>
       {document.previous_rejection_reason && (
         <Banner
           tone="info"
@@ -79,8 +71,24 @@ function ApplicantProfile({ document }: { document: IdentityDocumentDetail }) {
         />
       )}
       <DividedCard>
-        <DetailRow label={t('identityReview.fullName')} value={worker.full_name} />
-        <DetailRow label={t('identityReview.kanaName')} value={worker.kana_name} />
+        <Column gap="sm" style={styles.applicant}>
+          <Row isSpread isWrapping>
+            <Badge
+              label={t(`onboarding.documentType.${docType}`)}
+              tone="accent"
+              icon={DOCUMENT_ICONS[docType]}
+            />
+            {document.status === 'pending' && <WaitingTime since={document.submitted_at} />}
+          </Row>
+          <Column gap="xs">
+            <Text role="heading" variant="sectionTitle">
+              {worker.full_name}
+            </Text>
+            <Text variant="metadata" color="textSecondary">
+              {worker.kana_name}
+            </Text>
+          </Column>
+        </Column>
         <DetailRow
           label={t('identityReview.birthDate')}
           value={formatDate(worker.birth_date, 'date')}
@@ -113,6 +121,7 @@ function ReviewChecks({ docType }: { docType: DocumentType }) {
 }
 
 const styles = StyleSheet.create({
+  applicant: { paddingVertical: spacing.md },
   columns: { flexDirection: 'row', gap: spacing.lg },
   profileColumn: { flex: 2, maxWidth: sizes.readableWidth / 2 },
   photoColumn: { flex: 3 },

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { IdentificationCardIcon } from 'phosphor-react-native/src/icons/IdentificationCard';
 import { useTranslation } from 'react-i18next';
 
 import { DOCUMENT_ICONS } from '@/components/identity/document-icons';
+import { EmptyQueue } from '@/components/review/empty-queue';
 import { WaitingTime } from '@/components/review/waiting-time';
 import { Badge } from '@/components/ui/badge';
 import { PressableCard } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
 import { PagedList } from '@/components/ui/paged-list';
-import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import type { IdentityQueueItem } from '@/lib/api/generated';
 import { useIdentityQueueQuery } from '@/lib/api/identity-review';
@@ -20,10 +19,10 @@ export function IdentityQueueList() {
       query={useIdentityQueueQuery()}
       renderItem={(item) => <IdentityQueueCard item={item} />}
       empty={
-        <EmptyState
-          icon={IdentificationCardIcon}
+        <EmptyQueue
           title={t('identityReview.empty.title')}
           message={t('identityReview.empty.message')}
+          otherQueue="reports"
         />
       }
     />

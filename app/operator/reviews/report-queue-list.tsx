@@ -7,6 +7,7 @@ import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EmptyQueue } from '@/components/review/empty-queue';
 import { WaitingTime } from '@/components/review/waiting-time';
 import { CategoryBadge } from '@/components/tasks/category-badge';
 import { PressableCard } from '@/components/ui/card';
@@ -106,12 +107,10 @@ export function ReportQueueList() {
             action={{ label: t('correctionReview.defects.showAll'), onPress: clearFilter }}
           />
         ) : (
-          <EmptyState
-            icon={ChecksIcon}
-            tone="success"
+          <EmptyQueue
             title={t('reviews.empty.title')}
             message={t('reviews.empty.message')}
-            action={{ label: t('reviews.empty.action'), onPress: refreshQueueAndCounts }}
+            otherQueue="identity"
           />
         )
       }

@@ -12,7 +12,7 @@ export const correctionReview = defineMessages({
     sheet: {
       title: 'Request a correction',
       message_one: 'The worker has 72 hours to resubmit. This is the last request you can make.',
-      message_other: 'The worker has 72 hours to resubmit. You can ask up to {{count}} times.',
+      message_other: 'The worker has 72 hours to resubmit. You have {{count}} requests left.',
       photos: 'Photos to replace',
       photo: 'Photo {{number}}',
       steps: 'Steps to redo',
@@ -68,8 +68,8 @@ export const correctionReview = defineMessages({
     step: '{{number}}. {{text}}',
     sheet: {
       title: '報告を差し戻す',
-      message_one: 'ワーカーは72時間以内に再提出できます。差し戻しはあと{{count}}回できます。',
-      message_other: 'ワーカーは72時間以内に再提出できます。差し戻しはあと{{count}}回できます。',
+      message_one: 'ワーカーは72時間以内に再提出できます。\n差し戻しはあと{{count}}回できます。',
+      message_other: 'ワーカーは72時間以内に再提出できます。\n差し戻しはあと{{count}}回できます。',
       photos: '撮り直す写真',
       photo: '写真{{number}}',
       steps: 'やり直す手順',

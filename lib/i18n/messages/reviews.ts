@@ -18,6 +18,12 @@ export const reviews = defineMessages({
       title: 'No reports to review',
       message: 'New completion reports appear here, oldest first.',
       action: 'Check again',
+      openQueue: {
+        reports_one: 'Review {{count}} report',
+        reports_other: 'Review {{count}} reports',
+        identity_one: 'Review {{count}} ID',
+        identity_other: 'Review {{count}} IDs',
+      },
     },
     deletedWorker: 'Deleted account',
     photoCount_one: '{{count}} photo',
@@ -112,6 +118,12 @@ export const reviews = defineMessages({
       title: '審査待ちの完了報告はありません',
       message: '完了報告が届くと、古い順に表示されます。',
       action: '更新する',
+      openQueue: {
+        reports_one: '完了報告を審査（{{count}}件）',
+        reports_other: '完了報告を審査（{{count}}件）',
+        identity_one: '本人確認を審査（{{count}}件）',
+        identity_other: '本人確認を審査（{{count}}件）',
+      },
     },
     deletedWorker: '退会済みのワーカー',
     photoCount_one: '写真{{count}}枚',
@@ -160,15 +172,15 @@ export const reviews = defineMessages({
     },
     late: {
       title: '期限の{{duration}}後に届きました',
-      message: '期限内にオフラインで提出されたため、有効な報告です。',
+      message: 'オフラインで期限内に提出済みのため有効です。',
     },
     overlap: {
       title: '{{name}}さんも応募しています（{{status}}）',
-      message: 'この報告の内容だけで判断してください。両方を承認できます。',
+      message: 'この報告の内容だけで判断してください。\n両方を承認できます。',
     },
     rejection: {
       title: '非承認にしますか？',
-      message: '報酬は支払われず、タスクは再び募集されます。',
+      message: '報酬は支払われず、再募集になります。',
       presets: {
         unclearPhotos: {
           label: '写真が不鮮明',

@@ -38,6 +38,19 @@ describe('Reviews tab', () => {
     expect(await screen.findByRole('tab', { name: 'Reviews, 6 new' })).toBeOnTheScreen();
   });
 
+  it('leads from an empty queue to the other queue', async () => {
+    fakeApi.setRoute('GET /operator/review-counts', {
+      report_count: 0,
+      identity_document_count: 1,
+    });
+    setQueue();
+    await renderReviews();
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Review 1 ID' }));
+
+    expect(await screen.findByRole('tab', { name: 'ID checks 1' })).toBeSelected();
+  });
+
   it('switches to the ID queue', async () => {
     fakeApi.setRoute('GET /operator/identity-documents', {
       items: [
