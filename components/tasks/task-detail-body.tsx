@@ -77,7 +77,7 @@ export function TaskDetailBody({
   );
 }
 
-function RewardCard({ task }: { task: TaskPreview }) {
+export function RewardCard({ task }: { task: TaskPreview }) {
   const { t } = useTranslation();
   return (
     <Card>

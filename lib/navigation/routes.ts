@@ -47,7 +47,9 @@ export type RootStackParams = {
   // Operator
   OperatorTabs: NavigatorScreenParams<OperatorTabParams> | undefined;
   OperatorTask: { taskId: string };
-  TaskEditor: { taskId: string; mode: 'edit' | 'duplicate' | 'editSeries' } | undefined;
+  TaskEditor:
+    | { taskId: string; mode: 'edit' | 'duplicate' | 'editSeries'; initialStep?: 'availability' }
+    | undefined;
   TaskSeries: { seriesId: string };
   IdentityReview: { documentId: string };
   /** With `hasDefects`, a decision opens the next report that has a defect note. */

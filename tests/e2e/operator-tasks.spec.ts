@@ -88,7 +88,7 @@ test('an assigned task takes a new title but locks its reward and location', asy
   await editor.getButton('Go to preview').click();
   await editor.getButton('Save changes').click();
 
-  await expect(page.getByRole('heading', { name: 'Changes saved' })).toBeVisible();
+  await expect(page.getByText('Changes saved.')).toBeVisible();
   expect(await fetchNewestTask(backend)).toMatchObject({
     title: 'Check all bulbs',
     reward_yen: 500,

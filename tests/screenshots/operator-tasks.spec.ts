@@ -60,6 +60,20 @@ test('operator home and task view', async ({ backend, openApp, t }) => {
   await captureScreen(page, 'editor-locked');
 });
 
+test('a task whose window closed', async ({ backend, openApp, t }) => {
+  await backend.publishTask({ title: TITLE });
+  await backend.advanceClock(31 * 24 * 3600);
+  await backend.runJob('expire_overdue_assignments');
+  const page = await openApp(await backend.signInOperator());
+
+  await page.getByRole('button', { name: new RegExp(`^${TITLE},`) }).click();
+  await page.getByText(t('operatorTasks.view.windowClosedTitle')).waitFor();
+  await captureScreen(page, 'operator-task-window-closed');
+  await page.getByRole('button', { name: t('operatorTasks.actions.duplicate') }).click();
+  await page.getByText(t('taskEditor.duplicate.title')).waitFor();
+  await captureScreen(page, 'editor-duplicate');
+});
+
 test('operator home without content', async ({ backend, openApp, t }) => {
   const page = await openApp(await backend.signInOperator());
   const selectSegment = (status: 'open' | 'assigned' | 'draft') =>

@@ -112,6 +112,7 @@ export function AvailabilityStep({ control, canRepeat }: AvailabilityStepProps) 
 
 const styles = StyleSheet.create({
   fields: { alignItems: 'flex-start', rowGap: spacing.md },
-  date: { flexGrow: 3, maxWidth: '100%' },
-  time: { flexGrow: 1, maxWidth: '100%' },
+  // The date takes the free space, so that both rows' columns align. A wrapped time fills its line.
+  date: { flexGrow: 100, maxWidth: '100%' },
+  time: { flexGrow: 1, minWidth: 104, maxWidth: '100%' },
 });

@@ -1,3 +1,4 @@
+import { CopyIcon } from 'phosphor-react-native/src/icons/Copy';
 import { LockIcon } from 'phosphor-react-native/src/icons/Lock';
 import { MinusIcon } from 'phosphor-react-native/src/icons/Minus';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
@@ -6,6 +7,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CATEGORY_ICONS } from '@/components/tasks/category-badge';
 import { Banner } from '@/components/ui/banner';
 import { Chip, ChipGroup } from '@/components/ui/chip';
 import { Field } from '@/components/ui/field';
@@ -19,7 +21,7 @@ import { formatHourlyYen, parseTypedInteger } from '@/lib/format/numbers';
 import { TASK_LIMITS } from '@/lib/task-editor/schema';
 import { colors, radii } from '@/lib/theme';
 
-import type { TaskFormControl } from './steps';
+import type { EditorMode, TaskFormControl } from './steps';
 
 const CATEGORIES: TaskCategory[] = ['inspection', 'light_check', 'sweeping', 'cleaning', 'other'];
 
@@ -33,6 +35,7 @@ function CategoryField({ control }: { control: TaskFormControl }) {
           <Chip
             key={category}
             label={t(`common.category.${category}`)}
+            icon={CATEGORY_ICONS[category]}
             isSelected={category === field.value}
             onPress={() => field.onChange(category)}
           />
@@ -79,10 +82,10 @@ function PhotoCountField({ control }: { control: TaskFormControl }) {
 interface BasicsStepProps {
   control: TaskFormControl;
   isLocked: boolean;
-  isSeriesEdit: boolean;
+  mode: EditorMode | undefined;
 }
 
-export function BasicsStep({ control, isLocked, isSeriesEdit }: BasicsStepProps) {
+export function BasicsStep({ control, isLocked, mode }: BasicsStepProps) {
   const { t } = useTranslation();
   const typedNumbers = useWatch({ control, name: ['est_minutes', 'reward_yen'] });
   const [minutes, rewardYen] = typedNumbers.map(parseTypedInteger);
@@ -94,7 +97,15 @@ export function BasicsStep({ control, isLocked, isSeriesEdit }: BasicsStepProps)
   return (
     <>
       <PageIntro title={t('taskEditor.basics.title')} subtitle={t('taskEditor.basics.subtitle')} />
-      {isSeriesEdit && (
+      {mode === 'duplicate' && (
+        <Banner
+          tone="info"
+          icon={CopyIcon}
+          title={t('taskEditor.duplicate.title')}
+          message={t('taskEditor.duplicate.message')}
+        />
+      )}
+      {mode === 'editSeries' && (
         <Banner
           tone="info"
           icon={RepeatIcon}
@@ -123,6 +134,7 @@ export function BasicsStep({ control, isLocked, isSeriesEdit }: BasicsStepProps)
             control={control}
             name="est_minutes"
             label={t('taskEditor.basics.minutes')}
+            placeholder={t('taskEditor.basics.minutesExample')}
             keyboardType="number-pad"
           />
         </Column>
@@ -131,6 +143,7 @@ export function BasicsStep({ control, isLocked, isSeriesEdit }: BasicsStepProps)
             control={control}
             name="reward_yen"
             label={t('taskEditor.basics.reward')}
+            placeholder={t('taskEditor.basics.rewardExample')}
             helper={hourlyRate}
             keyboardType="number-pad"
             isDisabled={isLocked}

@@ -20,30 +20,39 @@ import { PreviewFooter } from './preview-footer';
 import { PreviewStep } from './preview-step';
 import { RemainingDatesStep } from './remaining-dates-step';
 import { SeriesPreviewFooter } from './series-preview-footer';
-import { EDITOR_STEPS, STEP_FIELDS, type TaskForm } from './steps';
+import {
+  EDITOR_STEPS,
+  type EditorMode,
+  type EditorStep,
+  STEP_FIELDS,
+  type TaskForm,
+} from './steps';
 import { useEditorSteps } from './use-editor-steps';
 import type { useSeriesSave } from './use-series-save';
 import type { useTaskSave } from './use-task-save';
 
 interface EditorStepsProps {
   form: TaskForm;
-  isPrefilled: boolean;
+  /** Undefined for a task that starts empty. */
+  mode: EditorMode | undefined;
+  initialStep: EditorStep | undefined;
   saving: ReturnType<typeof useTaskSave>;
   seriesSaving: ReturnType<typeof useSeriesSave>;
 }
 
-export function EditorSteps({ form, isPrefilled, saving, seriesSaving }: EditorStepsProps) {
+export function EditorSteps({ form, mode, initialStep, saving, seriesSaving }: EditorStepsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { control } = form;
   const { errors } = useFormState({ control });
   const { step, stepNumber, previousStep, nextStep, canSkipToPreview, openStep } = useEditorSteps(
     form,
-    isPrefilled,
+    mode !== undefined,
+    initialStep,
   );
   const isLocked = saving.storedTask?.status === 'assigned';
   const { storedSeries } = seriesSaving;
-  const isSaving = !!saving.pendingIntent || seriesSaving.isPending;
+  const isInert = !!saving.pendingIntent || !!saving.savedTask || seriesSaving.isPending;
 
   function renderStep() {
     if (!nextStep) {
@@ -85,9 +94,7 @@ export function EditorSteps({ form, isPrefilled, saving, seriesSaving }: EditorS
     if (step === 'manual') return <ManualStep form={form} footer={footer} />;
     return (
       <ScrollBody footer={footer}>
-        {step === 'basics' && (
-          <BasicsStep control={control} isLocked={isLocked} isSeriesEdit={!!storedSeries} />
-        )}
+        {step === 'basics' && <BasicsStep control={control} isLocked={isLocked} mode={mode} />}
         {step === 'location' && <LocationStep control={control} isLocked={isLocked} />}
         {step === 'availability' &&
           (storedSeries ? (
@@ -101,7 +108,7 @@ export function EditorSteps({ form, isPrefilled, saving, seriesSaving }: EditorS
 
   // A save resets the form, which would discard anything typed while it runs.
   return (
-    <View style={[styles.flexible, isSaving && styles.inert]}>
+    <View style={[styles.flexible, isInert && styles.inert]}>
       <StepHeader
         current={stepNumber}
         total={EDITOR_STEPS.length}

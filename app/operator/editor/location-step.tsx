@@ -86,6 +86,7 @@ export function LocationStep({
         name="access_notes"
         label={t('taskEditor.location.accessNotes')}
         helper={t('taskEditor.location.accessNotesHint')}
+        placeholder={t('taskEditor.location.accessNotesExample')}
         multiline
       />
     </>

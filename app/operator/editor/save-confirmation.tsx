@@ -8,7 +8,8 @@ import { formatDate } from '@/lib/format/dates';
 
 import { getDisplayStatus } from '../tasks/task-status-badge';
 
-function getOutcome(task: OperatorTask, originalTask: OperatorTask | undefined) {
+/** `originalTask` is the task before the edit, and undefined for a new one. */
+export function getSaveOutcome(task: OperatorTask, originalTask: OperatorTask | undefined) {
   const status = getDisplayStatus(task);
   if (status === 'draft') return 'draft';
   if (task.status !== 'open' || originalTask?.status === 'open') return 'updated';
@@ -17,14 +18,12 @@ function getOutcome(task: OperatorTask, originalTask: OperatorTask | undefined) 
 
 interface SaveConfirmationProps {
   task: OperatorTask;
-  /** The task before the edit; undefined for a new one. */
-  originalTask: OperatorTask | undefined;
+  outcome: 'draft' | 'scheduled' | 'published';
 }
 
-export function SaveConfirmation({ task, originalTask }: SaveConfirmationProps) {
+export function SaveConfirmation({ task, outcome }: SaveConfirmationProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const outcome = getOutcome(task, originalTask);
   const date = formatDate(task.available_from, 'dayAndTime');
 
   return (

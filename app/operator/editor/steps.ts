@@ -6,6 +6,8 @@ export const EDITOR_STEPS = ['basics', 'location', 'manual', 'availability', 'pr
 
 export type EditorStep = (typeof EDITOR_STEPS)[number];
 
+export type EditorMode = 'edit' | 'duplicate' | 'editSeries';
+
 export const STEP_FIELDS: Record<EditorStep, (keyof TaskFormValues)[]> = {
   basics: ['title', 'category', 'est_minutes', 'reward_yen', 'min_photos', 'required_equipment'],
   location: ['address', 'pin', 'access_notes'],

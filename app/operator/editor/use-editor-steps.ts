@@ -5,9 +5,13 @@ import { BackHandler, Keyboard, Platform } from 'react-native';
 import { EDITOR_STEPS, type EditorStep, STEP_FIELDS, type TaskForm } from './steps';
 
 /** Tracks the editor's step. Moving forward stops at the first step that has an invalid field. */
-export function useEditorSteps(form: TaskForm, isPrefilled: boolean) {
+export function useEditorSteps(
+  form: TaskForm,
+  isPrefilled: boolean,
+  initialStep: EditorStep = 'basics',
+) {
   const isFocused = useIsFocused();
-  const [step, setStep] = useState<EditorStep>('basics');
+  const [step, setStep] = useState(initialStep);
   const [canSkipToPreview, setCanSkipToPreview] = useState(isPrefilled);
   const stepIndex = EDITOR_STEPS.indexOf(step);
   const previousStep = EDITOR_STEPS[stepIndex - 1];

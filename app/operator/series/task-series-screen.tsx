@@ -1,7 +1,9 @@
+import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { RepeatIcon } from 'phosphor-react-native/src/icons/Repeat';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useTranslation } from 'react-i18next';
 
+import { CategoryBadge } from '@/components/tasks/category-badge';
 import { Header } from '@/components/ui/header';
 import { IconText } from '@/components/ui/icon-text';
 import { Column } from '@/components/ui/layout';
@@ -48,10 +50,14 @@ export function TaskSeriesScreen({ route, navigation }: ScreenProps<'TaskSeries'
       <ScrollBody footer={footer} onRefresh={query.refetch}>
         <StaleDataBanner query={query} />
         <Column>
+          <CategoryBadge category={templateTask.category} />
           <Text role="heading" variant="pageTitle">
             {templateTask.title}
           </Text>
-          <IconText icon={RepeatIcon} text={formatRecurrence(series)} />
+          <Column gap="xs">
+            <IconText icon={RepeatIcon} text={formatRecurrence(series)} />
+            <IconText icon={MapPinIcon} text={templateTask.address} />
+          </Column>
           <DurationWarning
             estimatedMinutes={templateTask.est_minutes}
             duration={series.measured_duration}

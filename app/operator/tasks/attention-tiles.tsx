@@ -62,21 +62,23 @@ export function AttentionTiles({ onFilter }: { onFilter: (status: TaskStatusFilt
       <AttentionTile
         icon={ClipboardTextIcon}
         tone="accent"
-        label={t('operatorTasks.attention.reports')}
+        label={t('operatorTasks.attention.reports', { count: reviewCounts?.report_count ?? 0 })}
         count={reviewCounts?.report_count}
         onPress={() => openQueue('reports')}
       />
       <AttentionTile
         icon={IdentificationCardIcon}
         tone="info"
-        label={t('operatorTasks.attention.identity')}
+        label={t('operatorTasks.attention.identity', {
+          count: reviewCounts?.identity_document_count ?? 0,
+        })}
         count={reviewCounts?.identity_document_count}
         onPress={() => openQueue('identity')}
       />
       <AttentionTile
         icon={NotePencilIcon}
         tone="warning"
-        label={t('operatorTasks.attention.drafts')}
+        label={t('operatorTasks.attention.drafts', { count: taskCounts?.draft_count ?? 0 })}
         count={taskCounts?.draft_count}
         onPress={() => onFilter('draft')}
       />

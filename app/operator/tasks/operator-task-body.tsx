@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { KeyIcon } from 'phosphor-react-native/src/icons/Key';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,7 @@ import { CategoryBadge } from '@/components/tasks/category-badge';
 import { LocationMap } from '@/components/tasks/location-map';
 import { ManualPreview } from '@/components/tasks/manual-preview';
 import { RequiredEquipment } from '@/components/tasks/required-equipment';
+import { RewardCard } from '@/components/tasks/task-detail-body';
 import { Banner } from '@/components/ui/banner';
 import { Card, DividedCard } from '@/components/ui/card';
 import { DetailRow } from '@/components/ui/detail-row';
@@ -13,8 +15,7 @@ import { IconText } from '@/components/ui/icon-text';
 import { Column, Row, Section } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import type { OperatorTask } from '@/lib/api/generated';
-import { formatDate, formatMinutes } from '@/lib/format/dates';
-import { formatYen } from '@/lib/format/numbers';
+import { formatDate } from '@/lib/format/dates';
 
 import { AssignmentHistory } from './assignment-history';
 import { getDisplayStatus, TaskStatusBadge } from './task-status-badge';
@@ -23,7 +24,14 @@ import { SeriesLink } from '../series/series-link';
 
 export function OperatorTaskBody({ task }: { task: OperatorTask }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const duration = task.series?.measured_duration;
+  const editDates = () =>
+    navigation.navigate('TaskEditor', {
+      taskId: task.id,
+      mode: 'edit',
+      initialStep: 'availability',
+    });
   return (
     <>
       <Column>
@@ -39,26 +47,13 @@ export function OperatorTaskBody({ task }: { task: OperatorTask }) {
             tone="warning"
             title={t('operatorTasks.view.windowClosedTitle')}
             message={t('operatorTasks.view.windowClosedMessage')}
+            action={{ label: t('operatorTasks.view.extendDates'), onPress: editDates }}
           />
         )}
         <DurationWarning estimatedMinutes={task.est_minutes} duration={duration} />
+        <RewardCard task={{ ...task, measured_duration: duration }} />
         {task.series && <SeriesLink series={task.series} />}
         <DividedCard>
-          <DetailRow label={t('operatorTasks.view.reward')} value={formatYen(task.reward_yen)} />
-          <DetailRow
-            label={t('operatorTasks.view.duration')}
-            value={formatMinutes(task.est_minutes)}
-          />
-          {duration && (
-            <DetailRow
-              label={t('taskFacts.medianLabel')}
-              value={formatMinutes(duration.median_minutes)}
-            />
-          )}
-          <DetailRow
-            label={t('taskEditor.basics.photos')}
-            value={t('operatorTasks.view.photoCount', { count: task.min_photos })}
-          />
           <DetailRow
             label={t('taskEditor.availability.from')}
             value={formatDate(task.available_from, 'dateAndTime')}

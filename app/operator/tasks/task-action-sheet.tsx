@@ -39,6 +39,13 @@ function ActionList({ task, onSelect }: ActionListProps) {
       {ACTIONS.map(({ action, icon }) => {
         const label = t(`operatorTasks.actions.${action}`);
         const blocker = action === 'duplicate' ? null : task.action_blockers[action];
+        // These only repeat the task's status.
+        if (
+          blocker === 'already_published' ||
+          blocker === 'already_withdrawn' ||
+          blocker === 'not_published'
+        )
+          return null;
         // Plain text, because a disabled row would dim the explanation below readable contrast.
         if (blocker) {
           return (

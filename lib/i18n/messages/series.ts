@@ -97,20 +97,20 @@ export const series = defineMessages({
     edit: {
       action: '残りをまとめて編集',
       noticeTitle: '残りの日程をまとめて編集します',
-      noticeMessage: '日程ごとに加えた変更は、この内容で上書きされます。',
+      noticeMessage: '日程ごとに加えた変更は上書きされます。',
       datesTitle: '変更される日程',
       datesSubtitle: '募集の日時は変わりません。変更は日程ごとに行えます。',
       save: '残りの日程に保存',
       conflict: 'ほかの担当者がこの日程を編集しました。もう一度保存すると上書きします。',
       skippedTitle: '{{dates}}は変更していません',
-      skippedMessage: '担当ワーカーがいる間は、報酬と場所を変更できません。',
+      skippedMessage: '担当中は、報酬と場所を変更できません。',
     },
     withdraw: {
-      action: '残りの募集をまとめて停止',
+      action: '残りの募集を停止',
       title: '残りの日程の募集を停止しますか？',
       message: 'ワーカーのマップに表示されなくなります。担当ワーカーがいる日程はそのまま残ります。',
       done: '残りの募集を停止しました',
-      skipped: '{{dates}}は担当ワーカーがいるため、停止していません。',
+      skipped: '{{dates}}は担当中のため残しています。',
     },
     success: {
       published: {

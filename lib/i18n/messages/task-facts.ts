@@ -10,7 +10,6 @@ export const taskFacts = defineMessages({
     hourlyRate: 'Equals {{amount}} an hour',
     median: 'Workers took about {{duration}}',
     medianBasis: 'Median of {{reportCount}} reports · {{amount}} an hour',
-    medianLabel: 'Actual time (median)',
     overrun: {
       title: 'This takes longer than the estimate',
       message:
@@ -26,11 +25,10 @@ export const taskFacts = defineMessages({
     hourlyRate: '時給換算 {{amount}}',
     median: '実際の作業時間は約{{duration}}',
     medianBasis: '報告{{reportCount}}件の中央値・時給換算 {{amount}}',
-    medianLabel: '実際の時間（中央値）',
     overrun: {
       title: '目安より時間がかかっています',
       message:
-        '目安{{estimate}}に対し、報告{{reportCount}}件の中央値は{{median}}です。ワーカーにも表示されるため、時間と報酬を見直しましょう。',
+        '目安{{estimate}}に対し、報告{{reportCount}}件の中央値は{{median}}です。ワーカーにも表示されます。時間と報酬の見直しを検討してください。',
     },
   },
 });

@@ -89,18 +89,18 @@ export const terms = defineMessages({
     steps: '作業手順',
     overdue: {
       unreviewed: {
-        title_one: '{{days}}日を超えて審査待ちの報告が{{count}}件',
-        title_other: '{{days}}日を超えて審査待ちの報告が{{count}}件',
-        message: '取引条件の確認期間を過ぎています。',
+        title_one: '{{days}}日超の未審査が{{count}}件',
+        title_other: '{{days}}日超の未審査が{{count}}件',
+        message: '報告の確認期間を過ぎました。',
         action: '古い順に確認する',
       },
-      unpaidTitle: '{{days}}日を超えて未振込の報酬が{{amount}}',
+      unpaidTitle: '{{days}}日超の未振込が{{amount}}',
       withAccount: {
-        message: '今すぐ振り込めます。法定の期限は報告から{{days}}日です。',
+        message: '今すぐ振り込めます。\n法定期限は報告から{{days}}日です。',
         action: '振込へ進む',
       },
       withoutAccount: {
-        message: '振り込める口座がありません。法定の期限は報告から{{days}}日です。',
+        message: '振り込める口座がありません。\n法定期限は報告から{{days}}日です。',
         action: '連絡するワーカーを見る',
       },
     },

@@ -77,6 +77,12 @@ describe('fields', () => {
     expect(screen.getByText('Enter a whole number from 1 to 480.')).toBeOnTheScreen();
   });
 
+  it('says that a duplicate leaves the original unchanged', async () => {
+    await renderEditor('duplicate');
+
+    expect(await screen.findByText('The original task stays as it is.')).toBeOnTheScreen();
+  });
+
   it('shows the hourly equivalent of a reward as typed', async () => {
     await renderEditor('edit');
 
@@ -165,8 +171,18 @@ describe('saving', () => {
 
     await saveFromPreview('Save changes');
 
-    await screen.findByText('Changes saved');
+    await screen.findByText('Changes saved.');
     expect(getLastBody(PATCH_TASK)).toEqual({ title: 'New title', version: 1 });
+  });
+
+  it('closes after an edit is saved', async () => {
+    fakeApi.setRoute(PATCH_TASK, buildOperatorTask());
+    await renderEditor('edit');
+    await typeText('Title', 'New title');
+
+    await saveFromPreview('Save changes');
+
+    await waitFor(() => expect(screen.queryByText('Step 5 of 5')).toBeNull());
   });
 
   it('saves a duplicate as a draft without publishing it', async () => {
@@ -217,7 +233,7 @@ describe('saving', () => {
 
     await pressButton('Save changes');
 
-    await screen.findByText('Changes saved');
+    await screen.findByText('Changes saved.');
     expect(getLastBody(PATCH_TASK)).toEqual({ title: 'New title', version: 2 });
   });
 
@@ -266,7 +282,7 @@ describe('step images', () => {
 
     await pressButton('Save changes');
 
-    await screen.findByText('Changes saved');
+    await screen.findByText('Changes saved.');
     expect(photoFiles.putPhoto).toHaveBeenCalledTimes(1);
     expect(getLastBody(PATCH_TASK).manual_steps[0].image_path).toBe('manual_image/1.jpg');
   });

@@ -21,9 +21,9 @@ async function pressButton(name: string | RegExp) {
 }
 
 describe('operator home', () => {
-  function renderHome(reply: object) {
+  function renderHome(reply: object, counts = { draft_count: 3, window_closed_count: 1 }) {
     fakeApi.setRoute('GET /operator/tasks', reply);
-    fakeApi.setRoute('GET /operator/attention-counts', { draft_count: 3, window_closed_count: 1 });
+    fakeApi.setRoute('GET /operator/attention-counts', counts);
     fakeApi.setRoute('GET /operator/review-counts', {
       report_count: 12,
       identity_document_count: 0,
@@ -69,6 +69,12 @@ describe('operator home', () => {
     await renderHome(buildPage());
 
     expect(await screen.findByRole('button', { name: 'Reports to review: 12' })).toBeOnTheScreen();
+  });
+
+  it('labels a count of one in the singular', async () => {
+    await renderHome(buildPage(), { draft_count: 1, window_closed_count: 0 });
+
+    expect(await screen.findByRole('button', { name: 'Draft: 1' })).toBeOnTheScreen();
   });
 
   it('filters by the pressed attention tile', async () => {
@@ -154,6 +160,23 @@ describe('task view', () => {
     await renderTask(buildOperatorTask({ status: 'withdrawn' }));
 
     expect(await screen.findByText('The window closed with the work undone')).toBeOnTheScreen();
+  });
+
+  it('opens the dates of a task whose window closed', async () => {
+    await renderTask(buildOperatorTask({ status: 'withdrawn' }));
+
+    await pressButton('Extend the dates');
+
+    expect(await screen.findByText('When can it be taken?')).toBeOnTheScreen();
+  });
+
+  it('omits Publish from the actions of a published task', async () => {
+    await renderTask(buildOperatorTask());
+
+    await pressButton('More actions');
+
+    await screen.findByRole('button', { name: 'Withdraw' });
+    expect(screen.queryByText('Publish')).toBeNull();
   });
 
   it('explains a blocked action instead of offering it', async () => {
