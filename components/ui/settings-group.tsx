@@ -39,7 +39,6 @@ function RowLabel({ icon, label, description, value, tone }: RowLabelProps) {
       <IconTile icon={icon} tone={tone} />
       <View style={styles.label}>
         <Row isSpread isWrapping>
-          {' '}
           <Text variant="label" color={tone === 'danger' ? 'danger' : 'text'}>
             {label}
           </Text>
