@@ -1,6 +1,6 @@
 import { light, mapping } from '@eva-design/eva';
 
-import { colors, FONT_FAMILY, opacities, radii, sizes, spacing, tones, typography } from './index';
+import { colors, FONT_FAMILY, opacities, radii, sizes, spacing, typography } from './index';
 
 type StyleParameters = Record<string, string | number>;
 type StatefulParameters = Record<string, string | number | Record<string, StyleParameters>>;
@@ -91,42 +91,6 @@ export const evaMapping = {
       },
       { basic: {} },
       ['checked'],
-    ),
-    Input: defineComponent(
-      {
-        minHeight: sizes.control,
-        paddingHorizontal: spacing.md,
-        borderRadius: radii.input,
-        borderWidth: 1,
-        backgroundColor: colors.card,
-        borderColor: colors.inputBorder,
-        textColor: colors.text,
-        textFontFamily: FONT_FAMILY,
-        textFontSize: typography.control.fontSize,
-        textFontWeight: typography.body.fontWeight,
-        placeholderColor: colors.placeholder,
-        state: {
-          focused: { borderColor: colors.accent },
-          disabled: {
-            backgroundColor: colors.recessed,
-            borderColor: colors.border,
-            textColor: colors.textSecondary,
-          },
-        },
-      },
-      {
-        basic: {},
-        danger: {
-          borderColor: tones.danger.text,
-          state: { focused: { borderColor: tones.danger.text } },
-        },
-        search: {
-          minHeight: sizes.touchTarget,
-          backgroundColor: colors.recessed,
-          borderColor: colors.recessed,
-        },
-      },
-      ['hover', 'focused', 'disabled'],
     ),
   },
 };

@@ -94,8 +94,6 @@ function findInaccessibleControls(elements: HTMLElement[]) {
   const controls = elements.filter(
     (element) =>
       element.matches(`${INPUT_SELECTOR}, button, [role=button], [role=link], [tabindex="0"]`) &&
-      // UI Kitten wraps an input in a pressable that only focuses it.
-      !element.querySelector(INPUT_SELECTOR) &&
       // The modal's focus traps have no size.
       element.offsetWidth * element.offsetHeight > 0,
   );

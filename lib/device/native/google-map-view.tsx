@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import MapView, {
   type LatLng,
   type MapPressEvent,
@@ -50,6 +50,16 @@ function convertToBounds(region: Region): Bounds {
   };
 }
 
+function useIsScreenReaderEnabled(): boolean {
+  const [isEnabled, setIsEnabled] = useState(false);
+  useEffect(() => {
+    void AccessibilityInfo.isScreenReaderEnabled().then(setIsEnabled);
+    const subscription = AccessibilityInfo.addEventListener('screenReaderChanged', setIsEnabled);
+    return () => subscription.remove();
+  }, []);
+  return isEnabled;
+}
+
 export function GoogleMapView({
   targetBounds,
   markers,
@@ -63,6 +73,7 @@ export function GoogleMapView({
   const [initialBounds] = useState(targetBounds);
   const [isReady, setIsReady] = useState(false);
   const durationMs = useReducedMotion() ? 0 : ANIMATION_DURATION_MS;
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
 
   useEffect(() => {
     // The library drops a camera command that arrives before the map is ready.
@@ -109,14 +120,14 @@ export function GoogleMapView({
         />
       )}
       {markers.map((marker) => (
-        <StaticMarker key={marker.id} marker={marker} />
+        <StaticMarker key={marker.id} marker={marker} hasTitle={isScreenReaderEnabled} />
       ))}
     </MapView>
   );
 }
 
 /** While `tracksViewChanges` is on, the library redraws the marker's bitmap continuously. */
-function StaticMarker({ marker }: { marker: MapMarker }) {
+function StaticMarker({ marker, hasTitle }: { marker: MapMarker; hasTitle: boolean }) {
   const [isDrawn, setIsDrawn] = useState(false);
 
   useEffect(() => {
@@ -130,8 +141,9 @@ function StaticMarker({ marker }: { marker: MapMarker }) {
       anchor={MARKER_ANCHORS[marker.anchor]}
       zIndex={marker.zIndex}
       tracksViewChanges={!isDrawn}
-      accessibilityRole={marker.onPress ? 'button' : 'image'}
-      accessibilityLabel={marker.accessibilityLabel}
+      // The library passes no accessibility prop to Google's marker, so the title carries the label.
+      // A title also opens an info window on a tap, so it is set only for a screen reader.
+      title={hasTitle ? marker.accessibilityLabel : undefined}
       onPress={marker.onPress}
     >
       {/* Android sizes the bitmap from the first child, so that child must not be flattened. */}

@@ -1,5 +1,5 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { act, fireEvent, render, renderAsync, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Text } from 'react-native';
 
 import type { MapMarker, MapViewProps } from '@/lib/device/map';
 import { GoogleMapView } from '@/lib/device/native/google-map-view';
@@ -43,6 +43,8 @@ function fireMapEvent(name: string, ...parameters: unknown[]) {
 
 beforeEach(() => {
   mockAnimateToRegion.mockClear();
+  // A pending promise causes no state update after a synchronous test has ended.
+  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockReturnValue(new Promise(() => {}));
 });
 
 it('opens Google’s map on the target bounds', () => {
@@ -116,6 +118,22 @@ it('turns tracksViewChanges off once a marker is drawn', () => {
   act(() => jest.runOnlyPendingTimers());
 
   expect(screen.getByTestId('marker')).toHaveProp('tracksViewChanges', false);
+});
+
+it('gives a marker no title while the screen reader is off', async () => {
+  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(false);
+
+  await renderAsync(createMap({ markers: [MARKER] }));
+
+  expect(screen.getByTestId('marker')).not.toHaveProp('title');
+});
+
+it('titles a marker with its label while the screen reader is on', async () => {
+  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(true);
+
+  await renderAsync(createMap({ markers: [MARKER] }));
+
+  expect(screen.getByTestId('marker')).toHaveProp('title', 'Pin');
 });
 
 it('draws the polyline through its positions', () => {
