@@ -1,23 +1,27 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { getFocusedRouteNameFromRoute, useIsFocused } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
 
 import { MyTasksScreen } from '@/app/assignments/my-tasks-screen';
 import { EarningsScreen } from '@/app/earnings/earnings-screen';
 import { MapScreen } from '@/app/map/map-screen';
 import { SettingsScreen } from '@/app/settings/settings-screen';
 import { useWorkerTabBadges } from '@/lib/live/tab-badges';
-import type { ScreenProps, WorkerTabParams } from '@/lib/navigation/routes';
+import type { WorkerTabParams } from '@/lib/navigation/routes';
 
 import { TabBar } from './tab-bar';
 
 const Tabs = createBottomTabNavigator<WorkerTabParams>();
 
-export function WorkerTabs({ route }: ScreenProps<'WorkerTabs'>) {
+export function WorkerTabs() {
   const isFocused = useIsFocused();
-  const badges = useWorkerTabBadges(isFocused ? getFocusedRouteNameFromRoute(route) : undefined);
+  // The navigator keeps this screen's `route` object when the tab changes, so it causes no render.
+  const [focusedTabName, setFocusedTabName] = useState<string>();
+  const badges = useWorkerTabBadges(isFocused ? focusedTabName : undefined);
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
+      screenListeners={({ route }) => ({ focus: () => setFocusedTabName(route.name) })}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen name="Map" component={MapScreen} />

@@ -153,12 +153,15 @@ describe('tab badges', () => {
     expect(await screen.findByRole('tab', { name: expectedTab })).toBeSelected();
   });
 
-  it('clears the badge once the tab has been opened', async () => {
+  it.each<[string, ServerState]>([
+    ['My tasks', { done: [APPROVED_ASSIGNMENT] }],
+    ['Earnings', { payouts: [PAYOUT] }],
+  ])('clears the badge of %s once the tab has been opened', async (name, state) => {
     await launchApp();
-    await relaunchApp({ done: [APPROVED_ASSIGNMENT] });
+    await relaunchApp(state);
 
-    fireEvent.press(await screen.findByRole('tab', { name: 'My tasks, 1 new' }));
+    fireEvent.press(await screen.findByRole('tab', { name: `${name}, 1 new` }));
 
-    expect(await screen.findByRole('tab', { name: 'My tasks' })).toBeOnTheScreen();
+    expect(await screen.findByRole('tab', { name })).toBeOnTheScreen();
   });
 });
