@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { BrandMark } from '@/components/account/brand-lockup';
 import { SupportLink } from '@/components/support/support-link';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -25,9 +26,14 @@ export function AuthLayout({ title, subtitle, error, alternative, children }: Au
     <Screen>
       <Header action={<SupportLink isIconOnly />} />
       <ScrollBody>
-        <PageIntro title={title} subtitle={subtitle} />
-        {error ? <Banner tone="danger" title={error} /> : null}
-        <Column gap="xl">{children}</Column>
+        <Column gap="xxl" style={styles.form}>
+          <Column gap="lg">
+            <BrandMark />
+            <PageIntro title={title} subtitle={subtitle} />
+          </Column>
+          {error ? <Banner tone="danger" title={error} /> : null}
+          <Column gap="xl">{children}</Column>
+        </Column>
         <Row isWrapping gap="xs" style={styles.alternative}>
           <Text color="textSecondary">{alternative.question}</Text>
           <Button
@@ -42,4 +48,7 @@ export function AuthLayout({ title, subtitle, error, alternative, children }: Au
   );
 }
 
-const styles = StyleSheet.create({ alternative: { marginTop: 'auto', justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  form: { width: '100%', maxWidth: 420, alignSelf: 'center' },
+  alternative: { marginTop: 'auto', justifyContent: 'center' },
+});

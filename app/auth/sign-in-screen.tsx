@@ -2,9 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { CURRENT_PASSWORD_INPUT, EMAIL_INPUT, NEXT_KEY } from '@/components/account/input-props';
+import { CredentialFields } from '@/components/account/credential-fields';
 import { Button } from '@/components/ui/button';
-import { FormInput } from '@/components/ui/form-input';
 import { Column } from '@/components/ui/layout';
 import { useSignInMutation } from '@/lib/api/auth';
 import { credentialsSchema } from '@/lib/auth/credential-schemas';
@@ -35,22 +34,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         onPress: () => navigation.replace('SignUp'),
       }}
     >
-      <FormInput
-        {...EMAIL_INPUT}
-        {...NEXT_KEY}
-        control={form.control}
-        name="email"
-        label={t('accounts.fields.email')}
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <FormInput
-        {...CURRENT_PASSWORD_INPUT}
-        control={form.control}
-        name="password"
-        label={t('accounts.fields.password')}
-        returnKeyType="go"
-        onSubmitEditing={() => submitForm()}
-      />
+      <CredentialFields form={form} onSubmit={submitForm} />
       <Column gap="sm">
         <Button
           label={t('accounts.signIn.action')}

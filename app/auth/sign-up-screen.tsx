@@ -2,9 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { EMAIL_INPUT, NEW_PASSWORD_INPUT, NEXT_KEY } from '@/components/account/input-props';
+import { CredentialFields } from '@/components/account/credential-fields';
 import { Button } from '@/components/ui/button';
-import { FormInput } from '@/components/ui/form-input';
 import { useSignUpMutation } from '@/lib/api/auth';
 import { signUpSchema } from '@/lib/auth/credential-schemas';
 import { createFormErrorHandler } from '@/lib/auth/form-errors';
@@ -37,23 +36,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
         onPress: () => navigation.replace('SignIn'),
       }}
     >
-      <FormInput
-        {...EMAIL_INPUT}
-        {...NEXT_KEY}
-        control={form.control}
-        name="email"
-        label={t('accounts.fields.email')}
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <FormInput
-        {...NEW_PASSWORD_INPUT}
-        control={form.control}
-        name="password"
-        label={t('accounts.fields.password')}
-        helper={t('accounts.fields.passwordHelper')}
-        returnKeyType="go"
-        onSubmitEditing={() => submitForm()}
-      />
+      <CredentialFields form={form} isNewPassword onSubmit={submitForm} />
       <Button
         label={t('accounts.signUp.action')}
         isPending={signUp.isPending}

@@ -2,11 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { CURRENT_PASSWORD_INPUT, EMAIL_INPUT, NEXT_KEY } from '@/components/account/input-props';
+import { CredentialFields } from '@/components/account/credential-fields';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Footer } from '@/components/ui/footer';
-import { FormInput } from '@/components/ui/form-input';
 import { Header } from '@/components/ui/header';
 import { Column } from '@/components/ui/layout';
 import { Screen, ScrollBody } from '@/components/ui/screen';
@@ -58,22 +57,11 @@ export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>) {
             <Text variant="cardTitle">{email}</Text>
           </Column>
         </Card>
-        <FormInput
-          {...EMAIL_INPUT}
-          {...NEXT_KEY}
-          control={form.control}
-          name="email"
-          label={t('accounts.changeEmail.newEmail')}
-          helper={t('accounts.changeEmail.helper')}
-          onSubmitEditing={() => form.setFocus('password')}
-        />
-        <FormInput
-          {...CURRENT_PASSWORD_INPUT}
-          control={form.control}
-          name="password"
-          label={t('accounts.fields.password')}
-          returnKeyType="go"
-          onSubmitEditing={() => submitForm()}
+        <CredentialFields
+          form={form}
+          emailLabel={t('accounts.changeEmail.newEmail')}
+          emailHelper={t('accounts.changeEmail.helper')}
+          onSubmit={submitForm}
         />
       </ScrollBody>
     </Screen>

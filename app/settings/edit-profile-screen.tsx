@@ -1,8 +1,10 @@
+import { IdentificationCardIcon } from 'phosphor-react-native/src/icons/IdentificationCard';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ProfileFields } from '@/components/profile/profile-fields';
 import { useProfileForm } from '@/components/profile/use-profile-form';
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import { Footer } from '@/components/ui/footer';
@@ -14,7 +16,7 @@ import { getErrorMessage } from '@/lib/api/errors';
 import type { ProfileRequest } from '@/lib/api/generated';
 import { useMe } from '@/lib/api/me';
 import type { ScreenProps } from '@/lib/navigation/routes';
-import { requiresNewIdentityCheck } from '@/lib/profile/profile-schema';
+import { hasCurrentIdentityCheck, requiresNewIdentityCheck } from '@/lib/profile/profile-schema';
 import { showToast } from '@/lib/toast-store';
 
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
@@ -52,6 +54,14 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
           </Footer>
         }
       >
+        {hasCurrentIdentityCheck(me) && (
+          <Banner
+            tone="accent"
+            icon={IdentificationCardIcon}
+            title={t('accounts.profile.linkedTitle')}
+            message={t('accounts.profile.linkedMessage')}
+          />
+        )}
         <ProfileFields form={form} />
       </ScrollBody>
       <Dialog

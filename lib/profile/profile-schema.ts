@@ -54,9 +54,13 @@ function removeSpaces(text: string): string {
   return text.replace(/\s/g, '');
 }
 
+export function hasCurrentIdentityCheck(me: Me): boolean {
+  return me.identity_status === 'pending' || me.identity_status === 'approved';
+}
+
 /** Returns whether saving `profile` would void the worker's pending or approved ID check. */
 export function requiresNewIdentityCheck(me: Me, profile: ProfileRequest): boolean {
-  if (me.identity_status !== 'pending' && me.identity_status !== 'approved') return false;
+  if (!hasCurrentIdentityCheck(me)) return false;
   return (
     removeSpaces(profile.full_name) !== removeSpaces(me.full_name ?? '') ||
     profile.birth_date !== me.birth_date

@@ -80,6 +80,12 @@ test('blocked deletion', async ({ backend, openApp, t }) => {
   const applyForNewTask = async () => backend.applyForTask(worker, await backend.publishTask());
   await backend.approveReport(await backend.submitReport(worker, await applyForNewTask()));
   await backend.submitReport(worker, await applyForNewTask());
+  const returnedReport = await backend.submitReport(worker, await applyForNewTask());
+  await backend.callApi(
+    await backend.signInOperator(),
+    `POST /operator/reports/${returnedReport.id}/request-correction`,
+    { reason: '写真が暗いため、撮り直してください。', steps: [1], photo_paths: [] },
+  );
   await applyForNewTask();
   const page = await openApp(worker);
   await page.getByRole('tab', { name: t('common.tabs.Settings') }).click();

@@ -106,6 +106,8 @@ export const accounts = defineMessages({
       birthDatePlaceholder: 'Choose a date',
       phone: 'Phone number',
       saved: 'Your profile was saved.',
+      linkedTitle: 'Linked to your ID check',
+      linkedMessage: 'A new name or date of birth needs a new check.',
       recheckTitle: 'You’ll need a new ID check',
       recheckMessage:
         'After changing your name or date of birth, you can’t apply for tasks until your ID is approved again. Tasks you already hold continue.',
@@ -148,7 +150,7 @@ export const accounts = defineMessages({
       designGroup: 'Typeface and icons',
       sources: {
         openStreetMap: 'Municipality positions · ODbL 1.0',
-        geoNames: 'Positions, populations and readings · CC BY 4.0',
+        geoNames: 'Positions, populations and readings · CC\u00a0BY\u00a04.0',
         japanPost: 'Japan Post’s postal codes and municipality names',
         stations: 'Railway stations · MIT',
         geolonia: 'Towns and chōme · CC BY 4.0',
@@ -210,10 +212,10 @@ export const accounts = defineMessages({
       tooLong: '{{limit}}文字以内で入力してください。',
       code: 'メールに記載の6桁の数字を入力してください。',
       fullName: '氏名を入力してください。',
-      kanaName: 'カタカナで入力してください（例：ヤマダ ハナコ）。',
+      kanaName: 'カタカナで入力してください。\n例：ヤマダ ハナコ',
       birthDate: '生年月日を選択してください。',
       age: '{{age}}歳以上の方のみご登録いただけます。',
-      phone: '日本国内の電話番号を入力してください（例：090-1234-5678）。',
+      phone: '日本国内の電話番号を入力してください。\n例：090-1234-5678',
     },
     welcome: {
       headline: 'いつもの道で、\nついでに稼ごう',
@@ -286,6 +288,8 @@ export const accounts = defineMessages({
       birthDatePlaceholder: '日付を選択',
       phone: '電話番号',
       saved: 'プロフィールを保存しました。',
+      linkedTitle: '本人確認に使われている情報です',
+      linkedMessage: '氏名や生年月日の変更には再審査が必要です。',
       recheckTitle: '本人確認が再度必要です',
       recheckMessage:
         '氏名や生年月日を変更すると、本人確認が再び承認されるまで新しいタスクに応募できません。進行中のタスクはそのまま続けられます。',
