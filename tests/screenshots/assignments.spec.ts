@@ -91,9 +91,9 @@ test('working offline', async ({ backend, openApp, t }) => {
   await getButton(page, t('assignments.active.cancel')).scrollIntoViewIfNeeded();
   await captureScreen(page, 'assignments-active-end');
   await getButton(page, t('assignments.active.cancel')).click();
-  await getButton(page, t('assignments.active.cancelDialog.cancel')).waitFor();
+  await getButton(page, t('assignments.active.cancelSheet.keep')).waitFor();
   await captureScreen(page, 'assignments-active-cancel');
-  await getButton(page, t('assignments.active.cancelDialog.cancel')).click();
+  await getButton(page, t('assignments.active.cancelSheet.keep')).click();
 
   await getButton(page, t('assignments.active.report')).click();
   await page.getByRole('heading', { name: t('assignments.report.checklist') }).waitFor();

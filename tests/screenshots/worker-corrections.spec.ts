@@ -70,7 +70,7 @@ test('a defect note and a cancel reason', async ({ backend, openApp, t }) => {
   await getButton(page, t('assignments.active.cancel')).click();
   await getButton(page, t('common.cancelReason.could_not_enter')).click();
   await captureScreen(page, 'cancel-reason', { isDense: true });
-  await getButton(page, t('assignments.active.cancelDialog.cancel')).click();
+  await getButton(page, t('assignments.active.cancelSheet.keep')).click();
 
   await getButton(page, t('assignments.active.report')).click();
   await scrollToHeading(page, t('assignments.report.checklist'));

@@ -2,9 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
+import { ButtonRow } from '@/components/ui/button-row';
+import { CenteredText } from '@/components/ui/centered-text';
 import { Chip, ChipGroup } from '@/components/ui/chip';
-import { Dialog } from '@/components/ui/dialog';
 import { Field } from '@/components/ui/field';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
 import { useOpenMyTasks } from '@/hooks/use-open-my-tasks';
 import type { AssignmentDetail, CancelReason } from '@/lib/api/generated';
 import { useApiMutation } from '@/lib/api/use-api-mutation';
@@ -34,6 +37,30 @@ export function CancelButton({ assignment }: { assignment: AssignmentDetail }) {
     },
   });
 
+  const footer = (
+    <>
+      {cancellation.error && (
+        <CenteredText role="alert" variant="metadata" color="danger">
+          {getPhotoErrorMessage(cancellation.error)}
+        </CenteredText>
+      )}
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label={t('assignments.active.cancelSheet.keep')}
+          isDisabled={cancellation.isPending}
+          onPress={() => setIsConfirming(false)}
+        />
+        <Button
+          variant="danger"
+          label={t('assignments.active.cancelSheet.confirm')}
+          isPending={cancellation.isPending}
+          onPress={cancellation.mutate}
+        />
+      </ButtonRow>
+    </>
+  );
+
   return (
     <>
       <Button
@@ -41,18 +68,13 @@ export function CancelButton({ assignment }: { assignment: AssignmentDetail }) {
         label={t('assignments.active.cancel')}
         onPress={() => setIsConfirming(true)}
       />
-      <Dialog
+      <Sheet
         isOpen={isConfirming}
-        isDestructive
-        title={t('assignments.active.cancelDialog.title')}
-        message={t('assignments.active.cancelDialog.message')}
-        confirmLabel={t('assignments.active.cancelDialog.confirm')}
-        cancelLabel={t('assignments.active.cancelDialog.cancel')}
-        isPending={cancellation.isPending}
-        error={cancellation.error ? getPhotoErrorMessage(cancellation.error) : undefined}
-        onConfirm={cancellation.mutate}
+        title={t('assignments.active.cancelSheet.title')}
         onClose={() => setIsConfirming(false)}
+        footer={footer}
       >
+        <Text color="textSecondary">{t('assignments.active.cancelSheet.message')}</Text>
         <Field label={t('workerCorrections.cancelReason')}>
           <ChipGroup>
             {CANCEL_REASONS.map((option) => (
@@ -65,7 +87,7 @@ export function CancelButton({ assignment }: { assignment: AssignmentDetail }) {
             ))}
           </ChipGroup>
         </Field>
-      </Dialog>
+      </Sheet>
     </>
   );
 }

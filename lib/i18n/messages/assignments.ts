@@ -58,12 +58,12 @@ export const assignments = defineMessages({
         confirm: 'Start anyway',
         cancel: 'Not yet',
       },
-      cancelDialog: {
+      cancelSheet: {
         title: 'Cancel this task?',
         message:
           'There’s no penalty. The task opens to other workers, and your ticks and photos are deleted.',
         confirm: 'Cancel task',
-        cancel: 'Keep task',
+        keep: 'Keep task',
       },
       save: {
         saved: 'Saved for offline',
@@ -164,7 +164,7 @@ export const assignments = defineMessages({
   },
   ja: {
     list: {
-      tabs: { active: '進行中', reported: '報告済み', done: '完了', closed: '取消・期限切れ' },
+      tabs: { active: '進行中', reported: '報告済み', done: '完了', closed: '取消・失効' },
       findTasks: 'タスクを探す',
       empty: {
         active: {
@@ -219,12 +219,12 @@ export const assignments = defineMessages({
         confirm: 'このまま開始する',
         cancel: 'まだ開始しない',
       },
-      cancelDialog: {
+      cancelSheet: {
         title: 'キャンセルしますか？',
         message:
           'ペナルティはありません。タスクは再び募集され、入力したチェックと写真は削除されます。',
         confirm: 'キャンセルする',
-        cancel: 'タスクを続ける',
+        keep: '続ける',
       },
       save: {
         saved: 'オフライン用に保存済み',
