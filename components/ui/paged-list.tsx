@@ -19,6 +19,8 @@ interface PagedListProps<Item> {
   empty: ReactElement;
   /** Scrolls with the list. */
   header?: ReactNode;
+  /** `header` holds items of its own, so a list that is empty or has failed needs no full state. */
+  hasHeaderItems?: boolean;
   /** Replaces refetching `query` on a pull. */
   onRefresh?: () => Promise<unknown>;
 }
@@ -29,12 +31,14 @@ export function PagedList<Item extends { id: string }>({
   renderItem,
   empty,
   header,
+  hasHeaderItems,
   onRefresh,
 }: PagedListProps<Item>) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const isOnline = useIsOnline();
-  const isStale = query.data !== undefined && (!isOnline || query.isRefetchError);
+  const hasContent = query.data !== undefined || hasHeaderItems;
+  const isStale = hasContent && (!isOnline || query.isRefetchError || query.isLoadingError);
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
@@ -61,7 +65,9 @@ export function PagedList<Item extends { id: string }>({
           </View>
         ) : null
       }
-      ListEmptyComponent={<QueryContent query={query}>{() => empty}</QueryContent>}
+      ListEmptyComponent={
+        hasHeaderItems ? null : <QueryContent query={query}>{() => empty}</QueryContent>
+      }
       ListFooterComponent={
         <View style={[styles.item, { paddingBottom: bottom }]}>
           {query.isFetchingNextPage && (

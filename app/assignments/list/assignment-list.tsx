@@ -72,18 +72,15 @@ export function AssignmentList({ tab, now, heldAssignments, onFindTasks }: Assig
       query={query}
       renderItem={renderCard}
       header={localCards.length > 0 ? localCards : undefined}
+      hasHeaderItems={localCards.length > 0}
       onRefresh={refreshAssignments}
       empty={
-        localCards.length > 0 ? (
-          <></>
-        ) : (
-          <EmptyState
-            icon={EMPTY_STATE_ICONS[tab]}
-            title={t(`assignments.list.empty.${tab}.title`)}
-            message={t(`assignments.list.empty.${tab}.message`)}
-            action={{ label: t('assignments.list.findTasks'), onPress: onFindTasks }}
-          />
-        )
+        <EmptyState
+          icon={EMPTY_STATE_ICONS[tab]}
+          title={t(`assignments.list.empty.${tab}.title`)}
+          message={t(`assignments.list.empty.${tab}.message`)}
+          action={{ label: t('assignments.list.findTasks'), onPress: onFindTasks }}
+        />
       }
     />
   );

@@ -133,6 +133,15 @@ describe('a queued report', () => {
     }
   });
 
+  it('is shown under a banner when the list cannot be loaded', async () => {
+    fakeApi.setRoute('GET /assignments', createErrorResponse(500, 'internal_error'));
+
+    await openFailedReport();
+
+    expect(await screen.findByText('Couldn’t refresh')).toBeOnTheScreen();
+    expect(screen.queryByText('Couldn’t load this')).toBeNull();
+  });
+
   it('moves from Active to Reported', async () => {
     await openFailedReport();
     await screen.findByLabelText('Reported 1');
