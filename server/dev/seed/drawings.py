@@ -4,7 +4,7 @@ import io
 from collections.abc import Callable
 from functools import cache
 
-from PIL import Image, ImageDraw, ImageFont
+from PIL import Image, ImageDraw, ImageFont, ImageOps
 
 PIXELS_PER_UNIT = 10
 WALL, FLOOR, WHITE, INK = "#f3eeff", "#ddd3f5", "#ffffff", "#3b3659"
@@ -164,7 +164,9 @@ Scene = Callable[[Canvas], None]
 def render_jpeg(scene: Scene) -> bytes:
     canvas = Canvas()
     scene(canvas)
+    # The wall is extended upwards to a camera's 4:3.
+    image = ImageOps.expand(canvas.image, (0, 20 * PIXELS_PER_UNIT, 0, 0), WALL)
     buffer = io.BytesIO()
     # Pillow draws without antialiasing, so the picture is drawn large and then halved.
-    canvas.image.reduce(2).save(buffer, "JPEG", quality=88)
+    image.reduce(2).save(buffer, "JPEG", quality=88)
     return buffer.getvalue()
