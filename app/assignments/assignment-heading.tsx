@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { CategoryBadge } from '@/components/tasks/category-badge';
 import { IconText } from '@/components/ui/icon-text';
 import { Column, Row } from '@/components/ui/layout';
+import { PhraseText } from '@/components/ui/phrase-text';
 import { Text } from '@/components/ui/text';
 import type { AssignmentSummary } from '@/lib/api/generated';
 import { formatMinutes } from '@/lib/format/dates';
@@ -23,9 +24,9 @@ export function AssignmentHeading({
         <CategoryBadge category={assignment.category} />
         <Text variant="sectionTitle">{formatYen(assignment.reward_yen)}</Text>
       </Row>
-      <Text role="heading" variant="sectionTitle">
+      <PhraseText role="heading" variant="sectionTitle">
         {assignment.title}
-      </Text>
+      </PhraseText>
       <Row gap="md" isWrapping>
         <IconText icon={ClockIcon} text={formatMinutes(assignment.est_minutes)} />
         {children}

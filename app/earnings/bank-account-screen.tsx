@@ -61,7 +61,7 @@ export function BankAccountScreen() {
                 <Text color="textSecondary">{t(`earnings.account.${status}.message`)}</Text>
               </Card>
               {(status === 'none' || status === 'pending') && <OnboardingSteps />}
-              <IconText icon={LockSimpleIcon} text={t('earnings.account.privacy')} />
+              <IconText isParagraph icon={LockSimpleIcon} text={t('earnings.account.privacy')} />
             </Column>
           </ScrollBody>
         )}

@@ -1,3 +1,4 @@
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DOCUMENT_ICONS } from '@/components/identity/document-icons';
@@ -17,34 +18,48 @@ export function DocumentTypeOptions({ value, onChange }: DocumentTypeOptionsProp
   return (
     <Column gap="sm">
       {DOCUMENT_TYPES.map((docType) => (
-        <OptionRow
-          key={docType}
-          role="radio"
-          icon={DOCUMENT_ICONS[docType]}
-          label={t(`onboarding.documentType.${docType}`)}
-          description={t(`onboarding.identity.sides.${BACK_SIDE_RULES[docType]}`)}
-          isChecked={docType === value}
-          onPress={() => onChange(docType)}
-        />
+        <Fragment key={docType}>
+          <OptionRow
+            role="radio"
+            icon={DOCUMENT_ICONS[docType]}
+            label={t(`onboarding.documentType.${docType}`)}
+            description={t(`onboarding.identity.sides.${BACK_SIDE_RULES[docType]}`)}
+            isChecked={docType === value}
+            onPress={() => onChange(docType)}
+          />
+          {docType === value && <DocumentNotice docType={docType} onChange={onChange} />}
+        </Fragment>
       ))}
-      {value === 'my_number_card' && (
-        <Banner
-          tone="warning"
-          title={t('onboarding.identity.notice.my_number_card.title')}
-          message={t('onboarding.identity.notice.my_number_card.message')}
-        />
-      )}
-      {value === 'residence_card' && (
-        <Banner
-          tone="info"
-          title={t('onboarding.identity.notice.residence_card.title')}
-          message={t('onboarding.identity.notice.residence_card.message')}
-          action={{
-            label: t('onboarding.identity.notice.residence_card.action'),
-            onPress: () => onChange('my_number_card'),
-          }}
-        />
-      )}
     </Column>
   );
+}
+
+function DocumentNotice({
+  docType,
+  onChange,
+}: { docType: DocumentType } & Pick<DocumentTypeOptionsProps, 'onChange'>) {
+  const { t } = useTranslation();
+  if (docType === 'my_number_card') {
+    return (
+      <Banner
+        tone="warning"
+        title={t('onboarding.identity.notice.my_number_card.title')}
+        message={t('onboarding.identity.notice.my_number_card.message')}
+      />
+    );
+  }
+  if (docType === 'residence_card') {
+    return (
+      <Banner
+        tone="info"
+        title={t('onboarding.identity.notice.residence_card.title')}
+        message={t('onboarding.identity.notice.residence_card.message')}
+        action={{
+          label: t('onboarding.identity.notice.residence_card.action'),
+          onPress: () => onChange('my_number_card'),
+        }}
+      />
+    );
+  }
+  return null;
 }

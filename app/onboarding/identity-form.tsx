@@ -95,7 +95,7 @@ export function IdentityForm() {
         )}
         <ProfileSummary />
       </Column>
-      <IconText icon={LockSimpleIcon} text={t('onboarding.identity.privacy')} />
+      <IconText isParagraph icon={LockSimpleIcon} text={t('onboarding.identity.privacy')} />
       <UnsavedChangesGuard isActive={Boolean(front ?? back)} />
     </ScrollBody>
   );

@@ -14,6 +14,7 @@ import { colors, spacing, type Tone } from '@/lib/theme';
 
 import { StopMark } from './route-marks';
 
+const CARET_SIZE = 16;
 const STATUS_TONES: Record<StopOutcome['status'], Tone> = {
   pending: 'neutral',
   secured: 'success',
@@ -35,7 +36,7 @@ export function OutcomeRow({ outcome, stopNumber }: { outcome: StopOutcome; stop
     <>
       <StopMark label={String(stopNumber)} />
       <Column isFlexible gap="xs">
-        <Text variant="label" numberOfLines={2}>
+        <Text variant="label" numberOfLines={3}>
           {title}
         </Text>
         <Badge label={status} tone={STATUS_TONES[outcome.status]} />
@@ -59,6 +60,7 @@ export function OutcomeRow({ outcome, stopNumber }: { outcome: StopOutcome; stop
     return (
       <View accessible role="group" aria-label={label} style={styles.row}>
         {content}
+        <View style={styles.caretSpacer} />
       </View>
     );
   }
@@ -69,12 +71,13 @@ export function OutcomeRow({ outcome, stopNumber }: { outcome: StopOutcome; stop
       style={styles.row}
     >
       {content}
-      <CaretRightIcon size={16} color={colors.inactiveIcon} />
+      <CaretRightIcon size={CARET_SIZE} color={colors.inactiveIcon} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  caretSpacer: { width: CARET_SIZE },
   refusedReward: { textDecorationLine: 'line-through' },
 });

@@ -2,7 +2,7 @@ import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { PersonSimpleWalkIcon } from 'phosphor-react-native/src/icons/PersonSimpleWalk';
 import type { ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { PressableCard } from '@/components/ui/card';
 import { IconText } from '@/components/ui/icon-text';
@@ -59,10 +59,17 @@ export function TaskCard({
         <Row gap="md" isWrapping>
           {distance && <IconText icon={PersonSimpleWalkIcon} text={distance} />}
           <IconText icon={ClockIcon} text={duration} />
-          <IconText icon={MapPinIcon} text={task.address} numberOfLines={1} />
+          <View style={styles.address}>
+            <IconText icon={MapPinIcon} text={task.address} numberOfLines={1} />
+          </View>
         </Row>
       </Column>
       {children}
     </PressableCard>
   );
 }
+
+const styles = StyleSheet.create({
+  // The address is truncated to the rest of the line, and moves to the next below this width.
+  address: { flexGrow: 1, flexBasis: 220 },
+});

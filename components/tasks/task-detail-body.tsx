@@ -9,8 +9,10 @@ import { Banner } from '@/components/ui/banner';
 import { Card, Divider } from '@/components/ui/card';
 import { IconText } from '@/components/ui/icon-text';
 import { Column, Row } from '@/components/ui/layout';
+import { PhraseText } from '@/components/ui/phrase-text';
 import { Text } from '@/components/ui/text';
 import type { TaskDetail, TaskSummary } from '@/lib/api/generated';
+import { formatMultilineAddress } from '@/lib/format/addresses';
 import { formatMinutes } from '@/lib/format/dates';
 import { formatDistance, formatHourlyYen, formatYen } from '@/lib/format/numbers';
 
@@ -43,9 +45,9 @@ export function TaskDetailBody({
       <Column gap="lg">
         <Column gap="sm">
           <CategoryBadge category={task.category} />
-          <Text role="heading" variant="pageTitle">
+          <PhraseText role="heading" variant="pageTitle">
             {task.title}
-          </Text>
+          </PhraseText>
         </Column>
         <RewardCard task={task} />
         <RequiredEquipment items={task.required_equipment} />
@@ -53,7 +55,7 @@ export function TaskDetailBody({
           <LocationMap position={task} />
           <Column gap="xs">
             <Text variant="label" selectable>
-              {task.address}
+              {formatMultilineAddress(task.address)}
             </Text>
             {distanceMeters !== undefined && (
               <IconText

@@ -11,6 +11,7 @@ import { radii, sizes, spacing, type Tone, tones } from '@/lib/theme';
 import type { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { IconTile } from './icon-tile';
+import { PhraseText } from './phrase-text';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -49,9 +50,9 @@ export function Banner({
     >
       <IconTile icon={icon} tone={tone} isOnTint />
       <View style={styles.content}>
-        <Text variant="label" style={{ color }}>
+        <PhraseText variant="label" color={tone === 'neutral' ? 'textSecondary' : tone}>
           {title}
-        </Text>
+        </PhraseText>
         {message ? (
           <Text variant="metadata" color="textSecondary">
             {message}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { type ColorName, colors, spacing } from '@/lib/theme';
+import { type ColorName, colors, spacing, typography } from '@/lib/theme';
 
 import type { Icon } from './icon';
 import { Text } from './text';
@@ -10,6 +10,8 @@ interface IconTextProps {
   text: string;
   color?: ColorName;
   numberOfLines?: number;
+  /** Keeps the icon beside the first line of a text that wraps. */
+  isParagraph?: boolean;
 }
 
 /** One piece of metadata, such as a distance or a duration. */
@@ -18,10 +20,11 @@ export function IconText({
   text,
   color = 'textSecondary',
   numberOfLines,
+  isParagraph,
 }: IconTextProps) {
   return (
-    <View style={styles.row}>
-      <View>
+    <View style={[styles.row, isParagraph && styles.paragraph]}>
+      <View style={styles.icon}>
         <TextIcon size={16} color={colors[color]} />
       </View>
       <Text variant="metadata" color={color} numberOfLines={numberOfLines} style={styles.text}>
@@ -39,5 +42,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     flexShrink: 1,
   },
+  paragraph: { alignItems: 'flex-start', gap: spacing.sm },
+  icon: { height: typography.metadata.lineHeight, justifyContent: 'center' },
   text: { flexShrink: 1 },
 });

@@ -1,14 +1,14 @@
 import { Column } from './layout';
-import { Text } from './text';
+import { PhraseText } from './phrase-text';
 
 /** The title and subtitle at the top of a form. */
 export function PageIntro({ title, subtitle }: { title: string; subtitle: string }) {
   return (
     <Column gap="sm">
-      <Text role="heading" variant="pageTitle">
+      <PhraseText role="heading" variant="pageTitle">
         {title}
-      </Text>
-      <Text color="textSecondary">{subtitle}</Text>
+      </PhraseText>
+      <PhraseText color="textSecondary">{subtitle}</PhraseText>
     </Column>
   );
 }

@@ -1,3 +1,4 @@
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { BAR_FONT_SCALE, colors, radii, sizes, spacing } from '@/lib/theme';
@@ -19,8 +20,19 @@ export function SegmentedTabs<Value extends string>({
   value,
   onChange,
 }: SegmentedTabsProps<Value>) {
+  const scrollRef = useRef<ScrollView>(null);
+  const [contentWidth, setContentWidth] = useState(0);
+  const isLastSelected = segments.at(-1)?.value === value;
+
+  // Navigation can select a segment that is scrolled out of view.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ x: isLastSelected ? contentWidth : 0, animated: false });
+  }, [isLastSelected, contentWidth]);
+
   return (
     <ScrollView
+      ref={scrollRef}
+      onContentSizeChange={setContentWidth}
       horizontal
       role="tablist"
       alwaysBounceHorizontal={false}

@@ -1,5 +1,7 @@
+import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,7 +10,7 @@ import { hideToast, useToastStore } from '@/lib/toast-store';
 
 import { TONE_ICONS } from './banner';
 import { IconTile } from './icon-tile';
-import { Text } from './text';
+import { PhraseText } from './phrase-text';
 import { Touchable } from './touchable';
 
 const TOAST_DURATION_MS = 3000;
@@ -36,15 +38,28 @@ export function ToastHost() {
     onPress?.();
   }
 
+  const swipeUp = Gesture.Pan()
+    .withTestId('toast-swipe')
+    .activeOffsetY(-spacing.sm)
+    .runOnJS(true)
+    .onStart(hideToast);
+
   return (
     <View style={[styles.container, { top: top + spacing.sm }]}>
       <Animated.View key={message} entering={FadeInUp.duration(180)} style={readableColumn}>
-        <Touchable label={message} onPress={handlePress} style={styles.toast}>
-          <IconTile icon={TONE_ICONS[tone]} tone={tone} />
-          <Text variant="label" style={styles.message}>
-            {message}
-          </Text>
-        </Touchable>
+        <GestureDetector gesture={swipeUp}>
+          <View collapsable={false}>
+            <Touchable label={message} onPress={handlePress} style={styles.toast}>
+              <IconTile icon={TONE_ICONS[tone]} tone={tone} />
+              <View style={styles.message}>
+                <PhraseText isInsideControl variant="label">
+                  {message}
+                </PhraseText>
+              </View>
+              {onPress && <CaretRightIcon size={16} color={colors.inactiveIcon} />}
+            </Touchable>
+          </View>
+        </GestureDetector>
       </Animated.View>
     </View>
   );
@@ -63,6 +78,8 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.md,
     borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.card,
     ...floatingShadow,
   },

@@ -1,9 +1,9 @@
 const SENTENCE_PATTERN = /[^。\n]+。?/g;
 
-// A phrase ends with a comma, with a particle or verb ending before a new word, or before a polite
-// prefix. This is a heuristic: a missed boundary only makes one phrase longer.
+// A phrase ends with a comma; with a particle, verb ending, middle dot or space before a new word; or
+// before a polite prefix. This is a heuristic: a missed boundary only makes one phrase longer.
 const PHRASE_BOUNDARY_PATTERN =
-  /(、|[はがをにへとでのもやてらばかたる](?=[ァ-ヺ一-鿿\dA-Z¥「])|を|[ぁ-ん](?=[おご][一-鿿]|もう))/g;
+  /(、|[はがをにへとでのもやてらばかたる](?=[ァ-ヺ一-鿿\dA-Z¥「])|[・ ](?=[ァ-ヺ一-鿿])|を|[ぁ-ん](?=[おご][一-鿿]|もう))/g;
 
 /** Splits Japanese `text` into sentences, and each sentence into phrases that read as a unit. */
 export function splitIntoPhrases(text: string): string[][] {

@@ -62,4 +62,5 @@ export async function captureScreen(page: Page, name: string, { isDense = false 
     await inspectScreen(page, `${name}.tablet`, true);
   }
   await page.setViewportSize(VIEWPORTS.phone);
+  await page.evaluate(waitForStableLayout);
 }

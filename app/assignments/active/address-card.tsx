@@ -12,6 +12,7 @@ import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import type { AssignmentDetail } from '@/lib/api/generated';
 import { useDevice } from '@/lib/device/context';
+import { formatMultilineAddress } from '@/lib/format/addresses';
 import { buildMapLink } from '@/lib/geo/map-link';
 import { showToast } from '@/lib/toast-store';
 
@@ -30,7 +31,7 @@ export function AddressCard({ assignment }: { assignment: AssignmentDetail }) {
       <SiteDetail
         icon={MapPinIcon}
         label={t('assignments.active.location')}
-        text={assignment.address}
+        text={formatMultilineAddress(assignment.address)}
       />
       <Button
         isCompact

@@ -57,9 +57,10 @@ export function ReportSummary(props: ReportSummaryProps) {
           .filter(({ order }) => checkedSteps.includes(order))
           .map(({ order, text }) => (
             <Column key={order} gap="xs">
-              <IconText icon={CheckIcon} text={text} />
+              <IconText isParagraph icon={CheckIcon} text={text} />
               {defectNotes[order] ? (
                 <IconText
+                  isParagraph
                   icon={WarningIcon}
                   color="warning"
                   text={t('workerCorrections.defect.summary', { note: defectNotes[order] })}

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/banner';
 import { Header } from '@/components/ui/header';
 import { Column } from '@/components/ui/layout';
+import { PhraseText } from '@/components/ui/phrase-text';
 import { QueryContent, StaleDataBanner } from '@/components/ui/query-content';
 import { Screen, ScrollBody } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
 import { useTermsQuery } from '@/lib/api/terms';
 import type { ScreenProps } from '@/lib/navigation/routes';
 
@@ -23,9 +23,9 @@ export function TermsScreen({ route }: ScreenProps<'AssignmentTerms'>) {
           <ScrollBody onRefresh={query.refetch}>
             <Column gap="lg">
               <StaleDataBanner query={query} />
-              <Text role="heading" variant="sectionTitle">
+              <PhraseText role="heading" variant="sectionTitle">
                 {terms.title}
-              </Text>
+              </PhraseText>
               <Banner
                 tone="accent"
                 icon={SealCheckIcon}

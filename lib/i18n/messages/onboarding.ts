@@ -121,7 +121,7 @@ export const onboarding = defineMessages({
       retakePhoto: '{{side}}を撮り直す',
       removePhoto: '{{side}}の写真を削除',
       retake: '撮り直す',
-      guide: '四隅を枠に収め、光の反射を避けてください。',
+      guide: '四隅を枠に収め、\n光の反射を避けてください。',
       profileHeading: '書類と同じかご確認ください',
       editProfile: '変更',
       editProfileName: '氏名・生年月日を変更',

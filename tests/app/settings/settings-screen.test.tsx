@@ -83,7 +83,7 @@ describe('preferences', () => {
 
     fireEvent.press(await screen.findByRole('radio', { name: '日本語' }));
 
-    expect(await screen.findByText(/メールの言語を変更できませんでした/)).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/メールの言語を変更できませんでした/)).toBeOnTheScreen();
   });
 });
 

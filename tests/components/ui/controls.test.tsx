@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { Button } from '@/components/ui/button';
 import { DateField } from '@/components/ui/date-field';
@@ -8,7 +9,9 @@ import { Footer } from '@/components/ui/footer';
 import { Input } from '@/components/ui/input';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
+import { ToastHost } from '@/components/ui/toast-host';
 import { i18n } from '@/lib/i18n';
+import { showToast } from '@/lib/toast-store';
 import { renderComponent } from '@/tests/support/render';
 
 it('ignores a press on a pending Button', async () => {
@@ -65,4 +68,13 @@ it('shows one of two open modals at a time', async () => {
 
   expect(screen.getByText('First')).toBeOnTheScreen();
   expect(screen.queryByText('Second')).toBeNull();
+});
+
+it('hides a toast on an upward swipe', async () => {
+  showToast({ message: 'Approved.', onPress: jest.fn() });
+  await renderComponent(<ToastHost />);
+
+  act(() => fireGestureHandler(getByGestureTestId('toast-swipe')));
+
+  expect(screen.queryByText('Approved.')).toBeNull();
 });

@@ -9,6 +9,8 @@ it('starts a new sentence after a full stop', () => {
 
 it.each([
   ['a particle', ['報告が', '承認されました']],
+  ['a middle dot', ['エントランス・', '駐輪場']],
+  ['a space', ['メゾン恵比寿 ', '共用廊下']],
   ['a comma', ['確認して、', 'やり直す']],
   ['the word before a polite prefix', ['しばらく', 'お待ちください']],
 ])('ends a phrase after %s', (_name, phrases) => {
