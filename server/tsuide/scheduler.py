@@ -37,8 +37,9 @@ async def try_advisory_lock(resources: Resources, lock_name: str) -> AsyncIterat
         try:
             yield bool(is_acquired)
         finally:
-            # Closing the connection releases the lock, also when the job was cancelled.
-            await connection.invalidate()
+            # Closing the connection would release the lock only some time after this returns.
+            if is_acquired:
+                await connection.execute(select(func.pg_advisory_unlock(lock_key)))
 
 
 async def run_job(resources: Resources, job: Job) -> None:
