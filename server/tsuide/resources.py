@@ -27,5 +27,10 @@ class Resources:
 
     @cached_property
     def autocommit_engine(self) -> AsyncEngine:
-        """The same pool without BEGIN and COMMIT round trips, for single-statement reads."""
+        """The same pool without BEGIN and COMMIT round trips."""
         return self.engine.execution_options(isolation_level="AUTOCOMMIT")
+
+    @cached_property
+    def read_session_factory(self) -> async_sessionmaker[AsyncSession]:
+        """For reads alone. Under READ COMMITTED a transaction would add no consistency to them."""
+        return async_sessionmaker(self.autocommit_engine)

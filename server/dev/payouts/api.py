@@ -120,11 +120,11 @@ def create_api_router(fake: FakePayoutApi) -> APIRouter:
     async def list_transfers(query: Annotated[TransferQuery, Query()]) -> Record:
         matches = [
             transfer
-            for transfer in fake.list_transfers()
-            if transfer["transfer_group"] == query.transfer_group
-            and transfer["destination"] == query.destination
+            for transfer in reversed(fake.list_transfers())
+            if query.transfer_group in (None, transfer["transfer_group"])
+            and query.destination in (None, transfer["destination"])
         ]
-        return {"data": matches}
+        return {"data": matches[: query.limit]}
 
     @router.get("/v1/balance")
     async def retrieve_balance() -> Record:

@@ -1,8 +1,8 @@
 """The requests that the fake provider accepts. An unknown field is an error."""
 
-from typing import Literal
+from typing import Annotated, Literal
 
-from pydantic import PositiveInt
+from pydantic import Field, PositiveInt
 
 from tsuide.schemas import RequestModel
 
@@ -41,10 +41,13 @@ class AccountLinkRequest(RequestModel):
 
 
 class TransferQuery(RequestModel):
+    destination: str | None = None
+    transfer_group: str | None = None
+    limit: Annotated[int, Field(ge=1, le=100)] = 10
+
+
+class TransferRequest(RequestModel):
     destination: str
     transfer_group: str
-
-
-class TransferRequest(TransferQuery):
     amount: PositiveInt
     currency: Literal["jpy"]

@@ -19,6 +19,7 @@ from tsuide.payouts.models import (
     PayoutOutcome,
 )
 from tsuide.payouts.provider import PayoutProviderError
+from tsuide.payouts.restore_guard import has_unknown_transfers
 from tsuide.payouts.schedule import get_previous_payout_time
 from tsuide.payouts.transfers import pay_worker
 from tsuide.resources import Resources
@@ -27,10 +28,13 @@ from tsuide.scheduler import try_advisory_lock
 logger = structlog.get_logger()
 
 BATCH_LOCK_NAME = "payout_batch"
-# Sustains 80 requests a second up to a provider latency of about 400 ms.
-CONCURRENT_WORKER_COUNT = 32
+# Sustains 80 requests a second while a request and its database work take up to 800 ms.
+CONCURRENT_WORKER_COUNT = 64
 # Keeps the recovery job from racing with the weekly job at the due time.
 MISSED_BATCH_DELAY = timedelta(minutes=5)
+
+# An outcome and its error code.
+ItemResult = tuple[PayoutOutcome, str | None]
 
 
 async def run_payout_batch(resources: Resources) -> None:
@@ -43,7 +47,7 @@ async def run_payout_batch(resources: Resources) -> None:
 async def recover_payout_batch(resources: Resources) -> None:
     """Resume an interrupted batch, then run a weekly batch that no process was up to run."""
     await process_unfinished_batch(resources)
-    async with resources.session_factory() as session:
+    async with resources.read_session_factory() as session:
         is_missed = await is_weekly_batch_missed(session, resources.clock.get_current_time())
     if is_missed:
         await run_payout_batch(resources)
@@ -86,7 +90,7 @@ async def add_batch_items(session: AsyncSession, batch_id: UUID) -> None:
 
 async def process_unfinished_batch(resources: Resources) -> None:
     """Do nothing if there is no such batch, or if another process is working on it."""
-    async with resources.session_factory() as session:
+    async with resources.read_session_factory() as session:
         batch_id = await session.scalar(
             select(PayoutBatch.id).where(PayoutBatch.finished_at.is_(None))
         )
@@ -106,11 +110,16 @@ async def process_batch(resources: Resources, batch_id: UUID) -> None:
             .join(PayoutAccount, PayoutAccount.user_id == PayoutBatchItem.worker_id)
             .where(PayoutBatchItem.batch_id == batch_id, PayoutBatchItem.outcome.is_(None))
         )
-        remaining_accounts = iter(result.all())
+        accounts = result.all()
+    batch_failure = await find_batch_failure(resources) if accounts else None
+    remaining_accounts = iter(accounts)
 
     async def process_remaining_items() -> None:
         for account in remaining_accounts:
-            await process_item(resources, batch_id, account.user_id, account.provider_account_id)
+            item_result = batch_failure or await try_pay_worker(
+                resources, batch_id, account.user_id, account.provider_account_id
+            )
+            await record_item_result(resources, batch_id, account.user_id, item_result)
 
     async with asyncio.TaskGroup() as task_group:
         for _ in range(CONCURRENT_WORKER_COUNT):
@@ -124,23 +133,36 @@ async def process_batch(resources: Resources, batch_id: UUID) -> None:
         )
 
 
-async def process_item(
-    resources: Resources, batch_id: UUID, worker_id: UUID, provider_account_id: str
-) -> None:
-    """Record a failure instead of raising it, so that the other workers are still paid."""
+async def find_batch_failure(resources: Resources) -> ItemResult | None:
+    """Return the result for every item, if the batch must send nothing."""
     try:
-        outcome, error_code = await pay_worker(resources, batch_id, worker_id, provider_account_id)
+        if await has_unknown_transfers(resources):
+            return PayoutOutcome.INTERNAL_ERROR, "unknown_transfers"
     except PayoutProviderError as error:
-        outcome, error_code = PayoutOutcome.PROVIDER_UNAVAILABLE, error.code
+        return PayoutOutcome.PROVIDER_UNAVAILABLE, error.code
+    return None
+
+
+async def try_pay_worker(
+    resources: Resources, batch_id: UUID, worker_id: UUID, provider_account_id: str
+) -> ItemResult:
+    """Return a failure instead of raising it, so that the other workers are still paid."""
+    try:
+        return await pay_worker(resources, batch_id, worker_id, provider_account_id)
+    except PayoutProviderError as error:
+        return PayoutOutcome.PROVIDER_UNAVAILABLE, error.code
     except Exception as error:
         logger.exception("payout_failed_unexpectedly", worker_id=str(worker_id))
-        outcome, error_code = PayoutOutcome.INTERNAL_ERROR, type(error).__name__
+        return PayoutOutcome.INTERNAL_ERROR, type(error).__name__
 
+
+async def record_item_result(
+    resources: Resources, batch_id: UUID, worker_id: UUID, result: ItemResult
+) -> None:
     async with resources.session_factory.begin() as session:
         item = await session.get_one(PayoutBatchItem, (batch_id, worker_id), with_for_update=True)
         if item.outcome is None:
-            item.outcome = outcome
-            item.error_code = error_code
+            item.outcome, item.error_code = result
             item.processed_at = resources.clock.get_current_time()
             await count_processed_item(session, item)
 

@@ -46,4 +46,7 @@ class PayoutProvider(Protocol):
     async def find_transfer(self, payout_id: UUID, account_id: str) -> str | None:
         """Return the id of the transfer that an earlier create_transfer call made."""
 
+    async def list_latest_payout_ids(self) -> set[UUID]:
+        """Return the `payout_id` of the most recent transfers that create_transfer made."""
+
     async def get_balance_yen(self) -> int: ...

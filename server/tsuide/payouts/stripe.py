@@ -19,6 +19,7 @@ from tsuide.settings import PayoutSettings
 API_VERSION = "2026-12-16.endive"
 CURRENCY = "jpy"
 MAX_ATTEMPTS = 3
+MAX_LIST_LIMIT = 100
 REQUEST_TIMEOUT = httpx.Timeout(30, connect=3)
 TRANSIENT_CLIENT_ERRORS = (httpx.codes.CONFLICT, httpx.codes.TOO_MANY_REQUESTS)
 CAPABILITIES_PATH = ("configuration", "recipient", "capabilities", "stripe_balance")
@@ -30,8 +31,13 @@ class ObjectBody(BaseModel):
     id: str
 
 
-class ObjectListBody(BaseModel):
-    data: list[ObjectBody]
+class TransferBody(ObjectBody):
+    # A transfer that was made outside Tsuide has another group, or none.
+    transfer_group: UUID | str | None = Field(default=None, union_mode="left_to_right")
+
+
+class TransferListBody(BaseModel):
+    data: list[TransferBody]
 
 
 class AccountLinkBody(BaseModel):
@@ -169,8 +175,15 @@ class StripePayoutProvider:
             "/v1/transfers",
             params={"transfer_group": str(payout_id), "destination": account_id},
         )
-        transfers = parse_response(response, ObjectListBody).data
+        transfers = parse_response(response, TransferListBody).data
         return transfers[0].id if transfers else None
+
+    async def list_latest_payout_ids(self) -> set[UUID]:
+        response = await self._send_request(
+            "GET", "/v1/transfers", params={"limit": MAX_LIST_LIMIT}
+        )
+        groups = {item.transfer_group for item in parse_response(response, TransferListBody).data}
+        return {group for group in groups if isinstance(group, UUID)}
 
     async def get_balance_yen(self) -> int:
         balance = parse_response(await self._send_request("GET", "/v1/balance"), BalanceBody)
