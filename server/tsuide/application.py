@@ -18,12 +18,16 @@ from tsuide.resources import Resources
 from tsuide.routers import ROUTERS
 from tsuide.scheduler import create_scheduler
 
+# At Python's default of 700 allocations, one page of 100 rows triggers several collections.
+GC_THRESHOLD = 20_000
+
 
 @asynccontextmanager
 async def run_background_services(app: FastAPI) -> AsyncIterator[None]:
     resources: Resources = app.state.resources
     # A full collection that also traverses the imported modules blocks the loop for about 100 ms.
     gc.freeze()
+    gc.set_threshold(GC_THRESHOLD)
     scheduler = create_scheduler(resources, JOBS)
     scheduler.start()
     try:

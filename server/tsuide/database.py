@@ -16,6 +16,8 @@ from tsuide.settings import DatabaseSettings
 
 CONNECT_TIMEOUT_SECONDS = 3
 POOL_TIMEOUT_SECONDS = 10
+# The API has about 250 statements. At psycopg's default of 100, most are planned on every call.
+MAX_PREPARED_STATEMENTS = 500
 # A database host that vanishes closes no socket. These libpq options detect it within about 10 s.
 CONNECTION_OPTIONS: dict[str, Any] = {
     "connect_timeout": CONNECT_TIMEOUT_SECONDS,
@@ -72,6 +74,12 @@ def reject_closed_connection(connection: AdaptedConnection, *_: object) -> None:
         raise DisconnectionError("PostgreSQL closed the idle connection")
 
 
+def configure_prepared_statements(connection: AdaptedConnection, *_: object) -> None:
+    """Prepare a statement at its second use, because psycopg discards them all on a rollback."""
+    connection.driver_connection.prepare_threshold = 1
+    connection.driver_connection.prepared_max = MAX_PREPARED_STATEMENTS
+
+
 def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
     engine = create_async_engine(
         parse_database_url(settings.database_url),
@@ -81,7 +89,9 @@ def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
         pool_timeout=POOL_TIMEOUT_SECONDS,
         # Bound parameters hold personal data, which must stay out of logged exceptions.
         hide_parameters=True,
-        connect_args={**CONNECTION_OPTIONS, "options": "-c timezone=UTC"},
+        # JIT compilation starts on a high cost estimate, and adds tens of milliseconds.
+        connect_args={**CONNECTION_OPTIONS, "options": "-c timezone=UTC -c jit=off"},
     )
+    event.listen(engine.sync_engine, "connect", configure_prepared_statements)
     event.listen(engine.sync_engine, "checkout", reject_closed_connection)
     return engine

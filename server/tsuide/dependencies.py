@@ -25,10 +25,16 @@ async def get_session(resources: ResourcesDep) -> AsyncIterator[AsyncSession]:
         yield session
 
 
+async def get_read_session(resources: ResourcesDep) -> AsyncIterator[AsyncSession]:
+    async with resources.read_session_factory() as session:
+        yield session
+
+
 async def get_request_time(resources: ResourcesDep) -> datetime:
     return resources.clock.get_current_time()
 
 
 # With the default scope the commit runs after the response, and a failed commit returns 200.
 SessionDep = Annotated[AsyncSession, Depends(get_session, scope="function")]
+ReadSessionDep = Annotated[AsyncSession, Depends(get_read_session, scope="function")]
 NowDep = Annotated[datetime, Depends(get_request_time)]

@@ -3,7 +3,7 @@ from typing import Literal
 from fastapi import APIRouter
 from sqlalchemy import select
 
-from tsuide.dependencies import SessionDep
+from tsuide.dependencies import ReadSessionDep
 from tsuide.schemas import ResponseModel
 
 router = APIRouter(tags=["health"])
@@ -14,6 +14,6 @@ class Health(ResponseModel):
 
 
 @router.get("/health")
-async def get_health(session: SessionDep) -> Health:
+async def get_health(session: ReadSessionDep) -> Health:
     await session.execute(select(1))
     return Health()

@@ -13,6 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tsuide.errors import InvalidFieldError
 from tsuide.schemas import Instant, ResponseModel
+from tsuide.statements import build_opaque_limit
 
 DEFAULT_PAGE_SIZE = 30
 MAX_PAGE_SIZE = 100
@@ -64,16 +65,22 @@ async def fetch_page(
     sort_time: SQLColumnExpression[Any],
     sort_id: SQLColumnExpression[UUID],
     newest_first: bool,
+    has_opaque_limit: bool = False,
 ) -> tuple[list[Row[*tuple[Any, ...]]], str | None]:
-    """Return one page of rows and the next cursor. Each row ends with the two sort columns."""
+    """Return one page of rows and the next cursor. Each row ends with the two sort columns.
+
+    Set `has_opaque_limit` if the planner underestimates the matches, as it does for a queue.
+    """
     if page_request.after:
         sort_key = tuple_(sort_time, sort_id)
         after = page_request.after
         query = query.where(sort_key < after if newest_first else sort_key > after)
     ordering = [column.desc() if newest_first else column.asc() for column in (sort_time, sort_id)]
     query = query.add_columns(sort_time.label("sort_time"), sort_id.label("sort_id"))
-    result = await session.execute(query.order_by(*ordering).limit(page_request.limit + 1))
-    rows = list(result)
+    row_count = page_request.limit + 1
+    limit = build_opaque_limit(row_count) if has_opaque_limit else row_count
+    query = query.order_by(*ordering).limit(limit)
+    rows = list((await session.execute(query)).all())
     if len(rows) <= page_request.limit:
         return rows, None
     rows.pop()

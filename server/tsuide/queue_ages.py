@@ -34,7 +34,7 @@ async def refresh_queue_ages(resources: Resources) -> None:
             PayoutBatch.finished_at.is_(None)
         ),
     }
-    async with resources.session_factory() as session:
+    async with resources.read_session_factory() as session:
         for queue, query in oldest_time_queries.items():
             oldest_time = await session.scalar(query)
             QUEUE_AGE.labels(queue).set((now - oldest_time).total_seconds() if oldest_time else 0)

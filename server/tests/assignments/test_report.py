@@ -189,3 +189,12 @@ async def test_report_id_of_another_assignment_is_refused(
     response = await post_report(client, worker, assignment.id, body)
 
     assert response.json()["field_errors"][0]["field"] == "id"
+
+
+async def test_last_of_ten_photos_is_verified_too(client, factory, worker, assignment):
+    body = await build_report_body(factory, worker, photo_count=9)
+    body["photo_paths"].append(await factory.create_upload(worker, "report_photo", b"not an image"))
+
+    response = await post_report(client, worker, assignment.id, body)
+
+    assert get_error(response) == (422, "upload_not_an_image")

@@ -5,7 +5,7 @@ from tsuide.account_deletion.service import delete_worker_account, fetch_deletio
 from tsuide.auth.client_address import ClientAddressDep
 from tsuide.auth.dependencies import CurrentWorker
 from tsuide.auth.service import require_current_password
-from tsuide.dependencies import NowDep, ResourcesDep, SessionDep
+from tsuide.dependencies import NowDep, ReadSessionDep, ResourcesDep
 from tsuide.uploads.deletion import delete_discarded_uploads
 
 router = APIRouter(tags=["account_deletion"])
@@ -13,7 +13,7 @@ router = APIRouter(tags=["account_deletion"])
 
 @router.get("/me/deletion-preconditions")
 async def get_deletion_preconditions(
-    caller: CurrentWorker, session: SessionDep, now: NowDep
+    caller: CurrentWorker, session: ReadSessionDep, now: NowDep
 ) -> DeletionPreconditions:
     return await fetch_deletion_preconditions(session, caller.id, now)
 

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tsuide.account_deletion.schemas import DeletionPreconditions
@@ -9,33 +9,30 @@ from tsuide.assignments.erasure import erase_assignment_details
 from tsuide.assignments.models import Assignment, AssignmentStatus, build_active_condition
 from tsuide.auth.codes import delete_user_codes
 from tsuide.auth.sessions import revoke_sessions
-from tsuide.earnings.models import UNPAID_STATUSES, Earning
+from tsuide.earnings.queries import UNPAID_YEN_QUERY
 from tsuide.errors import ConflictError, ErrorCode
 from tsuide.identity.retention import erase_identity_documents
 from tsuide.resources import Resources
+from tsuide.statements import NOW
 from tsuide.users.service import erase_user, lock_user
+
+ASSIGNMENT_COUNT = select(func.count()).where(Assignment.worker_id == bindparam("worker_id"))
+PRECONDITIONS_QUERY = select(
+    ASSIGNMENT_COUNT.where(build_active_condition(NOW)).label("active_assignment_count"),
+    ASSIGNMENT_COUNT.where(Assignment.status == AssignmentStatus.CORRECTION_REQUESTED).label(
+        "open_correction_count"
+    ),
+    ASSIGNMENT_COUNT.where(Assignment.status == AssignmentStatus.REPORTED).label(
+        "pending_report_count"
+    ),
+    UNPAID_YEN_QUERY.label("unpaid_yen"),
+)
 
 
 async def fetch_deletion_preconditions(
     session: AsyncSession, worker_id: UUID, now: datetime
 ) -> DeletionPreconditions:
-    assignment_count = select(func.count()).where(Assignment.worker_id == worker_id)
-    active_count = assignment_count.where(build_active_condition(now))
-    correction_count = assignment_count.where(
-        Assignment.status == AssignmentStatus.CORRECTION_REQUESTED
-    )
-    pending_count = assignment_count.where(Assignment.status == AssignmentStatus.REPORTED)
-    unpaid_yen = select(func.coalesce(func.sum(Earning.amount_yen), 0)).where(
-        Earning.worker_id == worker_id, Earning.status.in_(UNPAID_STATUSES)
-    )
-    result = await session.execute(
-        select(
-            active_count.label("active_assignment_count"),
-            correction_count.label("open_correction_count"),
-            pending_count.label("pending_report_count"),
-            unpaid_yen.label("unpaid_yen"),
-        )
-    )
+    result = await session.execute(PRECONDITIONS_QUERY, {"worker_id": worker_id, "now": now})
     return DeletionPreconditions.model_validate(result.one())
 
 

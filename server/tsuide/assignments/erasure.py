@@ -1,30 +1,38 @@
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tsuide.assignments.models import Assignment, CompletionReport
 
+IS_OWN_ASSIGNMENT = Assignment.worker_id == bindparam("user_id")
+
+ERASE_POSITIONS_STATEMENT = (
+    update(Assignment)
+    .where(IS_OWN_ASSIGNMENT, Assignment.start_lat.is_not(None))
+    .values(start_lat=None, start_lng=None, start_distance_meters=None)
+    .execution_options(synchronize_session=False)
+)
+REPORTS_WITH_TEXT_QUERY = (
+    select(CompletionReport)
+    .join(Assignment)
+    .where(
+        IS_OWN_ASSIGNMENT,
+        or_(
+            CompletionReport.comment.is_not(None),
+            CompletionReport.review_reason.is_not(None),
+            CompletionReport.correction_reason.is_not(None),
+            CompletionReport.defect_count > 0,
+        ),
+    )
+)
+
 
 async def erase_assignment_details(session: AsyncSession, worker_id: UUID) -> None:
     """Clear the worker's positions, and the free text that may name them."""
-    is_own_assignment = Assignment.worker_id == worker_id
-    await session.execute(
-        update(Assignment)
-        .where(is_own_assignment, Assignment.start_lat.is_not(None))
-        .values(start_lat=None, start_lng=None, start_distance_meters=None)
-    )
-    is_own_report = CompletionReport.assignment_id.in_(
-        select(Assignment.id).where(is_own_assignment)
-    )
-    await session.execute(
-        update(CompletionReport)
-        .where(is_own_report)
-        .values(comment=None, review_reason=None, correction_reason=None)
-    )
-    for report in await session.scalars(
-        select(CompletionReport).where(is_own_report, CompletionReport.defect_count > 0)
-    ):
+    await session.execute(ERASE_POSITIONS_STATEMENT, {"user_id": worker_id})
+    for report in await session.scalars(REPORTS_WITH_TEXT_QUERY, {"user_id": worker_id}):
+        report.comment = report.review_reason = report.correction_reason = None
         report.checklist = [
             {"step": item["step"], "done": item["done"]} for item in report.checklist
         ]

@@ -18,6 +18,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tsuide.database import Base, build_enum_constraint
+from tsuide.statements import TimeValue
 from tsuide.tasks.models import TaskTerms
 
 
@@ -93,12 +94,12 @@ class Assignment(TaskTerms, Base):
         return AssignmentStatus.EXPIRED if is_overdue else self.status
 
 
-def build_overdue_condition(now: datetime) -> ColumnElement[bool]:
+def build_overdue_condition(now: TimeValue) -> ColumnElement[bool]:
     """Match the assignments that are stored as active and whose effective status is expired."""
     return and_(Assignment.status == AssignmentStatus.ACTIVE, Assignment.deadline_at < now)
 
 
-def build_active_condition(now: datetime) -> ColumnElement[bool]:
+def build_active_condition(now: TimeValue) -> ColumnElement[bool]:
     """Match the assignments whose effective status is active."""
     return and_(Assignment.status == AssignmentStatus.ACTIVE, Assignment.deadline_at >= now)
 

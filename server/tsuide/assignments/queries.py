@@ -1,10 +1,9 @@
 """Reads a worker's assignments."""
 
-from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, or_, select
+from sqlalchemy import ColumnElement, bindparam, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import defer
 
@@ -19,9 +18,10 @@ from tsuide.assignments.models import (
 from tsuide.assignments.schemas import AssignmentCounts, AssignmentTab
 from tsuide.errors import NotFoundError
 from tsuide.pagination import PageRequest, fetch_page
+from tsuide.statements import NOW, TimeValue, build_in_condition
 
 
-def build_tab_condition(tab: AssignmentTab, now: datetime) -> ColumnElement[bool]:
+def build_tab_condition(tab: AssignmentTab, now: TimeValue) -> ColumnElement[bool]:
     match tab:
         case AssignmentTab.ACTIVE:
             return or_(
@@ -37,6 +37,17 @@ def build_tab_condition(tab: AssignmentTab, now: datetime) -> ColumnElement[bool
                 Assignment.status.in_([AssignmentStatus.CANCELLED, AssignmentStatus.EXPIRED]),
                 build_overdue_condition(now),
             )
+
+
+TAB_COUNTS_QUERY = select(
+    *(func.count().filter(build_tab_condition(tab, NOW)).label(tab.value) for tab in AssignmentTab)
+).where(Assignment.worker_id == bindparam("worker_id"))
+
+REPORTS_QUERY = (
+    select(CompletionReport)
+    .where(build_in_condition(CompletionReport.assignment_id, "assignment_ids"))
+    .order_by(CompletionReport.revision)
+)
 
 
 async def get_worker_assignment(
@@ -90,33 +101,17 @@ async def fetch_assignment_page(
 async def count_assignments_by_tab(
     session: AsyncSession, worker_id: UUID, now: datetime
 ) -> AssignmentCounts:
-    counts = [
-        func.count().filter(build_tab_condition(tab, now)).label(tab.value) for tab in AssignmentTab
-    ]
-    result = await session.execute(select(*counts).where(Assignment.worker_id == worker_id))
+    result = await session.execute(TAB_COUNTS_QUERY, {"worker_id": worker_id, "now": now})
     return AssignmentCounts.model_validate(result.one())
 
 
 async def find_latest_reports(
-    session: AsyncSession, assignment_ids: Collection[UUID]
+    session: AsyncSession, assignment_ids: list[UUID]
 ) -> dict[UUID, CompletionReport]:
     """Map each assignment id to its report with the highest revision."""
-    reports = await session.scalars(
-        select(CompletionReport)
-        .where(CompletionReport.assignment_id.in_(assignment_ids))
-        .order_by(CompletionReport.revision)
-    )
+    reports = await session.scalars(REPORTS_QUERY, {"assignment_ids": assignment_ids})
     return {report.assignment_id: report for report in reports}
 
 
-async def find_latest_report(session: AsyncSession, assignment_id: UUID) -> CompletionReport | None:
-    return (await find_latest_reports(session, [assignment_id])).get(assignment_id)
-
-
 async def list_revisions(session: AsyncSession, assignment_id: UUID) -> list[CompletionReport]:
-    reports = await session.scalars(
-        select(CompletionReport)
-        .where(CompletionReport.assignment_id == assignment_id)
-        .order_by(CompletionReport.revision)
-    )
-    return list(reports)
+    return list(await session.scalars(REPORTS_QUERY, {"assignment_ids": [assignment_id]}))

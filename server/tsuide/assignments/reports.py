@@ -3,33 +3,48 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tsuide.assignments.deadlines import get_correction_window, resolve_submission_time
+from tsuide.assignments.locks import lock_worker_assignment
 from tsuide.assignments.models import Assignment, AssignmentStatus, CompletionReport, ReportStatus
 from tsuide.assignments.queries import (
-    find_latest_report,
     find_payable_assignment,
     get_worker_assignment,
 )
 from tsuide.assignments.schemas import ReportRequest
-from tsuide.assignments.service import lock_assignment
 from tsuide.errors import ConflictError, ErrorCode, InvalidFieldError, UnprocessableError
 from tsuide.events.schemas import ReviewQueueChangedEvent
-from tsuide.events.service import publish_event
 from tsuide.resources import Resources
 from tsuide.tasks.status import refresh_task_status
 from tsuide.uploads.models import UploadPurpose
 from tsuide.uploads.service import attach_uploads, verify_uploads
 
+REPLAYED_OR_EARLIER_REPORTS_QUERY = (
+    select(CompletionReport)
+    .where(
+        or_(
+            CompletionReport.id == bindparam("report_id"),
+            CompletionReport.assignment_id == bindparam("assignment_id"),
+        )
+    )
+    .order_by(CompletionReport.revision)
+)
 
-async def find_replayed_report(
+
+async def find_preceding_report(
     session: AsyncSession, assignment_id: UUID, report_id: UUID
 ) -> CompletionReport | None:
-    report = await session.get(CompletionReport, report_id)
-    if report and report.assignment_id != assignment_id:
-        raise InvalidFieldError("id", "already_used", "names a report of another assignment")
-    return report
+    """Return the report with `report_id` for a replay, and otherwise the assignment's latest."""
+    parameters = {"assignment_id": assignment_id, "report_id": report_id}
+    reports = (await session.scalars(REPLAYED_OR_EARLIER_REPORTS_QUERY, parameters)).all()
+    for report in reports:
+        if report.assignment_id != assignment_id:
+            raise InvalidFieldError("id", "already_used", "names a report of another assignment")
+        if report.id == report_id:
+            return report
+    return reports[-1] if reports else None
 
 
 def check_report_is_complete(assignment: Assignment, request: ReportRequest) -> None:
@@ -54,7 +69,7 @@ async def cancel_repeated_assignment(
 ) -> None:
     """Keep one payable assignment if the worker applied again before a late report arrived."""
     repeated = await find_payable_assignment(session, assignment.worker_id, assignment.task_id)
-    if repeated is None or repeated.id == assignment.id:
+    if repeated is None:
         return
     if repeated.status != AssignmentStatus.ACTIVE:
         raise ConflictError(
@@ -68,13 +83,17 @@ async def cancel_repeated_assignment(
 
 
 async def store_report(
-    session: AsyncSession, assignment: Assignment, request: ReportRequest, now: datetime
+    session: AsyncSession,
+    worker_id: UUID,
+    assignment_id: UUID,
+    request: ReportRequest,
+    now: datetime,
 ) -> CompletionReport:
-    task = await lock_assignment(session, assignment)
-    if replayed_report := await find_replayed_report(session, assignment.id, request.id):
-        return replayed_report
+    assignment, task = await lock_worker_assignment(session, worker_id, assignment_id)
+    latest_report = await find_preceding_report(session, assignment_id, request.id)
+    if latest_report and latest_report.id == request.id:
+        return latest_report
 
-    latest_report = await find_latest_report(session, assignment.id)
     correction_window = get_correction_window(latest_report)
     report = CompletionReport(
         id=request.id,
@@ -90,14 +109,14 @@ async def store_report(
             assignment, latest_report, request.client_submitted_at, now
         ),
     )
-    await cancel_repeated_assignment(session, assignment, now)
+    if assignment.status == AssignmentStatus.EXPIRED:
+        await cancel_repeated_assignment(session, assignment, now)
     await attach_uploads(session, request.photo_paths, assignment.id, now)
     session.add(report)
     if latest_report:
         latest_report.status = ReportStatus.SUPERSEDED
     assignment.status = AssignmentStatus.REPORTED
-    await refresh_task_status(session, task, now)
-    await publish_event(session, ReviewQueueChangedEvent())
+    await refresh_task_status(session, task, now, [ReviewQueueChangedEvent()])
     return report
 
 
@@ -111,17 +130,16 @@ async def accept_report(
     """Store the report, or return the stored one if `request.id` is a replay."""
     # These checks precede the photo check: on a photo error the app uploads again, which is
     # wasted on a report that can never be accepted.
-    async with resources.session_factory.begin() as session:
+    async with resources.read_session_factory() as session:
         assignment = await get_worker_assignment(session, worker_id, assignment_id)
-        latest_report = await find_latest_report(session, assignment_id)
-        # Read last: a concurrent copy of this request may commit during the reads above.
-        if replayed_report := await find_replayed_report(session, assignment_id, request.id):
-            return replayed_report
+        # Read last: a concurrent copy of this request may commit during the read above.
+        latest_report = await find_preceding_report(session, assignment_id, request.id)
+    if latest_report and latest_report.id == request.id:
+        return latest_report
     resolve_submission_time(assignment, latest_report, request.client_submitted_at, now)
     check_report_is_complete(assignment, request)
 
     await verify_uploads(resources, request.photo_paths, worker_id, UploadPurpose.REPORT_PHOTO)
 
     async with resources.session_factory.begin() as session:
-        session.add(assignment)
-        return await store_report(session, assignment, request, now)
+        return await store_report(session, worker_id, assignment_id, request, now)

@@ -2,12 +2,11 @@
 
 from datetime import datetime
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tsuide.assignments.deadlines import get_assignment_window, get_correction_window
 from tsuide.assignments.models import HOLDING_STATUSES, Assignment, CompletionReport
-from tsuide.assignments.queries import list_revisions
 from tsuide.assignments.schemas import (
     AssignmentDetail,
     AssignmentFields,
@@ -21,6 +20,15 @@ from tsuide.tasks.manual import sign_manual_steps
 from tsuide.tasks.models import Task
 from tsuide.uploads.service import DOWNLOAD_URL_LIFETIME
 from tsuide.uploads.storage import ObjectStorage
+
+# The notes are the task's and not the snapshot's, so that a changed entry code reaches the worker.
+NOTES_AND_REPORTS_QUERY = (
+    select(Task.access_notes, CompletionReport)
+    .join_from(Assignment, Task)
+    .outerjoin(CompletionReport)
+    .where(Assignment.id == bindparam("assignment_id"))
+    .order_by(CompletionReport.revision)
+)
 
 
 def build_correction_request(report: CompletionReport) -> CorrectionRequest | None:
@@ -43,7 +51,7 @@ def build_report(storage: ObjectStorage, report: CompletionReport) -> Report:
         for path in report.photo_paths
     ]
     return Report(
-        **dict(ReportFields.model_validate(report)),
+        **vars(ReportFields.model_validate(report)),
         photos=photos,
         correction_request=build_correction_request(report),
     )
@@ -53,7 +61,7 @@ def build_assignment_summary(
     assignment: Assignment, report: CompletionReport | None, now: datetime
 ) -> AssignmentSummary:
     return AssignmentSummary(
-        **dict(AssignmentFields.model_validate(assignment)),
+        **vars(AssignmentFields.model_validate(assignment)),
         status=assignment.get_effective_status(now),
         arrival_deadline_at=get_assignment_window(assignment).arrival_deadline_at,
         reported_at=report.client_submitted_at if report else None,
@@ -66,20 +74,16 @@ def build_assignment_summary(
 async def build_assignment_detail(
     session: AsyncSession, storage: ObjectStorage, assignment: Assignment, now: datetime
 ) -> AssignmentDetail:
-    reports = await list_revisions(session, assignment.id)
+    result = await session.execute(NOTES_AND_REPORTS_QUERY, {"assignment_id": assignment.id})
+    rows = result.all()
+    reports = [row.CompletionReport for row in rows if row.CompletionReport]
     summary = build_assignment_summary(assignment, reports[-1] if reports else None, now)
     revisions = [build_report(storage, report) for report in reports]
-    access_notes = None
-    if summary.status in HOLDING_STATUSES:
-        # Read from the task and not the snapshot, so that a changed entry code reaches the worker.
-        access_notes = await session.scalar(
-            select(Task.access_notes).where(Task.id == assignment.task_id)
-        )
     return AssignmentDetail(
-        **dict(summary),
+        **vars(summary),
         manual_steps=sign_manual_steps(storage, assignment.manual_steps),
         required_equipment=assignment.required_equipment,
-        access_notes=access_notes,
+        access_notes=rows[0].access_notes if summary.status in HOLDING_STATUSES else None,
         report=revisions[-1] if revisions else None,
         revisions=revisions,
     )

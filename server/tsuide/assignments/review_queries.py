@@ -1,13 +1,12 @@
 """Reads the report queue and the facts that a reviewer decides on."""
 
 from collections import defaultdict
-from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased, defer
+from sqlalchemy.orm import aliased, load_only
 
 from tsuide.assignments.corrections import count_remaining_corrections
 from tsuide.assignments.models import (
@@ -32,11 +31,80 @@ from tsuide.assignments.schemas import AssignmentFields
 from tsuide.errors import NotFoundError
 from tsuide.identity.models import IdentityDocument, IdentityStatus
 from tsuide.pagination import Page, PageRequest, fetch_page
+from tsuide.statements import NOW, build_in_condition, inline_value
 from tsuide.tasks.manual import sign_manual_steps
 from tsuide.uploads.storage import ObjectStorage
 from tsuide.users.models import User
 
 MAX_CHECK_IN_DISTANCE_METERS = 300
+
+QUEUE_QUERY = (
+    select(CompletionReport, Assignment, User.full_name)
+    .join_from(CompletionReport, Assignment)
+    .join(User, User.id == Assignment.worker_id)
+    .options(
+        load_only(
+            CompletionReport.status,
+            CompletionReport.revision,
+            CompletionReport.photo_paths,
+            CompletionReport.defect_count,
+            CompletionReport.submitted_at,
+            CompletionReport.revision_deadline_at,
+            CompletionReport.correction_requested_at,
+            raiseload=True,
+        ),
+        load_only(
+            Assignment.title,
+            Assignment.category,
+            Assignment.reward_yen,
+            Assignment.deadline_at,
+            Assignment.start_distance_meters,
+            raiseload=True,
+        ),
+    )
+    .where(CompletionReport.status == inline_value(ReportStatus.PENDING))
+)
+
+OTHER_ASSIGNMENT = aliased(Assignment)
+WORKER_ASSIGNMENT_COUNT = select(func.count()).where(OTHER_ASSIGNMENT.worker_id == User.id)
+REVIEW_QUERY = (
+    select(
+        CompletionReport,
+        Assignment,
+        User.id,
+        User.full_name,
+        User.kana_name,
+        WORKER_ASSIGNMENT_COUNT.where(OTHER_ASSIGNMENT.status == AssignmentStatus.APPROVED).label(
+            "approved_count"
+        ),
+        WORKER_ASSIGNMENT_COUNT.where(OTHER_ASSIGNMENT.status == AssignmentStatus.REJECTED).label(
+            "rejected_count"
+        ),
+    )
+    .join_from(CompletionReport, Assignment)
+    .join(User, User.id == Assignment.worker_id)
+    .where(CompletionReport.id == bindparam("report_id"))
+)
+
+REVIEWED_ASSIGNMENT = aliased(Assignment)
+OVERLAPS_QUERY = (
+    select(
+        REVIEWED_ASSIGNMENT.id.label("reviewed_id"),
+        Assignment.id,
+        Assignment.status,
+        Assignment.applied_at,
+        User.full_name.label("worker_name"),
+    )
+    .join_from(REVIEWED_ASSIGNMENT, Assignment, Assignment.task_id == REVIEWED_ASSIGNMENT.task_id)
+    .join(User, User.id == Assignment.worker_id)
+    .where(
+        build_in_condition(REVIEWED_ASSIGNMENT.id, "assignment_ids"),
+        Assignment.worker_id != REVIEWED_ASSIGNMENT.worker_id,
+        Assignment.status.in_(PAYABLE_STATUSES),
+        ~build_overdue_condition(NOW),
+    )
+    .order_by(Assignment.applied_at)
+)
 
 
 async def count_pending_reviews(session: AsyncSession) -> ReviewCounts:
@@ -48,43 +116,11 @@ async def count_pending_reviews(session: AsyncSession) -> ReviewCounts:
     return ReviewCounts.model_validate(result.one())
 
 
-async def get_report_with_assignment(
-    session: AsyncSession, report_id: UUID
-) -> tuple[CompletionReport, Assignment]:
-    result = await session.execute(
-        select(CompletionReport, Assignment)
-        .join_from(CompletionReport, Assignment)
-        .where(CompletionReport.id == report_id)
-    )
-    row = result.first()
-    if row is None:
-        raise NotFoundError("report", report_id)
-    return row.CompletionReport, row.Assignment
-
-
 async def find_overlaps(
-    session: AsyncSession, assignment_ids: Collection[UUID], now: datetime
+    session: AsyncSession, assignment_ids: list[UUID], now: datetime
 ) -> defaultdict[UUID, list[OverlappingAssignment]]:
     """Map each assignment id to the other workers' payable assignments for the same task."""
-    reviewed = aliased(Assignment)
-    rows = await session.execute(
-        select(
-            reviewed.id.label("reviewed_id"),
-            Assignment.id,
-            Assignment.status,
-            Assignment.applied_at,
-            User.full_name.label("worker_name"),
-        )
-        .join_from(reviewed, Assignment, Assignment.task_id == reviewed.task_id)
-        .join(User, User.id == Assignment.worker_id)
-        .where(
-            reviewed.id.in_(assignment_ids),
-            Assignment.worker_id != reviewed.worker_id,
-            Assignment.status.in_(PAYABLE_STATUSES),
-            ~build_overdue_condition(now),
-        )
-        .order_by(Assignment.applied_at)
-    )
+    rows = await session.execute(OVERLAPS_QUERY, {"assignment_ids": assignment_ids, "now": now})
     overlaps: defaultdict[UUID, list[OverlappingAssignment]] = defaultdict(list)
     for row in rows:
         overlaps[row.reviewed_id].append(OverlappingAssignment.model_validate(row))
@@ -122,13 +158,7 @@ def compute_duration_seconds(report: CompletionReport, assignment: Assignment) -
 async def fetch_report_queue_page(
     session: AsyncSession, page_request: PageRequest, now: datetime, *, has_defects: bool | None
 ) -> Page[ReportQueueItem]:
-    query = (
-        select(CompletionReport, Assignment, User.full_name)
-        .join_from(CompletionReport, Assignment)
-        .join(User, User.id == Assignment.worker_id)
-        .options(defer(Assignment.manual_steps, raiseload=True))
-        .where(CompletionReport.status == ReportStatus.PENDING)
-    )
+    query = QUEUE_QUERY
     if has_defects is not None:
         has_defect_note = CompletionReport.defect_count > 0
         query = query.where(has_defect_note if has_defects else ~has_defect_note)
@@ -139,6 +169,7 @@ async def fetch_report_queue_page(
         sort_time=CompletionReport.submitted_at,
         sort_id=CompletionReport.id,
         newest_first=False,
+        has_opaque_limit=True,
     )
     overlaps = await find_overlaps(session, [row.Assignment.id for row in rows], now)
     items = [
@@ -159,36 +190,24 @@ async def fetch_report_queue_page(
     return Page(items=items, next_cursor=next_cursor)
 
 
-async def get_report_author(session: AsyncSession, worker_id: UUID) -> ReportAuthor:
-    count_query = select(func.count()).where(Assignment.worker_id == worker_id)
-    approved_count = count_query.where(Assignment.status == AssignmentStatus.APPROVED)
-    rejected_count = count_query.where(Assignment.status == AssignmentStatus.REJECTED)
-    result = await session.execute(
-        select(
-            User.id,
-            User.full_name,
-            User.kana_name,
-            approved_count.label("approved_count"),
-            rejected_count.label("rejected_count"),
-        ).where(User.id == worker_id)
-    )
-    return ReportAuthor.model_validate(result.one())
-
-
 async def build_report_review(
     session: AsyncSession, storage: ObjectStorage, report_id: UUID, now: datetime
 ) -> ReportReview:
-    report, assignment = await get_report_with_assignment(session, report_id)
+    row = (await session.execute(REVIEW_QUERY, {"report_id": report_id})).first()
+    if row is None:
+        raise NotFoundError("report", report_id)
+    report, assignment = row.CompletionReport, row.Assignment
     overlaps = (await find_overlaps(session, [assignment.id], now))[assignment.id]
     revisions = await list_revisions(session, assignment.id)
+    responses_by_id = {revision.id: build_report(storage, revision) for revision in revisions}
     return ReportReview(
-        report=build_report(storage, report),
-        revisions=[build_report(storage, revision) for revision in revisions],
+        report=responses_by_id[report.id],
+        revisions=list(responses_by_id.values()),
         deadline_at=get_report_deadline(report, assignment),
         remaining_correction_count=count_remaining_corrections(report),
         assignment=AssignmentFields.model_validate(assignment),
         manual_steps=sign_manual_steps(storage, assignment.manual_steps),
-        worker=await get_report_author(session, assignment.worker_id),
+        worker=ReportAuthor.model_validate(row),
         duration_seconds=compute_duration_seconds(revisions[0], assignment),
         overlaps=overlaps,
         flags=compute_review_flags(report, assignment, overlaps),

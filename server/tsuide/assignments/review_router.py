@@ -21,7 +21,7 @@ from tsuide.assignments.review_service import (
 )
 from tsuide.assignments.schemas import Report
 from tsuide.auth.dependencies import CurrentOperator
-from tsuide.dependencies import NowDep, ResourcesDep, SessionDep
+from tsuide.dependencies import NowDep, ReadSessionDep, ResourcesDep, SessionDep
 from tsuide.pagination import Page, PageRequestDep
 from tsuide.schemas import RejectionRequest
 
@@ -29,7 +29,7 @@ router = APIRouter(prefix="/operator", tags=["report_review"])
 
 
 @router.get("/review-counts")
-async def get_review_counts(_: CurrentOperator, session: SessionDep) -> ReviewCounts:
+async def get_review_counts(_: CurrentOperator, session: ReadSessionDep) -> ReviewCounts:
     return await count_pending_reviews(session)
 
 
@@ -37,7 +37,7 @@ async def get_review_counts(_: CurrentOperator, session: SessionDep) -> ReviewCo
 async def list_report_queue(
     _: CurrentOperator,
     page_request: PageRequestDep,
-    session: SessionDep,
+    session: ReadSessionDep,
     now: NowDep,
     has_defects: bool | None = None,
 ) -> Page[ReportQueueItem]:
@@ -47,7 +47,11 @@ async def list_report_queue(
 
 @router.get("/reports/{report_id}")
 async def get_report_review(
-    report_id: UUID, _: CurrentOperator, session: SessionDep, resources: ResourcesDep, now: NowDep
+    report_id: UUID,
+    _: CurrentOperator,
+    session: ReadSessionDep,
+    resources: ResourcesDep,
+    now: NowDep,
 ) -> ReportReview:
     return await build_report_review(session, resources.storage, report_id, now)
 

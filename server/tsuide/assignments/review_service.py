@@ -7,54 +7,42 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tsuide.assignments.corrections import check_correction_is_allowed, check_marks_belong_to_report
+from tsuide.assignments.locks import lock_report
 from tsuide.assignments.models import Assignment, AssignmentStatus, CompletionReport, ReportStatus
-from tsuide.assignments.review_queries import get_report_with_assignment
 from tsuide.assignments.review_schemas import CorrectionRequestBody
-from tsuide.assignments.service import lock_assignment
 from tsuide.audit.service import record_audit_event
 from tsuide.earnings.service import create_earning
 from tsuide.errors import ConflictError, ErrorCode
 from tsuide.events.schemas import AccountChangedEvent, ReviewQueueChangedEvent
-from tsuide.events.service import publish_event
 from tsuide.tasks.models import Task
 from tsuide.tasks.status import refresh_task_status
-
-
-def check_report_is_pending(report: CompletionReport) -> None:
-    if report.status != ReportStatus.PENDING:
-        raise ConflictError(
-            ErrorCode.ALREADY_DECIDED, f"report status is {report.status}, expected pending"
-        )
 
 
 async def lock_pending_report(
     session: AsyncSession, report_id: UUID
 ) -> tuple[CompletionReport, Assignment, Task]:
-    report, assignment = await get_report_with_assignment(session, report_id)
-    # Checked before locking too: the worker of a decided report may have deleted the account.
-    check_report_is_pending(report)
-    task = await lock_assignment(session, assignment)
-    await session.refresh(report)
-    check_report_is_pending(report)
+    report, assignment, task = await lock_report(session, report_id)
+    if report.status != ReportStatus.PENDING:
+        raise ConflictError(
+            ErrorCode.ALREADY_DECIDED, f"report status is {report.status}, expected pending"
+        )
     return report, assignment, task
 
 
-async def announce_decision(
+async def finish_decision(
     session: AsyncSession,
     operator_id: UUID,
     report: CompletionReport,
     assignment: Assignment,
+    task: Task,
     decision: Literal["report_approved", "report_rejected", "correction_requested"],
     now: datetime,
 ) -> None:
     record_audit_event(session, operator_id, decision, report.id, now)
-    await publish_event(
-        session,
-        AccountChangedEvent(
-            user_id=assignment.worker_id, change=decision, subject_id=assignment.id
-        ),
+    worker_event = AccountChangedEvent(
+        user_id=assignment.worker_id, change=decision, subject_id=assignment.id
     )
-    await publish_event(session, ReviewQueueChangedEvent())
+    await refresh_task_status(session, task, now, [worker_event, ReviewQueueChangedEvent()])
 
 
 async def record_approval(
@@ -65,8 +53,7 @@ async def record_approval(
     report.reviewed_at = now
     assignment.status = AssignmentStatus.APPROVED
     create_earning(session, assignment, now)
-    await refresh_task_status(session, task, now)
-    await announce_decision(session, operator_id, report, assignment, "report_approved", now)
+    await finish_decision(session, operator_id, report, assignment, task, "report_approved", now)
     return report
 
 
@@ -78,8 +65,7 @@ async def record_rejection(
     report.reviewed_at = now
     report.review_reason = reason
     assignment.status = AssignmentStatus.REJECTED
-    await refresh_task_status(session, task, now)
-    await announce_decision(session, operator_id, report, assignment, "report_rejected", now)
+    await finish_decision(session, operator_id, report, assignment, task, "report_rejected", now)
     return report
 
 
@@ -101,6 +87,7 @@ async def record_correction_request(
         path for path in report.photo_paths if path in request.photo_paths
     ]
     assignment.status = AssignmentStatus.CORRECTION_REQUESTED
-    await refresh_task_status(session, task, now)
-    await announce_decision(session, operator_id, report, assignment, "correction_requested", now)
+    await finish_decision(
+        session, operator_id, report, assignment, task, "correction_requested", now
+    )
     return report

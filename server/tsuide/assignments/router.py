@@ -26,7 +26,7 @@ from tsuide.assignments.schemas import (
 )
 from tsuide.assignments.service import assign_task, record_cancellation, record_start
 from tsuide.auth.dependencies import CurrentWorker
-from tsuide.dependencies import NowDep, ResourcesDep, SessionDep
+from tsuide.dependencies import NowDep, ReadSessionDep, ResourcesDep, SessionDep
 from tsuide.pagination import Page, PageRequestDep
 
 router = APIRouter(tags=["assignments"])
@@ -44,7 +44,7 @@ async def apply_for_task(
 async def list_assignments(
     worker: CurrentWorker,
     page_request: PageRequestDep,
-    session: SessionDep,
+    session: ReadSessionDep,
     now: NowDep,
     tab: AssignmentTab | None = None,
 ) -> Page[AssignmentSummary]:
@@ -62,7 +62,7 @@ async def list_assignments(
 
 @router.get("/assignments/counts")
 async def get_assignment_counts(
-    worker: CurrentWorker, session: SessionDep, now: NowDep
+    worker: CurrentWorker, session: ReadSessionDep, now: NowDep
 ) -> AssignmentCounts:
     return await count_assignments_by_tab(session, worker.id, now)
 
@@ -71,7 +71,7 @@ async def get_assignment_counts(
 async def get_assignment(
     assignment_id: UUID,
     worker: CurrentWorker,
-    session: SessionDep,
+    session: ReadSessionDep,
     resources: ResourcesDep,
     now: NowDep,
 ) -> AssignmentDetail:

@@ -8,8 +8,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from tsuide.assignments.active_limit import MAX_ACTIVE_ASSIGNMENTS, is_active_limit_reached
 from tsuide.assignments.deadlines import ASSIGNMENT_DURATION, resolve_action_time
 from tsuide.assignments.expiry import expire_task_assignments
+from tsuide.assignments.locks import lock_worker_assignment
 from tsuide.assignments.models import HOLDING_STATUSES, Assignment, AssignmentStatus
-from tsuide.assignments.queries import find_payable_assignment, get_worker_assignment
+from tsuide.assignments.queries import find_payable_assignment
 from tsuide.assignments.schemas import CancelRequest, StartRequest
 from tsuide.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
 from tsuide.geo import compute_distance_meters
@@ -18,14 +19,6 @@ from tsuide.identity.service import find_latest_identity_document
 from tsuide.tasks.models import Task, TaskStatus, copy_task_terms
 from tsuide.tasks.status import is_task_available, lock_task, refresh_task_status
 from tsuide.users.service import lock_user
-
-
-async def lock_assignment(session: AsyncSession, assignment: Assignment) -> Task:
-    """Lock the worker, the task and the assignment in that order, and reload the assignment."""
-    await lock_user(session, assignment.worker_id)
-    task = await lock_task(session, assignment.task_id)
-    await session.refresh(assignment, with_for_update=True)
-    return task
 
 
 async def check_identity_is_approved(session: AsyncSession, worker_id: UUID) -> None:
@@ -98,8 +91,7 @@ async def record_start(
     now: datetime,
 ) -> Assignment:
     """Record the check-in once. A repeated request changes nothing."""
-    assignment = await get_worker_assignment(session, worker_id, assignment_id)
-    await lock_assignment(session, assignment)
+    assignment, _ = await lock_worker_assignment(session, worker_id, assignment_id)
     if assignment.started_at is not None:
         return assignment
 
@@ -121,8 +113,7 @@ async def record_cancellation(
     now: datetime,
 ) -> Assignment:
     """Release the task. A repeated request changes nothing."""
-    assignment = await get_worker_assignment(session, worker_id, assignment_id)
-    task = await lock_assignment(session, assignment)
+    assignment, task = await lock_worker_assignment(session, worker_id, assignment_id)
     if assignment.status == AssignmentStatus.CANCELLED:
         return assignment
 

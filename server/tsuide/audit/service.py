@@ -2,6 +2,7 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
+from sqlalchemy import ARRAY, Uuid, func, insert, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tsuide.audit.models import AuditEvent
@@ -29,3 +30,22 @@ def record_audit_event(
     session.add(
         AuditEvent(operator_id=operator_id, action=action, subject_id=subject_id, created_at=now)
     )
+
+
+async def record_audit_events(
+    session: AsyncSession,
+    operator_id: UUID,
+    action: AuditAction,
+    subject_ids: list[UUID],
+    now: datetime,
+) -> None:
+    """Record one action on many subjects, in one statement."""
+    rows = select(
+        func.gen_random_uuid(),
+        literal(operator_id),
+        literal(action),
+        func.unnest(literal(subject_ids, ARRAY(Uuid))),
+        literal(now),
+    )
+    column_names = ["id", "operator_id", "action", "subject_id", "created_at"]
+    await session.execute(insert(AuditEvent).from_select(column_names, rows))

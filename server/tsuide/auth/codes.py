@@ -5,7 +5,8 @@ import secrets
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete
+from sqlalchemy import bindparam, delete
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tsuide.auth.digests import compute_digest
@@ -20,6 +21,15 @@ CODE_LENGTH = 6
 CODE_LIFETIME_MINUTES = 15
 MAX_CODE_ATTEMPTS = 5
 
+REPLACE_CODE_STATEMENT = insert(EmailCode).on_conflict_do_update(
+    index_elements=[EmailCode.user_id, EmailCode.purpose], set_=insert(EmailCode).excluded
+)
+DELETE_USER_CODES_STATEMENT = (
+    delete(EmailCode)
+    .where(EmailCode.user_id == bindparam("user_id"))
+    .execution_options(synchronize_session=False)
+)
+
 
 class InvalidCodeError(UnprocessableError):
     def __init__(self) -> None:
@@ -32,15 +42,14 @@ async def issue_code_mail(
     """Replace the user's code for `purpose`, and return the mail to send after the commit."""
     assert user.email is not None
     code = "".join(secrets.choice("0123456789") for _ in range(CODE_LENGTH))
-    await session.merge(
-        EmailCode(
-            user_id=user.id,
-            purpose=purpose,
-            code_digest=compute_digest(settings, purpose, user.id, code),
-            failed_attempt_count=0,
-            expires_at=now + timedelta(minutes=CODE_LIFETIME_MINUTES),
-        )
-    )
+    values = {
+        "user_id": user.id,
+        "purpose": purpose,
+        "code_digest": compute_digest(settings, purpose, user.id, code),
+        "failed_attempt_count": 0,
+        "expires_at": now + timedelta(minutes=CODE_LIFETIME_MINUTES),
+    }
+    await session.execute(REPLACE_CODE_STATEMENT, values)
     return render_mail(
         purpose, user.locale, user.email, code=code, lifetime_minutes=CODE_LIFETIME_MINUTES
     )
@@ -71,7 +80,7 @@ async def redeem_code(
 
 
 async def delete_user_codes(session: AsyncSession, user_id: UUID) -> None:
-    await session.execute(delete(EmailCode).where(EmailCode.user_id == user_id))
+    await session.execute(DELETE_USER_CODES_STATEMENT, {"user_id": user_id})
 
 
 async def delete_expired_codes(session: AsyncSession, now: datetime) -> None:

@@ -41,7 +41,7 @@ async def reset_user_password(
     """Revoke every session and start a new one, so a reset works while sign-in is limited."""
     settings = resources.settings
     limiter = RateLimiter(settings, CODE_FAILURES, request.email, client_address)
-    async with resources.session_factory.begin() as session:
+    async with resources.read_session_factory() as session:
         await limiter.check_limits(session, now)
     password_hash = await hash_password(request.new_password, settings.bcrypt_rounds)
     async with resources.session_factory.begin() as session:

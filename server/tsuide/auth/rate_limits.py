@@ -4,7 +4,7 @@ import math
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from sqlalchemy import case, delete, select
+from sqlalchemy import ARRAY, bindparam, case, delete, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -12,6 +12,7 @@ from tsuide.auth.digests import compute_digest
 from tsuide.auth.models import RateLimitCounter
 from tsuide.errors import ApiError, ErrorCode
 from tsuide.settings import Settings
+from tsuide.statements import NOW, build_in_condition
 
 
 @dataclass(frozen=True)
@@ -53,6 +54,42 @@ CONFIRMATION_MAILS = RateLimitPolicy("confirmation_mails", **MAIL_LIMITS)
 PASSWORD_RESET_MAILS = RateLimitPolicy("password_reset_mails", **MAIL_LIMITS)
 
 
+COUNTER_COLUMNS = (
+    RateLimitCounter.key,
+    RateLimitCounter.attempt_count,
+    RateLimitCounter.expires_at,
+)
+IS_EXPIRED = RateLimitCounter.expires_at <= NOW
+
+CURRENT_COUNTERS_QUERY = select(*COUNTER_COLUMNS).where(
+    build_in_condition(RateLimitCounter.key, "keys"), ~IS_EXPIRED
+)
+
+INSERT_COUNTERS_STATEMENT = insert(RateLimitCounter).from_select(
+    COUNTER_COLUMNS,
+    select(
+        func.unnest(bindparam("keys", type_=ARRAY(RateLimitCounter.key.type))),
+        literal(1),
+        func.unnest(bindparam("expiry_times", type_=ARRAY(RateLimitCounter.expires_at.type))),
+    ),
+)
+COUNT_ATTEMPT_STATEMENT = (
+    INSERT_COUNTERS_STATEMENT.on_conflict_do_update(
+        index_elements=[RateLimitCounter.key],
+        set_={
+            "attempt_count": case((IS_EXPIRED, 1), else_=RateLimitCounter.attempt_count + 1),
+            "expires_at": case(
+                (IS_EXPIRED, INSERT_COUNTERS_STATEMENT.excluded.expires_at),
+                else_=RateLimitCounter.expires_at,
+            ),
+        },
+    )
+    .returning(*COUNTER_COLUMNS)
+    # Otherwise the ORM takes the parameters for a row to insert.
+    .execution_options(dml_strategy="raw")
+)
+
+
 class RateLimitedError(ApiError):
     status_code = 429
 
@@ -80,11 +117,8 @@ class RateLimiter:
 
     async def check_limits(self, session: AsyncSession, now: datetime) -> None:
         """Raise if no attempt is left."""
-        counters = await session.execute(
-            select(
-                RateLimitCounter.key, RateLimitCounter.attempt_count, RateLimitCounter.expires_at
-            ).where(RateLimitCounter.key.in_(self.limits_by_key), RateLimitCounter.expires_at > now)
-        )
+        parameters = {"keys": list(self.limits_by_key), "now": now}
+        counters = await session.execute(CURRENT_COUNTERS_QUERY, parameters)
         expiry_times = [
             expires_at
             for key, attempt_count, expires_at in counters
@@ -95,29 +129,12 @@ class RateLimiter:
 
     async def count_attempt(self, session: AsyncSession, now: datetime) -> None:
         """Raise if this attempt is over a limit. The rollback then leaves it uncounted."""
-        statement = insert(RateLimitCounter).values(
-            [
-                {"key": key, "attempt_count": 1, "expires_at": now + limit.window}
-                for key, limit in self.limits_by_key.items()
-            ]
-        )
-        is_expired = RateLimitCounter.expires_at <= now
-        counters = await session.execute(
-            statement.on_conflict_do_update(
-                index_elements=[RateLimitCounter.key],
-                set_={
-                    "attempt_count": case(
-                        (is_expired, 1), else_=RateLimitCounter.attempt_count + 1
-                    ),
-                    "expires_at": case(
-                        (is_expired, statement.excluded.expires_at),
-                        else_=RateLimitCounter.expires_at,
-                    ),
-                },
-            ).returning(
-                RateLimitCounter.key, RateLimitCounter.attempt_count, RateLimitCounter.expires_at
-            )
-        )
+        parameters = {
+            "keys": list(self.limits_by_key),
+            "expiry_times": [now + limit.window for limit in self.limits_by_key.values()],
+            "now": now,
+        }
+        counters = await session.execute(COUNT_ATTEMPT_STATEMENT, parameters)
         expiry_times = [
             expires_at
             for key, attempt_count, expires_at in counters

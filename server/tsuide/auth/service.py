@@ -34,7 +34,7 @@ async def sign_up_worker(
     """Return the new session's tokens and the confirmation mail to send."""
     settings = resources.settings
     limiter = RateLimiter(settings, SIGN_UP_CONFLICTS, request.email, client_address)
-    async with resources.session_factory.begin() as session:
+    async with resources.read_session_factory() as session:
         await limiter.check_limits(session, now)
     password_hash = await hash_password(request.password, settings.bcrypt_rounds)
     try:
@@ -59,7 +59,7 @@ async def attempt_password(
     now: datetime,
 ) -> bool:
     """Return whether `password` matches. Only a failure counts toward the limit."""
-    async with resources.session_factory.begin() as session:
+    async with resources.read_session_factory() as session:
         await limiter.check_limits(session, now)
     if password_hash is None:
         # An unknown address costs one hash too, so that timing does not reveal it.
@@ -67,11 +67,12 @@ async def attempt_password(
         is_match = False
     else:
         is_match = await verify_password(password, password_hash)
-    async with resources.session_factory.begin() as session:
-        if is_match:
-            # Concurrent guesses all pass the first check, before any of them has been counted.
+    if is_match:
+        # Concurrent guesses all pass the first check, before any of them has been counted.
+        async with resources.read_session_factory() as session:
             await limiter.check_limits(session, now)
-        else:
+    else:
+        async with resources.session_factory.begin() as session:
             await limiter.count_attempt(session, now)
     return is_match
 
@@ -80,7 +81,7 @@ async def sign_in_user(
     resources: Resources, request: SignInRequest, client_address: str, now: datetime
 ) -> TokenPair:
     limiter = RateLimiter(resources.settings, SIGN_IN_FAILURES, request.email, client_address)
-    async with resources.session_factory.begin() as session:
+    async with resources.read_session_factory() as session:
         password_hash = await session.scalar(
             select(User.password_hash).where(User.email == request.email)
         )
@@ -98,7 +99,7 @@ async def require_current_password(
 ) -> None:
     """Raise a 403, because the app answers a 401 by refreshing its token."""
     limiter = RateLimiter(resources.settings, PASSWORD_CHECK_FAILURES, user_id, client_address)
-    async with resources.session_factory.begin() as session:
+    async with resources.read_session_factory() as session:
         user = await get_user(session, user_id)
     if not await attempt_password(resources, limiter, password, user.password_hash, now):
         raise ForbiddenError(ErrorCode.INCORRECT_PASSWORD, "password is incorrect")

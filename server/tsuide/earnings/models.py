@@ -24,7 +24,13 @@ class Earning(Base):
         build_enum_constraint("status", EarningStatus),
         CheckConstraint("amount_yen > 0", name="amount_yen"),
         CheckConstraint("(status = 'paid') = (paid_at IS NOT NULL)", name="paid_at"),
-        Index("ix_earnings_worker", "worker_id", "created_at", "id"),
+        Index(
+            "ix_earnings_worker",
+            "worker_id",
+            "created_at",
+            "id",
+            postgresql_include=["status", "amount_yen", "paid_at"],
+        ),
         Index("ix_earnings_payout", "payout_id"),
         Index(
             "ix_earnings_unpaid_age",

@@ -4,13 +4,14 @@ from collections.abc import Awaitable, Callable, Collection
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tsuide.events.schemas import ReviewQueueChangedEvent
 from tsuide.events.service import publish_event
 from tsuide.identity.models import IdentityDocument
 from tsuide.resources import Resources
+from tsuide.statements import NOW
 from tsuide.uploads.deletion import (
     delete_discarded_uploads,
     discard_unattached_uploads,
@@ -23,6 +24,16 @@ IDENTITY_PHOTO_RETENTION = timedelta(days=30)
 BATCH_SIZE = 200
 
 DiscardBatch = Callable[[AsyncSession, datetime, int], Awaitable[int]]
+
+DISCARD_USER_PHOTOS_STATEMENT = (
+    update(Upload)
+    .where(
+        Upload.owner_id == bindparam("user_id"), Upload.purpose == UploadPurpose.IDENTITY_DOCUMENT
+    )
+    .values(discarded_at=NOW)
+    .returning(Upload.path)
+    .execution_options(synchronize_session=False)
+)
 
 
 async def discard_identity_photos(
@@ -44,13 +55,8 @@ async def erase_identity_documents(
     Pass the returned paths to `delete_discarded_uploads` after the commit.
     """
     await session.execute(delete(IdentityDocument).where(IdentityDocument.user_id == user_id))
-    paths = await session.scalars(
-        select(Upload.path).where(
-            Upload.owner_id == user_id, Upload.purpose == UploadPurpose.IDENTITY_DOCUMENT
-        )
-    )
-    photo_paths = list(paths)
-    await discard_uploads(session, photo_paths, now)
+    parameters = {"user_id": user_id, "now": now}
+    photo_paths = list(await session.scalars(DISCARD_USER_PHOTOS_STATEMENT, parameters))
     await publish_event(session, ReviewQueueChangedEvent())
     return photo_paths
 

@@ -4,13 +4,13 @@ from datetime import datetime, timedelta
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import literal, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tsuide.audit.service import record_audit_event
 from tsuide.errors import ConflictError, ErrorCode, NotFoundError
 from tsuide.events.schemas import AccountChangedEvent, ReviewQueueChangedEvent
-from tsuide.events.service import publish_event
+from tsuide.events.service import publish_events
 from tsuide.identity.models import IdentityDocument, IdentityStatus
 from tsuide.identity.retention import discard_identity_photos
 from tsuide.identity.schemas import (
@@ -22,6 +22,7 @@ from tsuide.identity.schemas import (
 )
 from tsuide.pagination import Page, PageRequest, fetch_page
 from tsuide.resources import Resources
+from tsuide.statements import inline_value
 from tsuide.uploads.deletion import delete_discarded_uploads
 from tsuide.uploads.storage import ObjectStorage
 from tsuide.users.models import User
@@ -42,8 +43,7 @@ async def list_pending_documents(
             User.kana_name,
         )
         .join(User, User.id == IdentityDocument.user_id)
-        # A prepared statement uses the partial index only if the status is a literal.
-        .where(IdentityDocument.status == literal("pending", literal_execute=True))
+        .where(IdentityDocument.status == inline_value(IdentityStatus.PENDING))
     )
     rows, next_cursor = await fetch_page(
         session,
@@ -52,6 +52,7 @@ async def list_pending_documents(
         sort_time=IdentityDocument.submitted_at,
         sort_id=IdentityDocument.id,
         newest_first=False,
+        has_opaque_limit=True,
     )
     items = [IdentityQueueItem.model_validate(row) for row in rows]
     return Page(items=items, next_cursor=next_cursor)
@@ -94,7 +95,7 @@ async def read_document_detail(
     if document.photo_paths:
         record_audit_event(session, operator_id, "identity_photos_read", document.id, now)
     return IdentityDocumentDetail(
-        **dict(IdentityDocumentSummary.model_validate(document)),
+        **vars(IdentityDocumentSummary.model_validate(document)),
         worker=IdentityApplicant.model_validate(await get_user(session, document.user_id)),
         front_url=sign_photo_url(storage, document.front_path),
         back_url=sign_photo_url(storage, document.back_path),
@@ -122,11 +123,10 @@ async def record_decision(
 ) -> None:
     document.reviewed_at = now
     record_audit_event(session, operator_id, change, document.id, now)
-    await publish_event(
-        session,
-        AccountChangedEvent(user_id=document.user_id, change=change, subject_id=document.id),
+    worker_event = AccountChangedEvent(
+        user_id=document.user_id, change=change, subject_id=document.id
     )
-    await publish_event(session, ReviewQueueChangedEvent())
+    await publish_events(session, [worker_event, ReviewQueueChangedEvent()])
 
 
 async def approve_document(

@@ -3,7 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter, Response
 
 from tsuide.auth.dependencies import CurrentOperator, CurrentWorker
-from tsuide.dependencies import NowDep, ResourcesDep, SessionDep
+from tsuide.dependencies import NowDep, ReadSessionDep, ResourcesDep, SessionDep
 from tsuide.identity.review import (
     approve_document,
     list_pending_documents,
@@ -40,7 +40,7 @@ async def submit_identity_document(
 
 @router.get("/operator/identity-documents")
 async def list_identity_queue(
-    _: CurrentOperator, session: SessionDep, page_request: PageRequestDep
+    _: CurrentOperator, session: ReadSessionDep, page_request: PageRequestDep
 ) -> Page[IdentityQueueItem]:
     return await list_pending_documents(session, page_request)
 

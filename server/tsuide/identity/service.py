@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import func, select, update
+from sqlalchemy import bindparam, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tsuide.errors import ConflictError, ErrorCode
@@ -16,19 +16,20 @@ from tsuide.users.service import lock_user
 
 CURRENT_STATUSES = (IdentityStatus.PENDING, IdentityStatus.APPROVED)
 
+LATEST_DOCUMENT_QUERY = (
+    select(IdentityDocument)
+    .where(IdentityDocument.user_id == bindparam("user_id"))
+    .order_by(
+        IdentityDocument.status.in_(CURRENT_STATUSES).desc(), IdentityDocument.submitted_at.desc()
+    )
+    .limit(1)
+)
+
 
 async def find_latest_identity_document(
     session: AsyncSession, user_id: UUID
 ) -> IdentityDocument | None:
-    return await session.scalar(
-        select(IdentityDocument)
-        .where(IdentityDocument.user_id == user_id)
-        .order_by(
-            IdentityDocument.status.in_(CURRENT_STATUSES).desc(),
-            IdentityDocument.submitted_at.desc(),
-        )
-        .limit(1)
-    )
+    return await session.scalar(LATEST_DOCUMENT_QUERY, {"user_id": user_id})
 
 
 async def create_identity_document(

@@ -37,7 +37,7 @@ async def limit_provider_wait() -> AsyncIterator[None]:
 
 
 async def find_payout_account(resources: Resources, worker_id: UUID) -> PayoutAccount | None:
-    async with resources.session_factory() as session:
+    async with resources.read_session_factory() as session:
         return await session.get(PayoutAccount, worker_id)
 
 
@@ -47,7 +47,7 @@ async def get_or_create_provider_account(resources: Resources, worker_id: UUID) 
     if account and account.provider_account_id:
         return account.provider_account_id
 
-    async with resources.session_factory() as session:
+    async with resources.read_session_factory() as session:
         email = str((await get_user(session, worker_id)).email)
     # The provider refuses a reused key with other parameters, so the key depends on the email.
     provider_account_id = await resources.payout_provider.create_account(

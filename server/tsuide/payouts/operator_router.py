@@ -5,7 +5,7 @@ from fastapi import APIRouter, BackgroundTasks
 
 from tsuide.audit.service import record_audit_event
 from tsuide.auth.dependencies import CurrentOperator
-from tsuide.dependencies import NowDep, ResourcesDep, SessionDep
+from tsuide.dependencies import NowDep, ReadSessionDep, ResourcesDep, SessionDep
 from tsuide.errors import ConflictError, ErrorCode, ServiceUnavailableError
 from tsuide.pagination import Page, PageRequestDep
 from tsuide.payouts import queries
@@ -18,7 +18,7 @@ router = APIRouter(prefix="/operator", tags=["operator_payouts"])
 
 @router.get("/payouts/preview")
 async def get_payout_preview(
-    _: CurrentOperator, resources: ResourcesDep, session: SessionDep, now: NowDep
+    _: CurrentOperator, resources: ResourcesDep, session: ReadSessionDep, now: NowDep
 ) -> PayoutPreview:
     # The session takes its connection at the first query, which is after the provider's answer.
     balance_yen = None
@@ -30,7 +30,7 @@ async def get_payout_preview(
 
 @router.get("/payouts/waiting-workers")
 async def list_waiting_workers(
-    _: CurrentOperator, session: SessionDep, page_request: PageRequestDep
+    _: CurrentOperator, session: ReadSessionDep, page_request: PageRequestDep
 ) -> Page[WaitingWorker]:
     return await queries.fetch_waiting_workers_page(session, page_request)
 
@@ -54,21 +54,21 @@ async def start_payout_batch(
 
 @router.get("/payout-batches")
 async def list_payout_batches(
-    _: CurrentOperator, session: SessionDep, page_request: PageRequestDep
+    _: CurrentOperator, session: ReadSessionDep, page_request: PageRequestDep
 ) -> Page[PayoutBatchSummary]:
     return await queries.fetch_batches_page(session, page_request)
 
 
 @router.get("/payout-batches/{batch_id}")
 async def get_payout_batch(
-    batch_id: UUID, _: CurrentOperator, session: SessionDep
+    batch_id: UUID, _: CurrentOperator, session: ReadSessionDep
 ) -> PayoutBatchSummary:
     return await queries.fetch_batch(session, batch_id)
 
 
 @router.get("/payout-batches/{batch_id}/failures")
 async def list_payout_failures(
-    batch_id: UUID, _: CurrentOperator, session: SessionDep, page_request: PageRequestDep
+    batch_id: UUID, _: CurrentOperator, session: ReadSessionDep, page_request: PageRequestDep
 ) -> Page[PayoutFailure]:
     batch = await queries.fetch_batch(session, batch_id)
     return await queries.fetch_failures_page(session, batch.id, page_request)

@@ -44,6 +44,28 @@ UNPAID_WORKERS = UNPAID_TOTALS.outerjoin(
 ACCOUNT_STATUS = func.coalesce(PayoutAccount.status, PayoutAccountStatus.NONE)
 IS_ENABLED = ACCOUNT_STATUS == PayoutAccountStatus.ENABLED
 
+OTHER_EARNING = aliased(Earning)
+IS_OTHER_UNPAID = and_(
+    OTHER_EARNING.worker_id == Earning.worker_id, OTHER_EARNING.paid_at.is_(None)
+)
+IS_OTHER_OLDER = tuple_(OTHER_EARNING.created_at, OTHER_EARNING.id) < tuple_(
+    Earning.created_at, Earning.id
+)
+# It walks each worker's oldest unpaid earning, so that a page reads only its own workers.
+WAITING_WORKERS_QUERY = (
+    select(
+        User.id,
+        User.full_name,
+        User.email,
+        ACCOUNT_STATUS.label("account_status"),
+        Earning.created_at.label("waiting_since"),
+        select(func.sum(OTHER_EARNING.amount_yen)).where(IS_OTHER_UNPAID).label("unpaid_yen"),
+    )
+    .join_from(Earning, User)
+    .outerjoin(PayoutAccount, PayoutAccount.user_id == Earning.worker_id)
+    .where(IS_UNPAID, ~IS_ENABLED, ~exists().where(IS_OTHER_UNPAID, IS_OTHER_OLDER))
+)
+
 
 async def fetch_payouts_page(
     session: AsyncSession, worker_id: UUID, page_request: PageRequest
@@ -66,7 +88,7 @@ async def fetch_payout_detail(
     if payout is None or payout.worker_id != worker_id:
         raise NotFoundError("payout", payout_id)
     earnings = await fetch_payout_earnings(session, payout_id)
-    return PayoutDetail(**dict(PayoutItem.model_validate(payout)), earnings=earnings)
+    return PayoutDetail(**vars(PayoutItem.model_validate(payout)), earnings=earnings)
 
 
 async def fetch_payout_preview(
@@ -104,30 +126,14 @@ async def fetch_payout_preview(
 async def fetch_waiting_workers_page(
     session: AsyncSession, page_request: PageRequest
 ) -> Page[WaitingWorker]:
-    """Walk each worker's oldest unpaid earning, so that a page reads only its own workers."""
-    other = aliased(Earning)
-    is_other_unpaid = and_(other.worker_id == Earning.worker_id, other.paid_at.is_(None))
-    is_other_older = tuple_(other.created_at, other.id) < tuple_(Earning.created_at, Earning.id)
-    query = (
-        select(
-            User.id,
-            User.full_name,
-            User.email,
-            ACCOUNT_STATUS.label("account_status"),
-            Earning.created_at.label("waiting_since"),
-            select(func.sum(other.amount_yen)).where(is_other_unpaid).label("unpaid_yen"),
-        )
-        .join_from(Earning, User)
-        .outerjoin(PayoutAccount, PayoutAccount.user_id == Earning.worker_id)
-        .where(IS_UNPAID, ~IS_ENABLED, ~exists().where(is_other_unpaid, is_other_older))
-    )
     rows, next_cursor = await fetch_page(
         session,
-        query,
+        WAITING_WORKERS_QUERY,
         page_request,
         sort_time=Earning.created_at,
         sort_id=Earning.worker_id,
         newest_first=False,
+        has_opaque_limit=True,
     )
     return Page(items=[WaitingWorker.model_validate(row) for row in rows], next_cursor=next_cursor)
 

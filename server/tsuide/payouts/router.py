@@ -7,7 +7,7 @@ from fastapi import APIRouter
 from fastapi.responses import HTMLResponse
 
 from tsuide.auth.dependencies import CurrentWorker
-from tsuide.dependencies import ResourcesDep, SessionDep
+from tsuide.dependencies import ReadSessionDep, ResourcesDep
 from tsuide.pagination import Page, PageRequestDep
 from tsuide.payouts import accounts, queries
 from tsuide.payouts.schemas import OnboardingLink, PayoutAccountState, PayoutDetail, PayoutItem
@@ -50,11 +50,13 @@ async def get_onboarding_return_page() -> HTMLResponse:
 
 @router.get("/payouts")
 async def list_payouts(
-    worker: CurrentWorker, session: SessionDep, page_request: PageRequestDep
+    worker: CurrentWorker, session: ReadSessionDep, page_request: PageRequestDep
 ) -> Page[PayoutItem]:
     return await queries.fetch_payouts_page(session, worker.id, page_request)
 
 
 @router.get("/payouts/{payout_id}")
-async def get_payout(payout_id: UUID, worker: CurrentWorker, session: SessionDep) -> PayoutDetail:
+async def get_payout(
+    payout_id: UUID, worker: CurrentWorker, session: ReadSessionDep
+) -> PayoutDetail:
     return await queries.fetch_payout_detail(session, worker.id, payout_id)

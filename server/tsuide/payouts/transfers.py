@@ -6,7 +6,7 @@ Lock order: payout, its earnings, batch. No transaction is open during a provide
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select, update
 
 from tsuide.earnings.queries import sum_unpaid_yen
 from tsuide.earnings.service import (
@@ -27,6 +27,31 @@ from tsuide.payouts.models import (
 )
 from tsuide.payouts.provider import TRANSFER_REPLAY_PERIOD, ProviderRefusalError
 from tsuide.resources import Resources
+from tsuide.statements import NOW
+
+UNPAID_PAYOUTS_QUERY = (
+    select(Payout)
+    .where(Payout.worker_id == bindparam("worker_id"), Payout.status != PayoutStatus.PAID)
+    .order_by(Payout.created_at)
+)
+MARK_PAID_STATEMENT = (
+    update(Payout)
+    .where(Payout.id == bindparam("payout_id"), Payout.status != PayoutStatus.PAID)
+    .values(
+        status=PayoutStatus.PAID,
+        provider_transfer_id=bindparam("transfer_id"),
+        paid_at=NOW,
+        retryable_at=None,
+    )
+    .returning(Payout.worker_id, Payout.amount_yen)
+    .execution_options(synchronize_session=False)
+)
+ADD_PAID_YEN_STATEMENT = (
+    update(PayoutBatch)
+    .where(PayoutBatch.id == bindparam("batch_id"))
+    .values(paid_yen=PayoutBatch.paid_yen + bindparam("amount_yen"))
+    .execution_options(synchronize_session=False)
+)
 
 
 async def pay_worker(
@@ -47,7 +72,7 @@ async def pay_worker(
 
     account_status = await sync_account_status(resources, worker_id, provider_account_id)
     if account_status != PayoutAccountStatus.ENABLED:
-        async with resources.session_factory() as session:
+        async with resources.read_session_factory() as session:
             unpaid_yen = await sum_unpaid_yen(session, worker_id)
         return PayoutOutcome.ACCOUNT_NOT_ENABLED if unpaid_yen else PayoutOutcome.PAID, None
 
@@ -69,30 +94,26 @@ async def pay_worker(
 
 
 async def list_unpaid_payouts(resources: Resources, worker_id: UUID) -> Sequence[Payout]:
-    async with resources.session_factory.begin() as session:
-        payouts = await session.scalars(
-            select(Payout)
-            .where(Payout.worker_id == worker_id, Payout.status != PayoutStatus.PAID)
-            .order_by(Payout.created_at)
-        )
+    async with resources.read_session_factory() as session:
+        payouts = await session.scalars(UNPAID_PAYOUTS_QUERY, {"worker_id": worker_id})
         return payouts.all()
 
 
 async def create_payout(resources: Resources, worker_id: UUID) -> Payout | None:
     """Commit a payout that claims the unclaimed earnings, if the worker has any."""
     async with resources.session_factory.begin() as session:
-        earnings = await lock_unclaimed_earnings(session, worker_id)
-        if not earnings:
+        yen_by_earning_id = await lock_unclaimed_earnings(session, worker_id)
+        if not yen_by_earning_id:
             return None
         payout = Payout(
             worker_id=worker_id,
-            amount_yen=sum(earning.amount_yen for earning in earnings),
+            amount_yen=sum(yen_by_earning_id.values()),
             status=PayoutStatus.PROCESSING,
             created_at=resources.clock.get_current_time(),
         )
         session.add(payout)
         await session.flush()
-        claim_earnings(earnings, payout.id)
+        await claim_earnings(session, list(yen_by_earning_id), payout.id)
         return payout
 
 
@@ -101,18 +122,8 @@ async def record_transfer(
 ) -> None:
     now = resources.clock.get_current_time()
     async with resources.session_factory.begin() as session:
-        result = await session.execute(
-            update(Payout)
-            .where(Payout.id == payout_id, Payout.status != PayoutStatus.PAID)
-            .values(
-                status=PayoutStatus.PAID,
-                provider_transfer_id=transfer_id,
-                paid_at=now,
-                retryable_at=None,
-            )
-            .returning(Payout.worker_id, Payout.amount_yen)
-        )
-        payout = result.one_or_none()
+        parameters = {"payout_id": payout_id, "transfer_id": transfer_id, "now": now}
+        payout = (await session.execute(MARK_PAID_STATEMENT, parameters)).one_or_none()
         if payout is None:
             return
         await mark_earnings_paid(session, payout_id, now)
@@ -123,9 +134,7 @@ async def record_transfer(
             ),
         )
         await session.execute(
-            update(PayoutBatch)
-            .where(PayoutBatch.id == batch_id)
-            .values(paid_yen=PayoutBatch.paid_yen + payout.amount_yen)
+            ADD_PAID_YEN_STATEMENT, {"batch_id": batch_id, "amount_yen": payout.amount_yen}
         )
 
 

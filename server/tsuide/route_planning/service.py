@@ -14,8 +14,9 @@ from tsuide.route_planning.optimizer import (
     find_best_route,
 )
 from tsuide.route_planning.schemas import RoutePlan, RoutePlanRequest, RouteStop
+from tsuide.statements import build_opaque_limit
 from tsuide.tasks.models import MERCATOR_POINT_SQL, TASK_POINT_SQL, Task
-from tsuide.tasks.search import SEARCH_CONDITIONS, build_opaque_limit
+from tsuide.tasks.search import SEARCH_CONDITIONS
 from tsuide.tasks.search_schemas import TaskSummary
 
 MAX_CANDIDATE_COUNT = 40

@@ -4,7 +4,7 @@ from datetime import timedelta
 from statistics import median
 from uuid import UUID
 
-from sqlalchemy import Interval, select, type_coerce
+from sqlalchemy import Interval, bindparam, select, type_coerce
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tsuide.assignments.models import Assignment, AssignmentStatus, CompletionReport
@@ -16,6 +16,21 @@ MIN_REPORT_COUNT = 3
 # Below the range Start was pressed after the work; above it the report was sent long after.
 MIN_DURATION = timedelta(minutes=1)
 MAX_DURATION = timedelta(hours=8)
+
+DURATION = type_coerce(CompletionReport.client_submitted_at - Assignment.started_at, Interval)
+DURATIONS_QUERY = (
+    select(DURATION)
+    .join_from(Task, Assignment)
+    .join(CompletionReport)
+    .where(
+        Task.series_id == bindparam("series_id"),
+        Assignment.status != AssignmentStatus.REJECTED,
+        Assignment.start_distance_meters <= MAX_CHECK_IN_DISTANCE_METERS,
+        # A later revision's time includes the wait for the review.
+        CompletionReport.revision == 1,
+        DURATION.between(MIN_DURATION, MAX_DURATION),
+    )
+)
 
 
 class MeasuredDuration(ResponseModel):
@@ -30,20 +45,7 @@ async def compute_measured_duration(
 ) -> MeasuredDuration | None:
     if series_id is None:
         return None
-    duration = type_coerce(CompletionReport.client_submitted_at - Assignment.started_at, Interval)
-    durations = await session.scalars(
-        select(duration)
-        .join_from(Task, Assignment)
-        .join(CompletionReport)
-        .where(
-            Task.series_id == series_id,
-            Assignment.status != AssignmentStatus.REJECTED,
-            Assignment.start_distance_meters <= MAX_CHECK_IN_DISTANCE_METERS,
-            # A later revision's time includes the wait for the review.
-            CompletionReport.revision == 1,
-            duration.between(MIN_DURATION, MAX_DURATION),
-        )
-    )
+    durations = await session.scalars(DURATIONS_QUERY, {"series_id": series_id})
     minutes = [value / timedelta(minutes=1) for value in durations]
     if len(minutes) < MIN_REPORT_COUNT:
         return None

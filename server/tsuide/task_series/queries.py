@@ -1,16 +1,19 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tsuide.assignments.models import Assignment
 from tsuide.errors import NotFoundError
 from tsuide.task_series.durations import compute_measured_duration
 from tsuide.task_series.schemas import TaskSeriesDetail
 from tsuide.tasks.models import Task, TaskSeries, TaskStatus
-from tsuide.tasks.operator_list import build_task_summary
+from tsuide.tasks.operator_list import TASK_SUMMARIES_QUERY, build_task_summary
 from tsuide.tasks.operator_schemas import TaskSeriesSummary
+
+SERIES_TASKS_QUERY = TASK_SUMMARIES_QUERY.where(Task.series_id == bindparam("series_id")).order_by(
+    Task.available_from, Task.id
+)
 
 
 def is_task_remaining(task: Task, now: datetime) -> bool:
@@ -34,15 +37,10 @@ async def build_series_detail(
     session: AsyncSession, series_id: UUID, now: datetime
 ) -> TaskSeriesDetail:
     summary = await build_series_summary(session, series_id)
-    has_assignments = exists().where(Assignment.task_id == Task.id).label("has_assignments")
-    result = await session.execute(
-        select(Task, has_assignments)
-        .where(Task.series_id == series_id)
-        .order_by(Task.available_from, Task.id)
-    )
+    result = await session.execute(SERIES_TASKS_QUERY, {"series_id": series_id})
     rows = result.all()
     return TaskSeriesDetail(
-        **dict(summary),
+        **vars(summary),
         tasks=[
             build_task_summary(row.Task, now, has_assignments=row.has_assignments) for row in rows
         ],

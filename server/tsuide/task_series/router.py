@@ -3,7 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from tsuide.auth.dependencies import CurrentOperator
-from tsuide.dependencies import NowDep, ResourcesDep, SessionDep
+from tsuide.dependencies import NowDep, ReadSessionDep, ResourcesDep, SessionDep
 from tsuide.task_series.queries import build_series_detail
 from tsuide.task_series.recurrence import compute_occurrences
 from tsuide.task_series.schemas import (
@@ -50,7 +50,7 @@ async def create_task_series(
 
 @router.get("/{series_id}")
 async def get_task_series(
-    series_id: UUID, _: CurrentOperator, session: SessionDep, now: NowDep
+    series_id: UUID, _: CurrentOperator, session: ReadSessionDep, now: NowDep
 ) -> TaskSeriesDetail:
     return await build_series_detail(session, series_id, now)
 

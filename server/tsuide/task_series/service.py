@@ -2,16 +2,17 @@
 
 import hashlib
 from datetime import datetime, timedelta
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import ARRAY, bindparam, func, literal, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tsuide.audit.service import record_audit_event
+from tsuide.audit.service import record_audit_event, record_audit_events
 from tsuide.errors import ConflictError, ErrorCode, NotFoundError
 from tsuide.events.schemas import TasksChangedEvent
 from tsuide.events.service import publish_event
+from tsuide.statements import build_in_condition
 from tsuide.task_series.queries import is_task_remaining
 from tsuide.task_series.recurrence import compute_occurrences
 from tsuide.task_series.schemas import (
@@ -22,15 +23,17 @@ from tsuide.task_series.schemas import (
 )
 from tsuide.tasks.actions import find_withdraw_blocker
 from tsuide.tasks.editing import (
-    apply_changes,
     check_version,
     collect_image_paths,
     find_changes,
     find_locked_fields,
 )
 from tsuide.tasks.models import Task, TaskSeries, TaskStatus
-from tsuide.tasks.status import recompute_task_statuses
 from tsuide.uploads.service import attach_uploads
+
+LOCK_TASKS_QUERY = (
+    select(Task).where(Task.series_id == bindparam("series_id")).order_by(Task.id).with_for_update()
+)
 
 
 async def lock_series(session: AsyncSession, series_id: UUID) -> TaskSeries:
@@ -42,9 +45,7 @@ async def lock_series(session: AsyncSession, series_id: UUID) -> TaskSeries:
 
 async def lock_remaining_tasks(session: AsyncSession, series_id: UUID, now: datetime) -> list[Task]:
     """Lock by ascending id, as the expiry job does, and return the tasks in date order."""
-    tasks = await session.scalars(
-        select(Task).where(Task.series_id == series_id).order_by(Task.id).with_for_update()
-    )
+    tasks = await session.scalars(LOCK_TASKS_QUERY, {"series_id": series_id})
     remaining_tasks = [task for task in tasks if is_task_remaining(task, now)]
     return sorted(remaining_tasks, key=lambda task: task.available_from)
 
@@ -71,23 +72,51 @@ async def insert_series(session: AsyncSession, request: TaskSeriesCreateRequest)
     return False
 
 
+async def insert_series_tasks(
+    session: AsyncSession, operator_id: UUID, request: TaskSeriesCreateRequest, now: datetime
+) -> None:
+    """Send the shared values once, and the values that differ by task as arrays."""
+    occurrences = compute_occurrences(request.recurrence_rule, now)
+    shared_values = request.content.model_dump() | {
+        "series_id": request.id,
+        "operator_id": operator_id,
+        "status": TaskStatus.OPEN,
+    }
+    value_lists: dict[str, list[object]] = {
+        "id": [uuid4() for _ in occurrences],
+        "available_from": [occurrence.available_from for occurrence in occurrences],
+        "available_until": [occurrence.available_until for occurrence in occurrences],
+        # The operator's list is newest first; the offset keeps the dates in order there.
+        "created_at": [now - timedelta(microseconds=index) for index in range(len(occurrences))],
+    }
+    columns = Task.__table__.columns
+    rows = select(
+        *(literal(value, columns[name].type) for name, value in shared_values.items()),
+        *(
+            func.unnest(literal(values, ARRAY(columns[name].type)))
+            for name, values in value_lists.items()
+        ),
+    )
+    await session.execute(insert(Task).from_select([*shared_values, *value_lists], rows))
+
+
+async def update_tasks(session: AsyncSession, task_ids: list[UUID], **values: object) -> None:
+    """Update in one statement. The session's loaded tasks keep their previous values."""
+    await session.execute(
+        update(Task)
+        .where(build_in_condition(Task.id, "task_ids"))
+        .values(**values)
+        .execution_options(synchronize_session=False),
+        {"task_ids": task_ids},
+    )
+
+
 async def publish_series(
     session: AsyncSession, operator_id: UUID, request: TaskSeriesCreateRequest, now: datetime
 ) -> None:
     if not await insert_series(session, request):
         return
-    for index, occurrence in enumerate(compute_occurrences(request.recurrence_rule, now)):
-        session.add(
-            Task(
-                **request.content.model_dump(),
-                **occurrence.model_dump(),
-                series_id=request.id,
-                operator_id=operator_id,
-                status=TaskStatus.OPEN,
-                # The operator's list is newest first; the offset keeps the dates in order there.
-                created_at=now - timedelta(microseconds=index),
-            )
-        )
+    await insert_series_tasks(session, operator_id, request, now)
     await attach_uploads(
         session, collect_image_paths(request.content.manual_steps), request.id, now
     )
@@ -121,9 +150,9 @@ async def edit_remaining_tasks(
     if outdated_tasks:
         check_version(request.version, series.version)
         series.version += 1
-        for task in outdated_tasks:
-            apply_changes(task, values)
-            record_audit_event(session, operator_id, "task_updated", task.id, now)
+        outdated_ids = [task.id for task in outdated_tasks]
+        await update_tasks(session, outdated_ids, **values, version=Task.version + 1)
+        await record_audit_events(session, operator_id, "task_updated", outdated_ids, now)
         image_paths = collect_image_paths(request.content.manual_steps)
         await attach_uploads(session, image_paths, series_id, now)
         await publish_event(session, TasksChangedEvent())
@@ -136,10 +165,8 @@ async def withdraw_remaining_tasks(
     await lock_series(session, series_id)
     tasks = await lock_remaining_tasks(session, series_id, now)
     skipped_tasks = [task for task in tasks if find_withdraw_blocker(task)]
-    withdrawn_tasks = [task for task in tasks if task not in skipped_tasks]
-    for task in withdrawn_tasks:
-        task.withdrawn_at = now
-        record_audit_event(session, operator_id, "task_withdrawn", task.id, now)
-    await recompute_task_statuses(session, [task.id for task in withdrawn_tasks], now)
+    withdrawn_ids = [task.id for task in tasks if task not in skipped_tasks]
+    await update_tasks(session, withdrawn_ids, status=TaskStatus.WITHDRAWN, withdrawn_at=now)
+    await record_audit_events(session, operator_id, "task_withdrawn", withdrawn_ids, now)
     await publish_event(session, TasksChangedEvent())
     return build_series_change(tasks, skipped_tasks)

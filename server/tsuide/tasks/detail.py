@@ -4,17 +4,28 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tsuide.assignments.models import AWAITING_DECISION_STATUSES, Assignment, AssignmentStatus
+from tsuide.assignments.models import (
+    PAYABLE_STATUSES,
+    Assignment,
+    build_overdue_condition,
+)
 from tsuide.errors import NotFoundError
+from tsuide.statements import NOW
 from tsuide.task_series.durations import MeasuredDuration
 from tsuide.tasks.manual import ManualStep
 from tsuide.tasks.models import Task, TaskStatus
 from tsuide.tasks.search_schemas import TaskSummary
 
 PREVIEW_STEP_COUNT = 2
+
+HOLDERS_QUERY = select(Assignment.worker_id, Assignment.id).where(
+    Assignment.task_id == bindparam("task_id"),
+    Assignment.status.in_(PAYABLE_STATUSES),
+    ~build_overdue_condition(NOW),
+)
 
 
 class TaskAvailability(StrEnum):
@@ -50,15 +61,7 @@ async def find_holding_assignment_ids(
     session: AsyncSession, task_id: UUID, now: datetime
 ) -> dict[UUID, UUID]:
     """Map worker id to assignment id. An overdue assignment holds nothing: Apply expires it."""
-    rows = await session.execute(
-        select(Assignment.worker_id, Assignment.id).where(
-            Assignment.task_id == task_id,
-            or_(
-                Assignment.status.in_([*AWAITING_DECISION_STATUSES, AssignmentStatus.APPROVED]),
-                (Assignment.status == AssignmentStatus.ACTIVE) & (Assignment.deadline_at >= now),
-            ),
-        )
-    )
+    rows = await session.execute(HOLDERS_QUERY, {"task_id": task_id, "now": now})
     return {row.worker_id: row.id for row in rows}
 
 

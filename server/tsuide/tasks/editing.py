@@ -23,10 +23,13 @@ from tsuide.tasks.actions import (
 )
 from tsuide.tasks.models import Task, TaskStatus
 from tsuide.tasks.operator_schemas import ManualStepInput, TaskCreateRequest, TaskUpdateRequest
-from tsuide.tasks.status import lock_task, refresh_task_status
+from tsuide.tasks.status import build_task_event, lock_task, refresh_task_status
 from tsuide.uploads.service import attach_uploads
 
 FIELDS_LOCKED_WHILE_ASSIGNED = ("reward_yen", "address", "lat", "lng")
+INSERT_TASK_STATEMENT = (
+    insert(Task).on_conflict_do_nothing(index_elements=[Task.id]).returning(Task)
+)
 
 
 def collect_image_paths(steps: Iterable[ManualStepInput] | None) -> set[str]:
@@ -58,12 +61,6 @@ def find_changes(task: Task, values: dict[str, Any]) -> dict[str, Any]:
     return {name: value for name, value in values.items() if value != getattr(task, name)}
 
 
-def apply_changes(task: Task, changes: dict[str, Any]) -> None:
-    for name, value in changes.items():
-        setattr(task, name, value)
-    task.version += 1
-
-
 def find_locked_fields(task: Task, changes: dict[str, Any]) -> list[str]:
     if task.status != TaskStatus.ASSIGNED:
         return []
@@ -93,24 +90,19 @@ async def create_draft_task(
 ) -> Task:
     check_availability_window(request.available_from, request.available_until)
     task_id = request.id or uuid4()
-    task: Task | None = await session.scalar(
-        insert(Task)
-        .values(
-            **request.model_dump(exclude={"id"}),
-            id=task_id,
-            operator_id=operator_id,
-            status=TaskStatus.DRAFT,
-            created_at=now,
-        )
-        .on_conflict_do_nothing(index_elements=[Task.id])
-        .returning(Task)
-    )
+    values = request.model_dump() | {
+        "id": task_id,
+        "operator_id": operator_id,
+        "status": TaskStatus.DRAFT,
+        "created_at": now,
+    }
+    task: Task | None = await session.scalar(INSERT_TASK_STATEMENT, values)
     if task is None:
         return await lock_task(session, task_id)
 
     await attach_uploads(session, collect_image_paths(request.manual_steps), task.id, now)
     record_audit_event(session, operator_id, "task_created", task.id, now)
-    await refresh_task_status(session, task, now)
+    await publish_event(session, build_task_event(task, now))
     return task
 
 
@@ -137,7 +129,9 @@ async def edit_task(
 
     if "lat" in changes or "lng" in changes:
         await publish_position_vacated(session, task)
-    apply_changes(task, changes)
+    for name, value in changes.items():
+        setattr(task, name, value)
+    task.version += 1
     await attach_uploads(session, collect_image_paths(request.manual_steps), task.id, now)
     record_audit_event(session, operator_id, "task_updated", task.id, now)
     await refresh_task_status(session, task, now)
@@ -162,9 +156,10 @@ async def withdraw_task(
 ) -> Task:
     task = await lock_task(session, task_id)
     check_action_allowed(task, find_withdraw_blocker(task))
+    task.status = TaskStatus.WITHDRAWN
     task.withdrawn_at = now
     record_audit_event(session, operator_id, "task_withdrawn", task.id, now)
-    await refresh_task_status(session, task, now)
+    await publish_event(session, build_task_event(task, now))
     return task
 
 

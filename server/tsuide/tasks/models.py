@@ -84,12 +84,24 @@ class Task(TaskTerms, Base):
         CheckConstraint("min_photos BETWEEN 0 AND 10", name="min_photos"),
         CheckConstraint("available_from < available_until", name="availability_window"),
         Index("ix_tasks_open_until", "available_until", postgresql_where=IS_OPEN),
+        # est_minutes has few distinct values. Leading with it keeps a filtered search to a few
+        # pages, and the included columns save a table page for each of the 200 results.
         Index(
             "ix_tasks_search",
-            text(TASK_POINT_SQL),
             "est_minutes",
+            text(TASK_POINT_SQL),
             "reward_yen",
             postgresql_using="gist",
+            postgresql_include=[
+                "id",
+                "title",
+                "category",
+                "address",
+                "lat",
+                "lng",
+                "available_from",
+                "available_until",
+            ],
             postgresql_where=IS_OPEN,
         ),
         Index(

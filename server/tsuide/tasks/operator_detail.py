@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import case, select
+from sqlalchemy import bindparam, case, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tsuide.assignments.models import (
@@ -12,6 +12,7 @@ from tsuide.assignments.models import (
     CompletionReport,
     build_overdue_condition,
 )
+from tsuide.statements import NOW
 from tsuide.task_series.queries import build_series_summary
 from tsuide.tasks.manual import sign_manual_steps
 from tsuide.tasks.models import Task
@@ -23,34 +24,38 @@ from tsuide.users.models import User
 # Cancelling is free and unlimited, so a task's history has no natural bound.
 MAX_HISTORY_LENGTH = 100
 
+LATEST_REPORT_ID = (
+    select(CompletionReport.id)
+    .where(CompletionReport.assignment_id == Assignment.id)
+    .order_by(CompletionReport.revision.desc())
+    .limit(1)
+)
+EFFECTIVE_STATUS = case(
+    (build_overdue_condition(NOW), AssignmentStatus.EXPIRED), else_=Assignment.status
+)
+HISTORY_QUERY = (
+    select(
+        Assignment.id,
+        User.full_name.label("worker_name"),
+        EFFECTIVE_STATUS.label("status"),
+        Assignment.reward_yen,
+        Assignment.applied_at,
+        Assignment.deadline_at,
+        Assignment.cancelled_at,
+        Assignment.cancel_reason,
+        LATEST_REPORT_ID.label("report_id"),
+    )
+    .join(User, User.id == Assignment.worker_id)
+    .where(Assignment.task_id == bindparam("task_id"))
+    .order_by(Assignment.applied_at.desc())
+    .limit(MAX_HISTORY_LENGTH)
+)
+
 
 async def list_assignment_history(
     session: AsyncSession, task_id: UUID, now: datetime
 ) -> list[TaskAssignmentRecord]:
-    is_overdue = build_overdue_condition(now)
-    latest_report_id = (
-        select(CompletionReport.id)
-        .where(CompletionReport.assignment_id == Assignment.id)
-        .order_by(CompletionReport.revision.desc())
-        .limit(1)
-    )
-    rows = await session.execute(
-        select(
-            Assignment.id,
-            User.full_name.label("worker_name"),
-            case((is_overdue, AssignmentStatus.EXPIRED), else_=Assignment.status).label("status"),
-            Assignment.reward_yen,
-            Assignment.applied_at,
-            Assignment.deadline_at,
-            Assignment.cancelled_at,
-            Assignment.cancel_reason,
-            latest_report_id.label("report_id"),
-        )
-        .join(User, User.id == Assignment.worker_id)
-        .where(Assignment.task_id == task_id)
-        .order_by(Assignment.applied_at.desc())
-        .limit(MAX_HISTORY_LENGTH)
-    )
+    rows = await session.execute(HISTORY_QUERY, {"task_id": task_id, "now": now})
     return [TaskAssignmentRecord.model_validate(row) for row in rows]
 
 
@@ -59,7 +64,7 @@ async def build_operator_task(
 ) -> OperatorTask:
     assignments = await list_assignment_history(session, task.id, now)
     return OperatorTask(
-        **dict(build_task_summary(task, now, has_assignments=bool(assignments))),
+        **vars(build_task_summary(task, now, has_assignments=bool(assignments))),
         operator_id=task.operator_id,
         version=task.version,
         lat=task.lat,

@@ -2,12 +2,13 @@
 
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, and_, any_, exists, func, literal, select, true
+from sqlalchemy import ColumnElement, and_, any_, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import load_only
 
-from tsuide.assignments.models import Assignment
 from tsuide.pagination import Page, PageRequest, fetch_page
 from tsuide.schemas import MIN_INSTANT
+from tsuide.statements import inline_value
 from tsuide.tasks.actions import find_action_blockers
 from tsuide.tasks.models import Task
 from tsuide.tasks.operator_schemas import (
@@ -16,10 +17,15 @@ from tsuide.tasks.operator_schemas import (
     OperatorTaskSummary,
     TaskStatusFilter,
 )
+from tsuide.tasks.status import HAS_ASSIGNMENT
 
 RECENT_SCAN_ROW_COUNT = 10_000
 
 Condition = ColumnElement[bool]
+
+TASK_SUMMARIES_QUERY = select(Task, HAS_ASSIGNMENT.label("has_assignments")).options(
+    load_only(*(getattr(Task, name) for name in OperatorTaskFields.model_fields), raiseload=True)
+)
 
 
 def build_status_condition(status: TaskStatusFilter | None) -> Condition:
@@ -28,8 +34,7 @@ def build_status_condition(status: TaskStatusFilter | None) -> Condition:
     if status == TaskStatusFilter.WINDOW_CLOSED:
         is_withdrawn = build_status_condition(TaskStatusFilter.WITHDRAWN)
         return and_(is_withdrawn, Task.withdrawn_at.is_(None))
-    # A prepared statement uses a partial index only if its predicate is a literal.
-    return Task.status == literal(status.value, literal_execute=True)
+    return Task.status == inline_value(status)
 
 
 def build_term_condition(term: str) -> Condition:
@@ -62,7 +67,7 @@ def build_recency_condition(status_condition: Condition, page_request: PageReque
 
 def build_task_summary(task: Task, now: datetime, *, has_assignments: bool) -> OperatorTaskSummary:
     return OperatorTaskSummary(
-        **dict(OperatorTaskFields.model_validate(task)),
+        **vars(OperatorTaskFields.model_validate(task)),
         action_blockers=find_action_blockers(task, now, has_assignments=has_assignments),
     )
 
@@ -70,10 +75,9 @@ def build_task_summary(task: Task, now: datetime, *, has_assignments: bool) -> O
 async def fetch_task_page(
     session: AsyncSession, conditions: list[Condition], page_request: PageRequest, now: datetime
 ) -> Page[OperatorTaskSummary]:
-    has_assignments = exists().where(Assignment.task_id == Task.id).label("has_assignments")
     rows, next_cursor = await fetch_page(
         session,
-        select(Task, has_assignments).where(*conditions),
+        TASK_SUMMARIES_QUERY.where(*conditions),
         page_request,
         sort_time=Task.created_at,
         sort_id=Task.id,

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from tsuide.auth.dependencies import CurrentOperator
-from tsuide.dependencies import NowDep, ResourcesDep, SessionDep
+from tsuide.dependencies import NowDep, ReadSessionDep, ResourcesDep, SessionDep
 from tsuide.errors import NotFoundError
 from tsuide.pagination import Page, PageRequestDep
 from tsuide.schemas import VERBATIM
@@ -34,14 +34,14 @@ router = APIRouter(prefix="/operator", tags=["operator_tasks"])
 
 
 @router.get("/attention-counts")
-async def get_attention_counts(_: CurrentOperator, session: SessionDep) -> AttentionCounts:
+async def get_attention_counts(_: CurrentOperator, session: ReadSessionDep) -> AttentionCounts:
     return await count_attention_items(session)
 
 
 @router.get("/tasks")
 async def list_operator_tasks(
     _: CurrentOperator,
-    session: SessionDep,
+    session: ReadSessionDep,
     page_request: PageRequestDep,
     now: NowDep,
     status: TaskStatusFilter | None = None,
@@ -66,7 +66,7 @@ async def create_operator_task(
 
 @router.get("/tasks/{task_id}")
 async def get_operator_task(
-    task_id: UUID, _: CurrentOperator, session: SessionDep, resources: ResourcesDep, now: NowDep
+    task_id: UUID, _: CurrentOperator, session: ReadSessionDep, resources: ResourcesDep, now: NowDep
 ) -> OperatorTask:
     task = await session.get(Task, task_id)
     if task is None:

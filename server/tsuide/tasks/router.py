@@ -5,7 +5,7 @@ from fastapi import APIRouter, Depends
 
 from tsuide.assignments.active_limit import is_active_limit_reached
 from tsuide.auth.dependencies import CurrentUser, get_caller
-from tsuide.dependencies import NowDep, ResourcesDep, SessionDep
+from tsuide.dependencies import NowDep, ReadSessionDep, ResourcesDep
 from tsuide.task_series.durations import compute_measured_duration
 from tsuide.tasks.detail import (
     PREVIEW_STEP_COUNT,
@@ -39,12 +39,16 @@ async def search_task_clusters(
 
 @router.get("/tasks/{task_id}")
 async def get_task(
-    task_id: UUID, caller: CurrentUser, session: SessionDep, resources: ResourcesDep, now: NowDep
+    task_id: UUID,
+    caller: CurrentUser,
+    session: ReadSessionDep,
+    resources: ResourcesDep,
+    now: NowDep,
 ) -> TaskDetail:
     task = await get_published_task(session, task_id)
     assignment_ids_by_worker = await find_holding_assignment_ids(session, task_id, now)
     return TaskDetail(
-        **dict(TaskSummary.model_validate(task)),
+        **vars(TaskSummary.model_validate(task)),
         min_photos=task.min_photos,
         required_equipment=task.required_equipment,
         measured_duration=await compute_measured_duration(session, task.series_id),

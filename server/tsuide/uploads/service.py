@@ -7,18 +7,40 @@ from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 from PIL import Image
-from sqlalchemy import Select, select
+from sqlalchemy import Uuid, bindparam, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tsuide.errors import ErrorCode, UnprocessableError
 from tsuide.resources import Resources
+from tsuide.statements import NOW, build_in_condition
 from tsuide.uploads.models import Upload, UploadPurpose
 from tsuide.uploads.schemas import UploadRequest, UploadTarget
 from tsuide.uploads.storage import ObjectStorage
 
 UPLOAD_URL_LIFETIME = timedelta(minutes=15)
 DOWNLOAD_URL_LIFETIME = timedelta(hours=1)
+# Bounds the memory of one request, since a photo has up to 10 MB.
+CONCURRENT_READ_COUNT = 5
 FILE_EXTENSIONS = {"image/jpeg": "jpg", "image/png": "png"}
+
+USABLE_UPLOADS_QUERY = select(
+    Upload.path, Upload.purpose, Upload.owner_id, Upload.attached_at
+).where(build_in_condition(Upload.path, "paths"), Upload.discarded_at.is_(None))
+
+# Locking in path order keeps two requests that share manual images from deadlocking.
+LOCKED_PATHS_QUERY = (
+    USABLE_UPLOADS_QUERY.with_only_columns(Upload.path).order_by(Upload.path).with_for_update()
+)
+ATTACH_STATEMENT = (
+    update(Upload)
+    .where(Upload.path.in_(LOCKED_PATHS_QUERY))
+    .values(
+        attached_at=func.coalesce(Upload.attached_at, NOW),
+        attached_to_id=func.coalesce(Upload.attached_to_id, bindparam("target_id", type_=Uuid)),
+    )
+    .returning(Upload.path, Upload.purpose, Upload.attached_to_id)
+    .execution_options(synchronize_session=False)
+)
 
 
 def create_upload_target(
@@ -51,17 +73,18 @@ def is_valid_image(content: bytes) -> bool:
     return True
 
 
-async def verify_stored_image(storage: ObjectStorage, path: str) -> None:
-    content = await storage.read_object(path)
-    if content is None:
-        raise build_missing_upload_error(path)
-    if not await asyncio.to_thread(is_valid_image, content):
-        message = f"path={path} is not a JPEG or PNG image"
-        raise UnprocessableError(ErrorCode.UPLOAD_NOT_AN_IMAGE, message)
+def check_images(paths: list[str], contents: list[bytes | None]) -> None:
+    for path, content in zip(paths, contents, strict=True):
+        if content is None:
+            raise build_missing_upload_error(path)
+        if not is_valid_image(content):
+            message = f"path={path} is not a JPEG or PNG image"
+            raise UnprocessableError(ErrorCode.UPLOAD_NOT_AN_IMAGE, message)
 
 
-def select_usable_uploads(paths: Collection[str]) -> Select[Upload]:
-    return select(Upload).where(Upload.path.in_(paths), Upload.discarded_at.is_(None))
+async def verify_stored_images(storage: ObjectStorage, paths: list[str]) -> None:
+    contents = await asyncio.gather(*map(storage.read_object, paths))
+    await asyncio.to_thread(check_images, paths, contents)
 
 
 async def verify_uploads(
@@ -73,11 +96,9 @@ async def verify_uploads(
     """
     if not paths:
         return
-    async with resources.session_factory.begin() as session:
-        uploads = await session.scalars(
-            select_usable_uploads(paths).where(Upload.purpose == purpose)
-        )
-        uploads_by_path = {upload.path: upload for upload in uploads}
+    async with resources.read_session_factory() as session:
+        uploads = await session.execute(USABLE_UPLOADS_QUERY, {"paths": list(paths)})
+    uploads_by_path = {upload.path: upload for upload in uploads if upload.purpose == purpose}
 
     for path in paths:
         upload = uploads_by_path.get(path)
@@ -87,10 +108,12 @@ async def verify_uploads(
         if upload.owner_id != owner_id and not is_shared:
             raise build_missing_upload_error(path)
 
-    for upload in uploads_by_path.values():
-        # Objects are write-once, so an attached one needs no second check.
-        if upload.attached_at is None:
-            await verify_stored_image(resources.storage, upload.path)
+    # Objects are write-once, so an attached one needs no second check.
+    new_paths = [path for path in paths if uploads_by_path[path].attached_at is None]
+    for start in range(0, len(new_paths), CONCURRENT_READ_COUNT):
+        await verify_stored_images(
+            resources.storage, new_paths[start : start + CONCURRENT_READ_COUNT]
+        )
 
 
 async def attach_uploads(
@@ -99,19 +122,13 @@ async def attach_uploads(
     """Bind verified uploads to an assignment, document or task, exempting them from clean-up."""
     if not paths:
         return
-    uploads = await session.scalars(
-        select_usable_uploads(paths).order_by(Upload.path).with_for_update()
-    )
+    parameters = {"paths": list(paths), "target_id": attached_to_id, "now": now}
+    uploads = await session.execute(ATTACH_STATEMENT, parameters)
     uploads_by_path = {upload.path: upload for upload in uploads}
     for path in paths:
         upload = uploads_by_path.get(path)
         if upload is None:
             raise build_missing_upload_error(path)
-        if upload.attached_at is None:
-            upload.attached_at = now
-            upload.attached_to_id = attached_to_id
-        elif (
-            upload.attached_to_id != attached_to_id and upload.purpose != UploadPurpose.MANUAL_IMAGE
-        ):
+        if upload.attached_to_id != attached_to_id and upload.purpose != UploadPurpose.MANUAL_IMAGE:
             message = f"path={path} is attached to another assignment or document"
             raise UnprocessableError(ErrorCode.UPLOAD_ALREADY_ATTACHED, message)

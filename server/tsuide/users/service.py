@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -13,6 +13,11 @@ from tsuide.users.profile import compute_age
 from tsuide.users.schemas import PreferencesRequest, ProfileRequest
 
 MIN_WORKER_AGE = 18
+
+USER_QUERY = select(User).where(User.id == bindparam("user_id"), User.deleted_at.is_(None))
+LOCK_USER_QUERY = USER_QUERY.with_for_update(key_share=True).execution_options(
+    populate_existing=True
+)
 
 
 class EmailAlreadyRegisteredError(ConflictError):
@@ -43,20 +48,15 @@ async def lock_enabled_user_by_email(session: AsyncSession, email: str) -> User 
 
 
 async def get_user(session: AsyncSession, user_id: UUID) -> User:
-    user = await session.get(User, user_id)
-    if user is None or user.deleted_at is not None:
+    user = await session.scalar(USER_QUERY, {"user_id": user_id})
+    if user is None:
         raise NotFoundError("user", user_id)
     return user
 
 
 async def lock_user(session: AsyncSession, user_id: UUID) -> User:
     """Lock the row and recheck that the account exists. Lock order: worker, task, assignment."""
-    user = await session.scalar(
-        select(User)
-        .where(User.id == user_id, User.deleted_at.is_(None))
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
+    user = await session.scalar(LOCK_USER_QUERY, {"user_id": user_id})
     if user is None:
         raise NotFoundError("user", user_id)
     return user
