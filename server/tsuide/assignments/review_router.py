@@ -3,11 +3,8 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from tsuide.assignments.responses import build_report
-from tsuide.assignments.review_queries import (
-    build_report_review,
-    count_pending_reviews,
-    fetch_report_queue_page,
-)
+from tsuide.assignments.review_detail import build_report_review
+from tsuide.assignments.review_queue import count_pending_reviews, fetch_report_queue_page
 from tsuide.assignments.review_schemas import (
     CorrectionRequestBody,
     ReportQueueItem,

@@ -8,7 +8,7 @@ from sqlalchemy import Interval, bindparam, select, type_coerce
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tsuide.assignments.models import Assignment, AssignmentStatus, CompletionReport
-from tsuide.assignments.review_queries import MAX_CHECK_IN_DISTANCE_METERS
+from tsuide.assignments.review_flags import MAX_CHECK_IN_DISTANCE_METERS
 from tsuide.schemas import ResponseModel
 from tsuide.tasks.models import Task
 

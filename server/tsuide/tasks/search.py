@@ -67,14 +67,9 @@ def build_cell_index(degrees: QueryableAttribute[float], axis_name: str) -> Colu
 
 
 # Grouping by one integer, with sum() instead of avg(), saves about a quarter of the time.
+CELL_INDEX = build_cell_index(Task.lat, "lat") * GRID_SIZE + build_cell_index(Task.lng, "lng")
 GRID_TASKS = (
-    select(
-        Task.lat,
-        Task.lng,
-        (build_cell_index(Task.lat, "lat") * GRID_SIZE + build_cell_index(Task.lng, "lng")).label(
-            "cell"
-        ),
-    )
+    select(Task.lat, Task.lng, CELL_INDEX.label("cell"))
     .where(
         Task.lat.between(bind_literal("south"), bind_literal("north")),
         Task.lng.between(bind_literal("west"), bind_literal("east")),
