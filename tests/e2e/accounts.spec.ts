@@ -1,17 +1,8 @@
-import type { Page } from '@playwright/test';
-
 import { type Account, type Backend, PASSWORD } from './support/backend';
 import { expect, test } from './support/fixtures';
+import { getButton, getInput } from './support/locators';
 
 const NEW_PASSWORD = '新しいパスワードです';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-function getInput(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
-}
 
 async function waitForCode(backend: Backend, account: Account, subjectPattern: RegExp) {
   const findMail = async () => {

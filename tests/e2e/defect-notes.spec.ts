@@ -1,19 +1,16 @@
-import type { Backend } from './support/backend';
+import { openMyTasks, pressSubmit } from './support/assignment-steps';
 import { expect, test } from './support/fixtures';
 
-async function createReport(backend: Backend, title: string, defectNote?: string) {
-  const worker = await backend.createWorker();
-  const assignment = await backend.applyForTask(worker, await backend.publishTask({ title }));
-  const checklist = [
+const DEFECT_REPORT = {
+  checklist: [
     { step: 1, done: true },
-    { step: 2, done: true, defect_note: defectNote },
-  ];
-  await backend.submitReport(worker, assignment, { checklist });
-}
+    { step: 2, done: true, defect_note: 'The bulb on 2F is out' },
+  ],
+};
 
 test('the operator filters reports by defect notes and reads one', async ({ backend, openApp }) => {
-  await createReport(backend, 'Sweep the entrance');
-  await createReport(backend, 'Check bulbs', 'The bulb on 2F is out');
+  await backend.createReport({ title: 'Sweep the entrance' });
+  await backend.createReport({ title: 'Check bulbs' }, DEFECT_REPORT);
   const page = await openApp(await backend.signInOperator());
   await page.getByRole('tab', { name: /^Reviews/ }).click();
   const routineCard = page.getByRole('button', { name: 'Sweep the entrance, 山田 花子' });
@@ -27,8 +24,8 @@ test('the operator filters reports by defect notes and reads one', async ({ back
 });
 
 test('a decision keeps the operator within the filtered reports', async ({ backend, openApp }) => {
-  await createReport(backend, 'Check bulbs', 'The bulb on 2F is out');
-  await createReport(backend, 'Sweep the entrance');
+  await backend.createReport({ title: 'Check bulbs' }, DEFECT_REPORT);
+  await backend.createReport({ title: 'Sweep the entrance' });
   const page = await openApp(await backend.signInOperator());
   await page.getByRole('tab', { name: /^Reviews/ }).click();
   await page.getByRole('button', { name: 'Found a problem' }).click();
@@ -39,18 +36,27 @@ test('a decision keeps the operator within the filtered reports', async ({ backe
   await expect(page.getByText('No problems reported')).toBeVisible();
 });
 
-test('the operator sees the cancel reason on the task', async ({ backend, openApp }) => {
+test('a defect note reaches the server', async ({ backend, openApp, t }) => {
   const worker = await backend.createWorker();
-  const assignment = await backend.applyForTask(worker, await backend.publishTask());
-  await backend.callApi(worker, `POST /assignments/${assignment.id}/cancel`, {
-    reason: 'could_not_enter',
-  });
-  const page = await openApp(await backend.signInOperator());
+  const assignment = await backend.applyForTask(
+    worker,
+    await backend.publishTask({ min_photos: 0 }),
+  );
+  const page = await openApp(worker);
+  await openMyTasks(page, t);
+  await page.getByRole('button', { name: /Check bulbs.*Active/ }).click();
+  await page.getByRole('checkbox', { name: 'Check the entrance' }).click();
+  await page.getByRole('checkbox', { name: 'Check the stairs' }).click();
 
-  await page
-    .getByRole('button', { name: /Check bulbs/ })
-    .first()
-    .click();
+  await page.getByRole('button', { name: 'Found a problem in step 2' }).click();
+  await page.getByRole('textbox', { name: 'Problem in step 2' }).fill('2階の電球が切れています');
+  await page.getByRole('button', { name: 'Report completion' }).click();
+  await pressSubmit(page, t);
 
-  await expect(page.getByText('Reason: Could not get in')).toBeVisible();
+  await expect(page.getByText(t('assignments.queue.sentToast'))).toBeVisible();
+  const { report } = await backend.callApi(worker, `GET /assignments/${assignment.id}`);
+  expect(report.checklist).toEqual([
+    { step: 1, done: true },
+    { step: 2, done: true, defect_note: '2階の電球が切れています' },
+  ]);
 });

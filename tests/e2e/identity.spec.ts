@@ -1,19 +1,7 @@
-import type { Page } from '@playwright/test';
-
 import { expect, test } from './support/fixtures';
+import { submitLicense } from './support/identity-steps';
+import { getButton } from './support/locators';
 import { addPhoto } from './support/photos';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-async function submitLicense(page: Page) {
-  await page.getByRole('radio', { name: 'Driver licence' }).click();
-  await addPhoto(page, getButton(page, 'Add photo: Front'));
-  await addPhoto(page, getButton(page, 'Add photo: Back'));
-  await getButton(page, 'Submit for review').click();
-  await expect(page.getByRole('heading', { name: 'Identity check in progress.' })).toBeVisible();
-}
 
 test('a worker whose ID is rejected sees the reason, resubmits and is approved', async ({
   backend,

@@ -6,9 +6,7 @@ test('a decision on a report shows a banner that opens the assignment', async ({
   openApp,
   t,
 }) => {
-  const worker = await backend.createWorker();
-  const assignment = await backend.applyForTask(worker, await backend.publishTask());
-  const report = await backend.submitReport(worker, assignment);
+  const { worker, report } = await backend.createReport();
   const page = await openLiveApp(openApp, worker);
 
   await backend.approveReport(report);
@@ -19,9 +17,7 @@ test('a decision on a report shows a banner that opens the assignment', async ({
 });
 
 test('a decision made while the app was closed leaves a badge', async ({ backend, openApp, t }) => {
-  const worker = await backend.createWorker();
-  const assignment = await backend.applyForTask(worker, await backend.publishTask());
-  const report = await backend.submitReport(worker, assignment);
+  const { worker, report } = await backend.createReport();
   const page = await openLiveApp(openApp, worker);
   await page.waitForFunction(() =>
     Object.keys(localStorage).some((key) => /seen.MyTasks/.test(key)),

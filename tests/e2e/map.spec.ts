@@ -50,8 +50,9 @@ test('acceptance 3: Concurrent apply', async ({ backend, openApp }) => {
   for (const page of pages) {
     await page.route('**/apply', (route) => void heldRequests.push(route));
     await openTaskDetail(page);
-    await getApplyButton(page).click();
   }
+  // Both screens are open first, because a held request times out after 15 s.
+  await Promise.all(pages.map((page) => getApplyButton(page).click()));
   await expect.poll(() => heldRequests).toHaveLength(2);
 
   await Promise.all(heldRequests.map((route) => route.continue()));

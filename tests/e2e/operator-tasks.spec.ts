@@ -5,7 +5,7 @@ import { computeDistanceMeters } from '@/lib/geo/distance';
 import { type Backend, TOKYO_STATION } from './support/backend';
 import { expect, test } from './support/fixtures';
 import { addPhoto } from './support/photos';
-import { publishTaskInEditor, TaskEditorPage } from './support/task-editor';
+import { fillThroughManual, publishTaskInEditor, TaskEditorPage } from './support/task-editor';
 
 async function fetchNewestTask(backend: Backend) {
   const operator = await backend.signInOperator();
@@ -44,14 +44,7 @@ test('creates a task with reordered illustrated steps and a moved pin', async ({
 }) => {
   const page = await openApp(await backend.signInOperator());
   const editor = new TaskEditorPage(page, t, { steps: ['Stairs', 'Entrance', 'Corridor'] });
-  await editor.openNewTask();
-  await editor.fillBasics();
-  await editor.goToStep(2);
-  await editor.fillAddress();
-  await editor.movePin();
-  await editor.confirmPin();
-  await editor.goToStep(3);
-  await editor.fillManual();
+  await fillThroughManual(editor);
   await addPhoto(page, editor.getButton('Add image to step 1'));
 
   await dragSecondStepToTop(page);

@@ -1,14 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { Backend } from './support/backend';
 import { expect, test } from './support/fixtures';
-
-/** Creates a worker whose report for a ¥500 task awaits a decision. */
-async function createReport(backend: Backend) {
-  const worker = await backend.createWorker();
-  const assignment = await backend.applyForTask(worker, await backend.publishTask());
-  return { worker, report: await backend.submitReport(worker, assignment) };
-}
 
 async function finishHostedOnboarding(page: Page) {
   const popupPromise = page.waitForEvent('popup');
@@ -20,7 +12,7 @@ async function finishHostedOnboarding(page: Page) {
 }
 
 test('acceptance 8: approval and earnings', async ({ backend, openApp }) => {
-  const { worker, report } = await createReport(backend);
+  const { worker, report } = await backend.createReport();
   await backend.approveReport(report);
   const page = await openApp(worker);
 
@@ -30,7 +22,7 @@ test('acceptance 8: approval and earnings', async ({ backend, openApp }) => {
 });
 
 test('an approved report is paid after onboarding and a batch', async ({ backend, openApp }) => {
-  const { worker, report } = await createReport(backend);
+  const { worker, report } = await backend.createReport();
   await backend.approveReport(report);
 
   const workerPage = await openApp(worker);

@@ -1,14 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { Backend } from './support/backend';
 import { expect, test } from './support/fixtures';
-
-async function createReport(backend: Backend, title: string) {
-  const worker = await backend.createWorker();
-  const task = await backend.publishTask({ title });
-  const report = await backend.submitReport(worker, await backend.applyForTask(worker, task));
-  return { worker, task, report };
-}
 
 async function openReport(page: Page, title: string) {
   await page.getByRole('tab', { name: /^Reviews/ }).click();
@@ -17,7 +9,7 @@ async function openReport(page: Page, title: string) {
 }
 
 test('rejecting a report reopens the task', async ({ backend, openApp }) => {
-  await createReport(backend, 'Check bulbs');
+  await backend.createReport({ title: 'Check bulbs' });
   const operatorPage = await openApp(await backend.signInOperator());
   await openReport(operatorPage, 'Check bulbs');
 
@@ -34,8 +26,8 @@ test('an approval opens the next report without downloading its photos again', a
   backend,
   openApp,
 }) => {
-  await createReport(backend, 'Check bulbs');
-  const { report } = await createReport(backend, 'Sweep the entrance');
+  await backend.createReport({ title: 'Check bulbs' });
+  const { report } = await backend.createReport({ title: 'Sweep the entrance' });
   const page = await openApp(await backend.signInOperator());
   const preloadRequest = page.waitForRequest((request) =>
     request.url().includes(report.photo_paths[0]),
@@ -53,7 +45,7 @@ test('an approval opens the next report without downloading its photos again', a
 });
 
 test('an open report shows the decision of another operator', async ({ backend, openApp }) => {
-  const { report } = await createReport(backend, 'Check bulbs');
+  const { report } = await backend.createReport({ title: 'Check bulbs' });
   const page = await openApp(await backend.signInOperator());
   await openReport(page, 'Check bulbs');
 

@@ -2,10 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { type Backend, TOKYO_STATION } from './support/backend';
 import { expect, test } from './support/fixtures';
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
+import { getButton } from './support/locators';
 
 /** Publishes tasks of 10 minutes, 110, 220 and 330 m north of the worker. */
 function publishTasks(backend: Backend) {

@@ -3,18 +3,11 @@ import type { Page } from '@playwright/test';
 import { startTask, submitReportWithPhotos } from './support/assignment-steps';
 import { type Backend, PASSWORD } from './support/backend';
 import { expect, test } from './support/fixtures';
-import { addPhoto } from './support/photos';
+import { submitLicense } from './support/identity-steps';
+import { getButton, getInput } from './support/locators';
 import { publishTaskInEditor } from './support/task-editor';
 
 const WHOLE_JOB_TIMEOUT_MS = 300_000;
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-function getInput(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
-}
 
 function selectTab(page: Page, name: RegExp) {
   return page.getByRole('tab', { name }).click();
@@ -44,14 +37,6 @@ async function signUpWorker(page: Page) {
   await getButton(page, 'Next').click();
 }
 
-async function uploadLicense(page: Page) {
-  await page.getByRole('radio', { name: 'Driver licence' }).click();
-  await addPhoto(page, getButton(page, 'Add photo: Front'));
-  await addPhoto(page, getButton(page, 'Add photo: Back'));
-  await getButton(page, 'Submit for review').click();
-  await expect(page.getByRole('heading', { name: 'Identity check in progress.' })).toBeVisible();
-}
-
 test('the whole job, from publishing a task to its earning', async ({ backend, openApp, t }) => {
   test.setTimeout(WHOLE_JOB_TIMEOUT_MS);
   const operatorPage = await openApp();
@@ -64,7 +49,7 @@ test('the whole job, from publishing a task to its earning', async ({ backend, o
 
   await test.step('a new worker signs up and uploads an ID', async () => {
     await signUpWorker(workerPage);
-    await uploadLicense(workerPage);
+    await submitLicense(workerPage);
   });
 
   await test.step('the operator approves the ID', async () => {

@@ -1,16 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { openMyTasks } from './support/assignment-steps';
-import type { Backend } from './support/backend';
 import { expect, test } from './support/fixtures';
 
 const DAY_SECONDS = 86_400;
-
-async function createReport(backend: Backend) {
-  const worker = await backend.createWorker();
-  const assignment = await backend.applyForTask(worker, await backend.publishTask());
-  return { worker, report: await backend.submitReport(worker, assignment) };
-}
 
 async function openTerms(page: Page) {
   await page.getByRole('button', { name: /^Check bulbs/ }).click();
@@ -33,7 +26,7 @@ test('the terms of a held task open after an offline launch', async ({ backend, 
 });
 
 test('the terms open from an approved assignment', async ({ backend, openApp, t }) => {
-  const { worker, report } = await createReport(backend);
+  const { worker, report } = await backend.createReport();
   await backend.approveReport(report);
   const page = await openApp(worker);
   await openMyTasks(page, t);
@@ -45,7 +38,7 @@ test('the terms open from an approved assignment', async ({ backend, openApp, t 
 });
 
 test('reviewing an overdue report clears its warning', async ({ backend, openApp }) => {
-  await createReport(backend);
+  await backend.createReport();
   await backend.advanceClock(8 * DAY_SECONDS);
   const page = await openApp(await backend.signInOperator());
 
@@ -61,7 +54,7 @@ test('the warning about unpaid work leads to the worker’s address', async ({
   backend,
   openApp,
 }) => {
-  const { worker, report } = await createReport(backend);
+  const { worker, report } = await backend.createReport();
   await backend.approveReport(report);
   await backend.advanceClock(46 * DAY_SECONDS);
   const page = await openApp(await backend.signInOperator());

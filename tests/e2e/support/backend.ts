@@ -142,6 +142,14 @@ export class Backend {
     });
   }
 
+  /** Creates a worker whose report for a new ¥500 task awaits a decision. */
+  async createReport(taskOverrides: object = {}, reportOverrides: object = {}) {
+    const worker = await this.createWorker();
+    const assignment = await this.applyForTask(worker, await this.publishTask(taskOverrides));
+    const report = await this.submitReport(worker, assignment, reportOverrides);
+    return { worker, assignment, report };
+  }
+
   async approveReport(report: { id: string }) {
     return this.callApi(await this.signInOperator(), `POST /operator/reports/${report.id}/approve`);
   }

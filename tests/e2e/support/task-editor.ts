@@ -4,6 +4,7 @@ import type { TFunction } from 'i18next';
 import type { TaskCategory } from '@/lib/api/generated';
 
 import { expect } from './fixtures';
+import { getButton, getInput } from './locators';
 
 interface TaskInput {
   title: string;
@@ -37,11 +38,11 @@ export class TaskEditorPage {
   }
 
   getButton(name: string) {
-    return this.page.getByRole('button', { name, exact: true });
+    return getButton(this.page, name);
   }
 
   getInput(name: string) {
-    return this.page.getByRole('textbox', { name, exact: true });
+    return getInput(this.page, name);
   }
 
   getStepInput(order: number) {
@@ -96,8 +97,8 @@ export class TaskEditorPage {
   }
 }
 
-/** Opens a new task and fills in every step before Availability. */
-export async function fillUntilAvailability(editor: TaskEditorPage) {
+/** Opens a new task, and ends on Manual with its steps typed. */
+export async function fillThroughManual(editor: TaskEditorPage) {
   await editor.openNewTask();
   await editor.fillBasics();
   await editor.goToStep(2);
@@ -106,6 +107,11 @@ export async function fillUntilAvailability(editor: TaskEditorPage) {
   await editor.confirmPin();
   await editor.goToStep(3);
   await editor.fillManual();
+}
+
+/** Opens a new task and fills in every step before Availability. */
+export async function fillUntilAvailability(editor: TaskEditorPage) {
+  await fillThroughManual(editor);
   await editor.goToStep(4);
 }
 
