@@ -4,9 +4,9 @@ import { getBoundsAround, getBoundsCenter } from '@/lib/geo/bounds';
 import type { Position } from '@/lib/geo/distance';
 
 import { fakeApi } from './fake-api';
+import { pressControl } from './forms';
 import { renderScreen } from './render';
 import { buildTaskSummary } from './tasks';
-import { advanceTimers } from './timers';
 
 export const TASK = buildTaskSummary();
 export const TASK_PIN = '¥500, Check bulbs';
@@ -25,11 +25,6 @@ export function serveMapRoutes() {
 
 export function findButton(name: string | RegExp) {
   return screen.findByLabelText(name);
-}
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await findButton(name));
-  await advanceTimers();
 }
 
 export function getTargetBounds() {
@@ -54,7 +49,7 @@ export function panTo(position: Position) {
 
 export async function chooseShibuya() {
   fireEvent.changeText(await screen.findByRole('searchbox'), 'しぶや');
-  await pressButton(/^渋谷駅/);
+  await pressControl(/^渋谷駅/);
 }
 
 export async function restartApp(options?: Parameters<typeof renderScreen>[1]) {

@@ -9,13 +9,15 @@ import { i18n } from '@/lib/i18n';
 import { hideToast } from '@/lib/toast-store';
 
 import { fakeApi } from './fake-api';
+import { installFakeTimers } from './timers';
 
 configure({ asyncUtilTimeout: 15_000 });
 
+// A test file builds some of its fixtures while it loads, before the first `beforeEach`.
+installFakeTimers();
+
 beforeEach(async () => {
-  // Timers fire only while a test waits, so no result depends on the machine's speed. React
-  // schedules its own work with the three functions that stay real.
-  jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick', 'setImmediate'] });
+  installFakeTimers();
   await AsyncStorage.clear();
   await restoreServerClockOffset();
   await i18n.changeLanguage('en');

@@ -9,6 +9,7 @@ import { serveAssignments } from '@/tests/support/assignment-server';
 import { buildAssignment } from '@/tests/support/assignments';
 import { createErrorResponse, fakeApi, FakeResponse, neverRespond } from '@/tests/support/fake-api';
 import { createFakeDevice, DEVICE_POSITION } from '@/tests/support/fake-device';
+import { pressControl } from '@/tests/support/forms';
 import { renderScreen, setOnline } from '@/tests/support/render';
 import { advanceTimers } from '@/tests/support/timers';
 
@@ -36,7 +37,6 @@ async function openActiveTask(
   return device;
 }
 
-const press = (label: string) => fireEvent.press(screen.getByLabelText(label));
 const listStartBodies = () => fakeApi.getRequests(START_ROUTE).map(({ body }) => body);
 const moveNorth = (meters: number) => ({
   lat: DEVICE_POSITION.lat + meters / METERS_PER_DEGREE_LATITUDE,
@@ -123,23 +123,28 @@ describe('countdown', () => {
 describe('Start', () => {
   it('sends the position without a warning within 300 m', async () => {
     await openActiveTask(moveNorth(299));
-    press('Start');
+    await pressControl('Start');
     await waitFor(() => expect(listStartBodies()).toMatchObject([DEVICE_POSITION]));
   });
 
-  it('warns beyond 300 m and continues on confirmation', async () => {
+  it('warns beyond 300 m before it sends anything', async () => {
     await openActiveTask(moveNorth(301));
-    press('Start');
-    await screen.findByText('You’re 300 m from the site');
+    await pressControl('Start');
+    expect(await screen.findByText('You’re 300 m from the site')).toBeOnTheScreen();
     expect(listStartBodies()).toEqual([]);
-    press('Start anyway');
+  });
+
+  it('continues beyond 300 m on confirmation', async () => {
+    await openActiveTask(moveNorth(301));
+    await pressControl('Start');
+    await pressControl('Start anyway');
     await waitFor(() => expect(listStartBodies()).toMatchObject([DEVICE_POSITION]));
   });
 
   it('records no position when location is denied', async () => {
     const device = await openActiveTask();
     device.location.getPermission.mockResolvedValue('blocked');
-    press('Start');
+    await pressControl('Start');
     await screen.findByText('Started without your location.');
     await waitFor(() =>
       expect(listStartBodies()).toEqual([{ client_started_at: expect.any(String) }]),
@@ -148,7 +153,7 @@ describe('Start', () => {
 
   it('shows as started while offline', async () => {
     setOnline(await openActiveTask(), false);
-    press('Start');
+    await pressControl('Start');
     expect(await screen.findByText(/^Started \d/)).toBeOnTheScreen();
   });
 });
@@ -156,18 +161,29 @@ describe('Start', () => {
 describe('Cancel', () => {
   it('sends nothing when the dialog is declined', async () => {
     await openActiveTask();
-    press('Cancel');
-    fireEvent.press(await screen.findByLabelText('Keep task'));
+    await pressControl('Cancel');
+    await pressControl('Keep task');
     await advanceTimers();
     expect(fakeApi.getRequests(CANCEL_ROUTE)).toEqual([]);
   });
 
-  it('shows the cancellation at once offline, and sends it on reconnect', async () => {
+  async function cancelOffline() {
     const device = await openActiveTask();
     setOnline(device, false);
-    press('Cancel');
-    fireEvent.press(await screen.findByLabelText('Cancel task'));
-    await screen.findByText('The cancellation is sent when you’re back online.');
+    await pressControl('Cancel');
+    await pressControl('Cancel task');
+    return device;
+  }
+
+  it('shows an offline cancellation at once', async () => {
+    await cancelOffline();
+    expect(
+      await screen.findByText('The cancellation is sent when you’re back online.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('sends an offline cancellation on reconnect', async () => {
+    const device = await cancelOffline();
     setOnline(device, true);
     await waitFor(() => expect(fakeApi.getRequests(CANCEL_ROUTE)).toHaveLength(1));
   });
@@ -175,7 +191,7 @@ describe('Cancel', () => {
 
 it('hands the address to the map app', async () => {
   const device = await openActiveTask({ address: '東京都港区' });
-  press('Navigate');
+  await pressControl('Navigate');
   expect(device.browser.openExternalUrl).toHaveBeenCalledWith(
     buildMapLink(DEVICE_POSITION, '東京都港区'),
   );
@@ -184,13 +200,13 @@ it('hands the address to the map app', async () => {
 it('says so when no map app opens', async () => {
   const device = await openActiveTask();
   device.browser.openExternalUrl.mockRejectedValue(new Error('no handler'));
-  press('Navigate');
+  await pressControl('Navigate');
   expect(await screen.findByText('Couldn’t open a map app.')).toBeOnTheScreen();
 });
 
 it('opens a manual image in the viewer', async () => {
   await openActiveTask({ manual_steps: ILLUSTRATED_STEPS });
-  press('Enlarge the image of step 1');
+  await pressControl('Enlarge the image of step 1');
   expect(await screen.findByLabelText('Close')).toBeOnTheScreen();
 });
 
@@ -199,7 +215,7 @@ it('saves the manual on Retry after a failed download', async () => {
   device.photoFiles.downloadPhoto.mockRejectedValueOnce(new Error('connection lost'));
   await openActiveTask({ manual_steps: ILLUSTRATED_STEPS }, device);
   await screen.findByText('Not saved for offline');
-  press('Retry');
+  await pressControl('Retry');
   expect(await screen.findByText('Saved for offline')).toBeOnTheScreen();
 });
 
@@ -215,11 +231,11 @@ it('shows the manual and the entry codes after a restart in which the assignment
 
 it('carries ticked steps and photos into the report', async () => {
   await openActiveTask({ started_at: new Date().toISOString() });
-  press('Check the entrance');
-  press('Take a photo');
-  fireEvent.press(await screen.findByLabelText('Choose from gallery'));
+  await pressControl('Check the entrance');
+  await pressControl('Take a photo');
+  await pressControl('Choose from gallery');
   await screen.findByText('Steps 1 / 2 · Photos 1 / 2');
-  press('Report completion');
+  await pressControl('Report completion');
   await screen.findByText('Checklist');
   expect(screen.getByLabelText('Check the entrance')).toBeChecked();
   expect(screen.getByLabelText('View photo 1')).toBeOnTheScreen();

@@ -4,6 +4,7 @@ import { serveAssignments } from '@/tests/support/assignment-server';
 import { buildAssignment } from '@/tests/support/assignments';
 import { fakeApi, neverRespond } from '@/tests/support/fake-api';
 import { createFakeDevice, type FakeDevice } from '@/tests/support/fake-device';
+import { pressControl } from '@/tests/support/forms';
 import { failNextActionWrite, fillDraft, loadTestStore } from '@/tests/support/offline-store';
 import { renderScreen, setOnline } from '@/tests/support/render';
 
@@ -27,12 +28,11 @@ async function storeDraft(photoCount = 2) {
 }
 
 async function addPhotoFromGallery() {
-  press('Add photo');
-  fireEvent.press(await screen.findByLabelText('Choose from gallery'));
+  await pressControl('Add photo');
+  await pressControl('Choose from gallery');
   await screen.findByLabelText('View photo 1');
 }
 
-const press = (label: string) => fireEvent.press(screen.getByLabelText(label));
 const typeComment = (text: string) =>
   fireEvent.changeText(screen.getByPlaceholderText('Anything you noticed on site'), text);
 
@@ -43,8 +43,8 @@ beforeEach(() => {
 
 it('acceptance 6: incomplete report', async () => {
   await openReport();
-  press('Check the entrance');
-  press('Check the stairs');
+  await pressControl('Check the entrance');
+  await pressControl('Check the stairs');
   await addPhotoFromGallery();
   expect(screen.getByLabelText('Submit')).toBeDisabled();
   expect(screen.getByText('2 photos required.')).toBeOnTheScreen();
@@ -53,7 +53,7 @@ it('acceptance 6: incomplete report', async () => {
 it('disables Submit while a step is unticked', async () => {
   await storeDraft();
   await openReport();
-  press('Check the stairs');
+  await pressControl('Check the stairs');
   expect(screen.getByLabelText('Submit')).toBeDisabled();
   expect(screen.getByText('1 step left to tick.')).toBeOnTheScreen();
 });
@@ -85,9 +85,9 @@ it('offers no eleventh photo', async () => {
 it('takes a photo from the gallery when the camera is denied', async () => {
   device.camera.getPermission.mockResolvedValue('blocked');
   await openReport();
-  press('Add photo');
+  await pressControl('Add photo');
   await screen.findByText('Camera access is off');
-  press('Choose from gallery');
+  await pressControl('Choose from gallery');
   await screen.findByLabelText('View photo 1');
   expect(device.photoFiles.importPhoto).toHaveBeenCalledWith(
     'file:///cache/gallery.jpg',
@@ -99,8 +99,8 @@ it('keeps the draft and recovers the selection when Android kills the app behind
   device.gallery.pickPhotos.mockReturnValue(new Promise(() => {}));
   await openReport();
   typeComment('Bulb out on 2F');
-  press('Add photo');
-  fireEvent.press(await screen.findByLabelText('Choose from gallery'));
+  await pressControl('Add photo');
+  await pressControl('Choose from gallery');
   await screen.findByDisplayValue('Bulb out on 2F');
   screen.unmount();
   device.gallery.takePendingPhotos.mockResolvedValueOnce(['file:///cache/pending.jpg']);
@@ -114,7 +114,7 @@ it('keeps the draft and recovers the selection when Android kills the app behind
 it('leads to My tasks and says Sent once the server has confirmed', async () => {
   await storeDraft();
   await openReport();
-  press('Submit');
+  await pressControl('Submit');
   expect(await screen.findByText('Sent. Your report is now in review.')).toBeOnTheScreen();
   expect(await screen.findByText('In review')).toBeOnTheScreen();
 });
@@ -123,7 +123,7 @@ it('says Not sent yet until the server has confirmed', async () => {
   fakeApi.setRoute(REPORT_ROUTE, neverRespond);
   await storeDraft();
   await openReport();
-  press('Submit');
+  await pressControl('Submit');
   await screen.findByText('2 of 2 photos uploaded');
   expect(screen.getByText('Not sent yet')).toBeOnTheScreen();
   expect(screen.queryByText(/^Sent/)).toBeNull();
@@ -132,8 +132,9 @@ it('says Not sent yet until the server has confirmed', async () => {
 it('sends one report for a double tap', async () => {
   await storeDraft();
   await openReport();
-  press('Submit');
-  press('Submit');
+  const submitButton = screen.getByLabelText('Submit');
+  fireEvent.press(submitButton);
+  fireEvent.press(submitButton);
   await screen.findByText('In review');
   expect(fakeApi.getRequests(REPORT_ROUTE)).toHaveLength(1);
 });
@@ -143,7 +144,7 @@ it('explains a full disk and keeps the form', async () => {
   await openReport();
   setOnline(device, false);
   failNextActionWrite();
-  press('Submit');
+  await pressControl('Submit');
   expect(await screen.findByText(/storage is full/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Submit')).toBeEnabled();
 });

@@ -5,11 +5,11 @@ import { serveAssignments } from '@/tests/support/assignment-server';
 import { buildAssignment } from '@/tests/support/assignments';
 import { buildReturnedAssignment } from '@/tests/support/corrections';
 import { fakeApi } from '@/tests/support/fake-api';
+import { pressControl } from '@/tests/support/forms';
 import { renderScreen } from '@/tests/support/render';
 
 const params = { assignmentId: 'assignment-1' };
 
-const press = (label: string) => fireEvent.press(screen.getByLabelText(label));
 const typeNote = (text: string) =>
   fireEvent.changeText(screen.getByPlaceholderText('What is wrong, and where'), text);
 
@@ -54,8 +54,8 @@ describe('correction', () => {
 
   it('restores a kept photo that was removed', async () => {
     await openAssignment('CompletionReport');
-    press('Remove photo 1');
-    press('Restore removed photos');
+    await pressControl('Remove photo 1');
+    await pressControl('Restore removed photos');
     expect(screen.getByText('1 photo kept from your last report')).toBeOnTheScreen();
   });
 
@@ -77,9 +77,9 @@ describe('correction', () => {
 describe('defect note', () => {
   async function openNote() {
     await openAssignment('CompletionReport', buildAssignment({ min_photos: 0 }));
-    press('Check the entrance');
-    press('Check the stairs');
-    press('Found a problem in step 2');
+    await pressControl('Check the entrance');
+    await pressControl('Check the stairs');
+    await pressControl('Found a problem in step 2');
   }
 
   it('is not offered on an unticked step', async () => {
@@ -100,25 +100,25 @@ describe('defect note', () => {
   it('survives unticking and ticking its step', async () => {
     await openNote();
     typeNote('One bulb is out');
-    press('Check the stairs');
-    press('Check the stairs');
+    await pressControl('Check the stairs');
+    await pressControl('Check the stairs');
     expect(screen.getByDisplayValue('One bulb is out')).toBeOnTheScreen();
   });
 
   it('is not sent once removed', async () => {
     await openNote();
     typeNote('One bulb is out');
-    press('Remove the note of step 2');
-    press('Submit');
+    await pressControl('Remove the note of step 2');
+    await pressControl('Submit');
     expect((await waitForRequestBody('report')).checklist[1]).toEqual({ step: 2, done: true });
   });
 });
 
 it('sends no cancel reason after a second tap on the selected one', async () => {
   await openAssignment('ActiveTask', buildAssignment());
-  press('Cancel');
-  press('Could not get in');
-  press('Could not get in');
-  press('Cancel task');
+  await pressControl('Cancel');
+  await pressControl('Could not get in');
+  await pressControl('Could not get in');
+  await pressControl('Cancel task');
   expect((await waitForRequestBody('cancel')).reason).toBeUndefined();
 });

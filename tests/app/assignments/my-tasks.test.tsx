@@ -12,6 +12,7 @@ import {
   neverRespond,
 } from '@/tests/support/fake-api';
 import { createFakeDevice, type FakeDevice } from '@/tests/support/fake-device';
+import { pressControl } from '@/tests/support/forms';
 import { storeQueuedReport } from '@/tests/support/offline-store';
 import { renderScreen, setOnline } from '@/tests/support/render';
 import { advanceTimers } from '@/tests/support/timers';
@@ -23,7 +24,6 @@ let device: FakeDevice;
 
 const openTab = (tab: AssignmentTab, user = buildWorker()) =>
   renderScreen('MyTasks', { params: { tab }, device, user });
-const press = (label: string | RegExp) => fireEvent.press(screen.getByLabelText(label));
 const countReportRequests = () => fakeApi.getRequests(REPORT_ROUTE).length;
 
 beforeEach(() => {
@@ -106,7 +106,7 @@ it('opens a rejected assignment with its reason, history and report', async () =
     }),
   );
   await openTab('done');
-  fireEvent.press(await screen.findByLabelText(/^Check bulbs/));
+  await pressControl(/^Check bulbs/);
   await screen.findByText('Your report was rejected');
   for (const text of [/Reason: Too dark/, 'Applied', 'Sent', 'All fine'])
     expect(screen.getByText(text)).toBeOnTheScreen();
@@ -145,19 +145,19 @@ describe('a queued report', () => {
   it('moves from Active to Reported', async () => {
     await openFailedReport();
     await screen.findByLabelText('Reported 1');
-    press('Active');
+    await pressControl('Active');
     expect(await screen.findByText('No active tasks')).toBeOnTheScreen();
   });
 
   it('offers no Cancel on its assignment', async () => {
     await openFailedReport();
-    press(/^Check bulbs/);
+    await pressControl(/^Check bulbs/);
     await screen.findByText('Submitted on this phone');
     expect(screen.queryByLabelText('Cancel')).toBeNull();
   });
 
   it.each([
-    ['Send now', () => press('Send now')],
+    ['Send now', () => pressControl('Send now')],
     ['a reconnect', () => [false, true].forEach((isOnline) => setOnline(device, isOnline))],
     [
       'foregrounding',
@@ -166,7 +166,7 @@ describe('a queued report', () => {
   ])('is attempted at once on %s', async (_, triggerFlush) => {
     await openFailedReport();
     const previousCount = countReportRequests();
-    triggerFlush();
+    await triggerFlush();
     await advanceTimers();
     expect(countReportRequests()).toBeGreaterThan(previousCount);
   });
@@ -219,8 +219,8 @@ describe('a refused report', () => {
   it('is deleted with its photos when it is dismissed', async () => {
     await storeQueuedReport(device.photoFiles, assignment);
     await openRefusedReport();
-    press('Dismiss');
-    fireEvent.press(await screen.findByLabelText('Delete report'));
+    await pressControl('Dismiss');
+    await pressControl('Delete report');
     await screen.findByText('No reports in review');
     expect(device.photoFiles.names.size).toBe(0);
   });
@@ -229,14 +229,14 @@ describe('a refused report', () => {
     serveAssignments(assignment);
     await storeReportWithMissingPhoto(3);
     await openRefusedReport();
-    press('Send the remaining photos');
+    await pressControl('Send the remaining photos');
     expect(await screen.findByText('In review')).toBeOnTheScreen();
   });
 
   it('can be edited to replace a missing photo', async () => {
     await storeReportWithMissingPhoto(2);
     await openRefusedReport();
-    press('Edit report');
+    await pressControl('Edit report');
     expect(await screen.findByText('Remove the missing photo.')).toBeOnTheScreen();
   });
 });

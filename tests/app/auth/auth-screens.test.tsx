@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import {
   createErrorResponse,
@@ -109,7 +109,7 @@ describe('Sign in', () => {
     await renderScreen('SignIn', { user: null });
 
     await submitCredentials('Sign in');
-    await pressButton('Sign in');
+    await fireEventAsync.press(screen.getByRole('button', { name: 'Sign in' }));
 
     await waitFor(() => expect(screen.getByRole('button', { name: 'Sign in' })).toBeBusy());
     expect(fakeApi.getRequests('POST /auth/login')).toHaveLength(1);

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { PayoutAccountStatus } from '@/lib/api/generated';
 import { createErrorResponse, fakeApi, neverRespond } from '@/tests/support/fake-api';
+import { pressButton } from '@/tests/support/forms';
 import {
   buildEarning,
   buildPayout,
@@ -15,10 +16,6 @@ const LINK = { url: 'https://provider.test/link', app_return_url: 'tsuide://bank
 
 function buildAccount(status: PayoutAccountStatus, isProviderReachable = true) {
   return { status, is_provider_reachable: isProviderReachable };
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 beforeEach(() => {
@@ -183,13 +180,20 @@ describe('Bank account', () => {
     expect(screen.getByRole('button', { name: action })).toBeEnabled();
   });
 
-  it('opens the onboarding link and shows the new status on return', async () => {
+  it('opens the onboarding link', async () => {
     const { device } = await renderScreen('BankAccount');
 
     await pressButton('Register bank account');
 
-    expect(await screen.findByText('You’re ready to get paid')).toBeOnTheScreen();
     expect(device.browser.openPageUntilReturn).toHaveBeenCalledWith(LINK.url, LINK.app_return_url);
+  });
+
+  it('shows the new status on return from onboarding', async () => {
+    await renderScreen('BankAccount');
+
+    await pressButton('Register bank account');
+
+    expect(await screen.findByText('You’re ready to get paid')).toBeOnTheScreen();
   });
 
   it('requests one link for a double tap', async () => {

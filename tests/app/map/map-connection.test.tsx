@@ -2,14 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { fakeApi, neverRespond } from '@/tests/support/fake-api';
-import {
-  findButton,
-  pressButton,
-  restartApp,
-  serveMapRoutes,
-  TASK,
-  TASK_PIN,
-} from '@/tests/support/map-screen';
+import { pressControl } from '@/tests/support/forms';
+import { findButton, restartApp, serveMapRoutes, TASK, TASK_PIN } from '@/tests/support/map-screen';
 import { renderScreen, setOnline } from '@/tests/support/render';
 import { buildTaskChangedEvent, buildTaskSummary } from '@/tests/support/tasks';
 
@@ -67,8 +61,8 @@ describe('offline', () => {
 
   it('opens a cached task with Apply disabled', async () => {
     await restartOffline();
-    await pressButton(TASK_PIN);
-    await pressButton(/^Check bulbs/);
+    await pressControl(TASK_PIN);
+    await pressControl(/^Check bulbs/);
 
     expect(await findButton('Apply')).toBeDisabled();
   });

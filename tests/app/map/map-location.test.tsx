@@ -5,6 +5,7 @@ import { getBoundsCenter } from '@/lib/geo/bounds';
 import type { Position } from '@/lib/geo/distance';
 import { neverRespond } from '@/tests/support/fake-api';
 import { createFakeDevice, DEVICE_POSITION } from '@/tests/support/fake-device';
+import { pressControl } from '@/tests/support/forms';
 import {
   chooseShibuya,
   findButton,
@@ -12,7 +13,6 @@ import {
   getTargetBounds,
   matchPosition,
   panTo,
-  pressButton,
   restartApp,
   serveMapRoutes,
   SHIBUYA,
@@ -42,9 +42,9 @@ describe('location', () => {
 
   it('returns to the worker on the locate button', async () => {
     await renderScreen('Map');
-    await pressButton('Search for a place');
+    await pressControl('Search for a place');
     await chooseShibuya();
-    await pressButton('Go to my location');
+    await pressControl('Go to my location');
 
     expect(getBoundsCenter(getTargetBounds())).toEqual(matchPosition(DEVICE_POSITION));
   });
@@ -65,14 +65,14 @@ describe('location', () => {
     const { device } = await renderScreen('Map', {
       device: createDeviceWithPermission(permission),
     });
-    await pressButton(action);
+    await pressControl(action);
 
     expect(device.location.requestPermission).toHaveBeenCalledTimes(1);
   });
 
   it('links to the system settings when the permission is blocked', async () => {
     const { device } = await renderScreen('Map', { device: createDeviceWithPermission('blocked') });
-    await pressButton('Open Settings');
+    await pressControl('Open Settings');
 
     expect(device.browser.openSystemSettings).toHaveBeenCalled();
   });
@@ -90,7 +90,7 @@ describe('location', () => {
 
   it('keeps a dismissed banner hidden after a restart', async () => {
     const { device } = await renderScreen('Map', { device: createDeviceWithPermission('blocked') });
-    await pressButton('Close');
+    await pressControl('Close');
     await restartApp({ device });
     await findButton(TASK_PIN);
 
@@ -150,7 +150,7 @@ describe('location', () => {
 
   it('opens on the last searched place without location', async () => {
     const { device } = await renderScreen('Map', { device: createDeviceWithPermission('blocked') });
-    await pressButton('Search for a place');
+    await pressControl('Search for a place');
     await chooseShibuya();
     await restartApp({ device });
     await screen.findByText('渋谷駅');
@@ -162,24 +162,24 @@ describe('location', () => {
 describe('saved locations', () => {
   it('moves to Home with one tap after a restart', async () => {
     await renderScreen('Map');
-    await pressButton('Set Home');
+    await pressControl('Set Home');
     await chooseShibuya();
     await restartApp();
     await findButton(TASK_PIN);
     // The launch also searched around Home, and that result leaves the cache on a timer.
     await advanceTimers();
-    await pressButton('Home');
+    await pressControl('Home');
 
     expect(getLastSearch().center).toEqual(matchPosition(SHIBUYA));
   });
 
   it('removes a saved location', async () => {
     await renderScreen('Map');
-    await pressButton('Set Work');
-    await pressButton(/^Use the centre of the map/);
-    await pressButton('Search for a place');
-    await pressButton('Change Work');
-    await pressButton('Remove Work');
+    await pressControl('Set Work');
+    await pressControl(/^Use the centre of the map/);
+    await pressControl('Search for a place');
+    await pressControl('Change Work');
+    await pressControl('Remove Work');
 
     expect(await findButton('Set Work')).toBeOnTheScreen();
   });

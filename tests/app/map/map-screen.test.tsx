@@ -4,13 +4,13 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 import { getBoundsRadiusMeters } from '@/lib/geo/bounds';
 import { createErrorResponse, fakeApi, neverRespond } from '@/tests/support/fake-api';
 import { DEVICE_POSITION } from '@/tests/support/fake-device';
+import { pressControl } from '@/tests/support/forms';
 import {
   findButton,
   getLastSearch,
   getTargetBounds,
   matchPosition,
   panTo,
-  pressButton,
   restartApp,
   serveMapRoutes,
   SHIBUYA,
@@ -24,22 +24,22 @@ import { buildWorker } from '@/tests/support/users';
 beforeEach(serveMapRoutes);
 
 async function applyRewardFilter() {
-  await pressButton('Filters');
-  await pressButton('¥800+');
-  await pressButton('Show tasks');
+  await pressControl('Filters');
+  await pressControl('¥800+');
+  await pressControl('Show tasks');
 }
 
 describe('markers', () => {
   it('shows the card of a pressed pin with its distance', async () => {
     await renderScreen('Map');
-    await pressButton(TASK_PIN);
+    await pressControl(TASK_PIN);
 
     expect(await findButton(/^Check bulbs, ¥500, 15 min, 220 m/)).toBeOnTheScreen();
   });
 
   it('hides the card after a press on the map', async () => {
     await renderScreen('Map');
-    await pressButton(TASK_PIN);
+    await pressControl(TASK_PIN);
 
     fireEvent(screen.getByTestId('map-view'), 'mapPress', DEVICE_POSITION);
 
@@ -52,7 +52,7 @@ describe('markers', () => {
       buildTaskSummary({ id: 'task-2', title: 'Sweep', reward_yen: 800 }),
     ]);
     await renderScreen('Map');
-    await pressButton('2 tasks here, up to ¥800');
+    await pressControl('2 tasks here, up to ¥800');
 
     expect(screen.getAllByText(/^(Sweep|Check bulbs)$/)).toHaveLength(2);
   });
@@ -65,7 +65,7 @@ describe('markers', () => {
       ),
     );
     await renderScreen('Map');
-    await pressButton('7 tasks, zoom in');
+    await pressControl('7 tasks, zoom in');
 
     expect(getBoundsRadiusMeters(getTargetBounds())).toBeLessThan(100);
   });
@@ -98,7 +98,7 @@ describe('search', () => {
     await findButton(TASK_PIN);
 
     panTo(SHIBUYA);
-    await pressButton('Search this area');
+    await pressControl('Search this area');
 
     expect(getLastSearch().center).toEqual(matchPosition(SHIBUYA));
   });
@@ -132,7 +132,7 @@ describe('search', () => {
     const nearTask = buildTaskSummary({ id: 'task-2', title: 'Sweep', ...DEVICE_POSITION });
     fakeApi.setRoute('GET /tasks', [TASK, nearTask]);
     await renderScreen('Map');
-    await pressButton('Show as a list');
+    await pressControl('Show as a list');
 
     const cards = await screen.findAllByRole('button', { name: /, 15 min/ });
 
@@ -146,7 +146,7 @@ describe('search', () => {
 if (Platform.OS === 'android') {
   it('returns from the list to the map on the back button', async () => {
     await renderScreen('Map');
-    await pressButton('Show as a list');
+    await pressControl('Show as a list');
 
     act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 
@@ -165,7 +165,7 @@ describe('filters', () => {
   it('removes a filter with its chip', async () => {
     await renderScreen('Map');
     await applyRewardFilter();
-    await pressButton('Remove filter: ¥800+');
+    await pressControl('Remove filter: ¥800+');
 
     expect(await findButton('Filters')).toBeOnTheScreen();
   });

@@ -1,9 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import type { Me } from '@/lib/api/generated';
 import { createErrorResponse, failWithTimeout, fakeApi } from '@/tests/support/fake-api';
 import { createFakeDevice, type FakeDevice } from '@/tests/support/fake-device';
+import { pressButton } from '@/tests/support/forms';
 import { renderScreen, setOnline } from '@/tests/support/render';
 import { buildWorker } from '@/tests/support/users';
 
@@ -11,14 +12,13 @@ const SUBMIT_ROUTE = 'POST /me/identity-documents';
 
 let device: FakeDevice;
 
-async function pressControl(name: string, role = 'button') {
-  const control = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => void fireEvent.press(control));
+async function selectDocumentType(name: string) {
+  await fireEventAsync.press(await screen.findByRole('radio', { name }));
 }
 
 async function takePhoto(sideName: string) {
-  await pressControl(`Add photo: ${sideName}`);
-  await pressControl('Take photo');
+  await pressButton(`Add photo: ${sideName}`);
+  await pressButton('Take photo');
 }
 
 function renderIdUpload(overrides: Partial<Me> = {}) {
@@ -30,7 +30,7 @@ function renderIdUpload(overrides: Partial<Me> = {}) {
 
 async function fillInLicense() {
   await renderIdUpload();
-  await pressControl('Driver licence', 'radio');
+  await selectDocumentType('Driver licence');
   await takePhoto('Front');
   await takePhoto('Back');
 }
@@ -62,7 +62,7 @@ describe('Profile setup', () => {
     fireEvent.press(screen.getByRole('button', { name: /birth/i }));
     fireEvent.changeText(screen.getByTestId('date-picker'), '1990-04-01');
     fireEvent.changeText(screen.getByLabelText(/phone/i), '090-1234-5678');
-    await pressControl('Next');
+    await pressButton('Next');
   }
 
   it('leads to ID upload', async () => {
@@ -93,14 +93,14 @@ describe('ID upload form', () => {
   it('can be postponed', async () => {
     await renderScreen(undefined, { device, user: buildWorker({ identity_status: null }) });
 
-    await pressControl('Later');
+    await pressButton('Later');
 
     expect(await screen.findByRole('tab', { name: 'Map' })).toBeOnTheScreen();
   });
 
   it.each(['Driver licence', 'Residence card'])('requires the back of a %s', async (name) => {
     await renderIdUpload();
-    await pressControl(name, 'radio');
+    await selectDocumentType(name);
 
     await takePhoto('Front');
 
@@ -110,7 +110,7 @@ describe('ID upload form', () => {
 
   it('accepts a passport with its photo page alone', async () => {
     await renderIdUpload();
-    await pressControl('Passport', 'radio');
+    await selectDocumentType('Passport');
 
     await takePhoto('Photo page');
 
@@ -120,7 +120,7 @@ describe('ID upload form', () => {
   it('deletes the back photo on switching to a My Number card', async () => {
     await fillInLicense();
 
-    await pressControl('My Number card', 'radio');
+    await selectDocumentType('My Number card');
 
     expect([...device.photoFiles.names]).toEqual(['photos/1.jpg']);
     expect(screen.queryByRole('button', { name: /photo: Back/ })).toBeNull();
@@ -129,8 +129,8 @@ describe('ID upload form', () => {
   it('deletes the old photo after a retake', async () => {
     await fillInLicense();
 
-    await pressControl('Retake photo: Front');
-    await pressControl('Take photo');
+    await pressButton('Retake photo: Front');
+    await pressButton('Take photo');
 
     expect([...device.photoFiles.names]).toEqual(['photos/2.jpg', 'photos/3.jpg']);
   });
@@ -138,8 +138,8 @@ describe('ID upload form', () => {
   it('deletes the photos when the worker discards the form', async () => {
     await fillInLicense();
 
-    await pressControl('Later');
-    await pressControl('Discard');
+    await pressButton('Later');
+    await pressButton('Discard');
 
     await waitFor(() => expect(device.photoFiles.names.size).toBe(0));
   });
@@ -168,7 +168,7 @@ describe('ID submission', () => {
   it('sends the document type and both paths', async () => {
     await fillInLicense();
 
-    await pressControl('Submit for review');
+    await pressButton('Submit for review');
 
     await screen.findByText('Identity check in progress.');
     expect(fakeApi.getRequests(SUBMIT_ROUTE)[0]?.body).toEqual({
@@ -181,7 +181,7 @@ describe('ID submission', () => {
   it('deletes the local photos afterwards', async () => {
     await fillInLicense();
 
-    await pressControl('Submit for review');
+    await pressButton('Submit for review');
 
     await waitFor(() => expect(device.photoFiles.names.size).toBe(0));
   });
@@ -193,7 +193,7 @@ describe('ID submission', () => {
     });
     await fillInLicense();
 
-    await pressControl('Submit for review');
+    await pressButton('Submit for review');
 
     expect(await screen.findByText('Sending photos… 25%')).toBeOnTheScreen();
   });
@@ -201,10 +201,10 @@ describe('ID submission', () => {
   it('uploads only the failed photo on a retry', async () => {
     device.photoFiles.putPhoto.mockResolvedValueOnce(200).mockResolvedValueOnce(500);
     await fillInLicense();
-    await pressControl('Submit for review');
+    await pressButton('Submit for review');
     await screen.findByText(/A photo couldn’t be sent/);
 
-    await pressControl('Submit for review');
+    await pressButton('Submit for review');
 
     await screen.findByText('Identity check in progress.');
     const uploadedNames = device.photoFiles.putPhoto.mock.calls.map(([name]) => name);
@@ -216,7 +216,7 @@ describe('ID submission', () => {
     fakeApi.setRoute(SUBMIT_ROUTE, createErrorResponse(409, 'identity_already_submitted'));
     fakeApi.setRoute('GET /me', buildWorker({ identity_status: 'pending' }));
 
-    await pressControl('Submit for review');
+    await pressButton('Submit for review');
 
     expect(await screen.findByText('Identity check in progress.')).toBeOnTheScreen();
   });
@@ -227,7 +227,7 @@ describe('ID status', () => {
     await renderIdUpload({ identity_status: 'pending' });
     fakeApi.setRoute('GET /me', buildWorker({ identity_status: 'approved' }));
 
-    await pressControl('Check status');
+    await pressButton('Check status');
 
     expect(await screen.findByText('You’re verified')).toBeOnTheScreen();
   });
@@ -242,7 +242,7 @@ describe('ID status', () => {
   it('lets a rejected worker postpone the resubmission', async () => {
     await renderIdUpload({ identity_status: 'rejected' });
 
-    await pressControl('Later');
+    await pressButton('Later');
 
     expect(await screen.findByRole('tab', { name: 'Map' })).toBeOnTheScreen();
   });

@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 
 import type { CorrectionRequest, Report, ReportReview } from '@/lib/api/generated';
 import { failWithTimeout, fakeApi } from '@/tests/support/fake-api';
+import { pressButton } from '@/tests/support/forms';
 import { renderScreen, setOnline } from '@/tests/support/render';
 import { buildOperator } from '@/tests/support/users';
 
@@ -32,10 +33,6 @@ function renderReview(review = buildReview('a')) {
   const reportId = review.report.id;
   fakeApi.setRoute(`GET /operator/reports/${reportId}`, review);
   return renderScreen('ReportReview', { user: buildOperator(), params: { reportId } });
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 async function fillSheet({ marks, reason }: { marks: string[]; reason: string }) {

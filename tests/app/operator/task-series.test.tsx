@@ -7,6 +7,7 @@ import {
   failWithTimeout,
   fakeApi,
 } from '@/tests/support/fake-api';
+import { pressControl } from '@/tests/support/forms';
 import {
   buildAssignedTask,
   buildDraftTask,
@@ -35,11 +36,6 @@ function buildSeries(overrides: Partial<TaskSeriesDetail> = {}): TaskSeriesDetai
     remaining_task_ids: ['task-0', 'task-1'],
     ...overrides,
   };
-}
-
-async function pressControl(name: string) {
-  const control = await screen.findByLabelText(name);
-  await act(async () => fireEvent.press(control));
 }
 
 function renderEditor(mode: 'duplicate' | 'editSeries') {

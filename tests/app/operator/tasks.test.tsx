@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { OperatorTask } from '@/lib/api/generated';
 import { createErrorResponse, fakeApi, FakeResponse, neverRespond } from '@/tests/support/fake-api';
+import { pressButton } from '@/tests/support/forms';
 import {
   buildAssignedTask,
   buildDraftTask,
@@ -14,10 +15,6 @@ const user = buildOperator();
 
 function buildPage(...items: OperatorTask[]) {
   return { items, next_cursor: null };
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('operator home', () => {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { RoutePlan } from '@/lib/api/generated';
 import { dispatchLiveMessage } from '@/lib/live/subscriptions';
@@ -11,9 +11,9 @@ import {
   neverRespond,
 } from '@/tests/support/fake-api';
 import { createFakeDevice, DEVICE_POSITION } from '@/tests/support/fake-device';
+import { pressControl } from '@/tests/support/forms';
 import { renderScreen, setOnline } from '@/tests/support/render';
 import { buildTaskChangedEvent, buildTaskSummary } from '@/tests/support/tasks';
-import { advanceTimers } from '@/tests/support/timers';
 import { buildWorker } from '@/tests/support/users';
 
 const PLAN_ROUTE = 'POST /route-plans';
@@ -45,15 +45,10 @@ beforeEach(() => {
   fakeApi.setRoute(SECOND_APPLY_ROUTE, buildAssignment({ id: 'assignment-2', task_id: 'task-2' }));
 });
 
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByLabelText(name));
-  await advanceTimers();
-}
-
 async function confirmPlan() {
   await renderScreen('RoutePlanner');
-  await pressButton('Apply for 2 tasks');
-  await pressButton('Apply');
+  await pressControl('Apply for 2 tasks');
+  await pressControl('Apply');
 }
 
 async function reportFirstTaskTaken() {
@@ -90,7 +85,7 @@ it('offers the next longer budget when nothing fits', async () => {
   fakeApi.setRoute(PLAN_ROUTE, { ...PLAN, stops: [] });
   await renderScreen('RoutePlanner');
 
-  await pressButton('Try 45 minutes');
+  await pressControl('Try 45 minutes');
 
   expect(getLastPlanRequest()).toMatchObject({ ...DEVICE_POSITION, budget_minutes: 45 });
 });
@@ -106,7 +101,7 @@ it('explains the limit of active tasks', async () => {
 it('opens the system settings when there is no origin', async () => {
   const { device } = await renderWithoutLocation();
 
-  await pressButton('Open Settings');
+  await pressControl('Open Settings');
 
   expect(device.browser.openSystemSettings).toHaveBeenCalled();
 });
@@ -146,7 +141,7 @@ it('plans again when a stop is taken', async () => {
 
 it('keeps the open confirmation unchanged when the plan changes', async () => {
   await renderScreen('RoutePlanner');
-  await pressButton('Apply for 2 tasks');
+  await pressControl('Apply for 2 tasks');
 
   await reportFirstTaskTaken();
 
@@ -177,7 +172,7 @@ it('retries only the unconfirmed task', async () => {
   await screen.findByLabelText('Retry');
   fakeApi.setRoute(FIRST_APPLY_ROUTE, buildAssignment());
 
-  await pressButton('Retry');
+  await pressControl('Retry');
 
   expect(await screen.findByText('2 tasks secured')).toBeOnTheScreen();
   expect(fakeApi.getRequests(SECOND_APPLY_ROUTE)).toHaveLength(1);

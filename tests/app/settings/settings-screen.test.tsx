@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fakeApi } from '@/tests/support/fake-api';
 import { pressButton } from '@/tests/support/forms';
 import { renderScreen, setOnline } from '@/tests/support/render';
+import { advanceTimers } from '@/tests/support/timers';
 import { buildOperator, buildWorker } from '@/tests/support/users';
 
 function switchNotificationsOff() {
@@ -63,17 +64,24 @@ describe('preferences', () => {
     await waitFor(() => expect(screen.getByLabelText('Notifications')).toBeChecked());
   });
 
-  it('changes the language of the app and of mail', async () => {
-    fakeApi.setRoute('PATCH /me/preferences', ({ body }) => buildWorker(body));
-    await renderScreen('Settings');
-    await pressButton('Language');
+  describe('choosing Japanese', () => {
+    beforeEach(async () => {
+      fakeApi.setRoute('PATCH /me/preferences', ({ body }) => buildWorker(body));
+      await renderScreen('Settings');
+      await pressButton('Language');
+      fireEvent.press(await screen.findByRole('radio', { name: '日本語' }));
+      await advanceTimers();
+    });
 
-    fireEvent.press(await screen.findByRole('radio', { name: '日本語' }));
+    it('changes the language of the app', async () => {
+      expect(await screen.findByRole('heading', { name: '設定' })).toBeVisible();
+    });
 
-    expect(await screen.findByRole('heading', { name: '設定' })).toBeVisible();
-    await waitFor(() =>
-      expect(fakeApi.getRequests('PATCH /me/preferences')[0]?.body).toEqual({ locale: 'ja' }),
-    );
+    it('changes the language of mail', async () => {
+      await waitFor(() =>
+        expect(fakeApi.getRequests('PATCH /me/preferences')[0]?.body).toEqual({ locale: 'ja' }),
+      );
+    });
   });
 
   it('says that the mail language is unchanged while offline', async () => {

@@ -5,6 +5,7 @@ import { PhotoPicker } from '@/components/photos/photo-picker';
 import type { CameraPreviewProps } from '@/lib/device/photo-adapters';
 import { DiskFullError } from '@/lib/photos/errors';
 import { createFakeDevice, type FakeDevice } from '@/tests/support/fake-device';
+import { pressButton } from '@/tests/support/forms';
 import { renderComponent } from '@/tests/support/render';
 
 let device: FakeDevice;
@@ -20,11 +21,6 @@ function Picker({ pickerId = 'report:1', maxCount = 3, initialNames = [] as stri
       onRemove={(name) => setNames(names.filter((other) => other !== name))}
     />
   );
-}
-
-async function pressButton(name: string) {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => void fireEvent.press(button));
 }
 
 async function openCamera(element = <Picker />) {

@@ -1,8 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import type { IdentityDocumentDetail } from '@/lib/api/generated';
 import { createErrorResponse, fakeApi, neverRespond } from '@/tests/support/fake-api';
+import { pressButton } from '@/tests/support/forms';
 import { renderScreen, setOnline } from '@/tests/support/render';
 import { buildOperator } from '@/tests/support/users';
 
@@ -49,11 +50,6 @@ async function renderReview(...documents: IdentityDocumentDetail[]) {
   });
   await screen.findByText('Worker a');
   return result;
-}
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => void fireEvent.press(button));
 }
 
 beforeEach(() => {
