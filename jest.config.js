@@ -44,4 +44,6 @@ module.exports = {
   testTimeout: 60_000,
   // On two cores Jest's default is to run the files one after another, without workers.
   maxWorkers: Math.max(2, availableParallelism() - 1),
+  // A worker otherwise grows past 2 GB, and then cannot exit within Jest's limit of 500 ms.
+  workerIdleMemoryLimit: '1GB',
 };
