@@ -164,8 +164,10 @@ Scene = Callable[[Canvas], None]
 def render_jpeg(scene: Scene) -> bytes:
     canvas = Canvas()
     scene(canvas)
-    # The wall is extended upwards to a camera's 4:3.
-    image = ImageOps.expand(canvas.image, (0, 20 * PIXELS_PER_UNIT, 0, 0), WALL)
+    # The wall and the floor are extended to a camera's 4:3.
+    margin = 10 * PIXELS_PER_UNIT
+    image = ImageOps.expand(canvas.image, (0, margin, 0, 0), WALL)
+    image = ImageOps.expand(image, (0, 0, 0, margin), FLOOR)
     buffer = io.BytesIO()
     # Pillow draws without antialiasing, so the picture is drawn large and then halved.
     image.reduce(2).save(buffer, "JPEG", quality=88)
