@@ -224,7 +224,7 @@ export const assignments = defineMessages({
         message:
           'ペナルティはありません。タスクは再び募集され、入力したチェックと写真は削除されます。',
         confirm: 'キャンセルする',
-        keep: '続ける',
+        keep: '作業に戻る',
       },
       save: {
         saved: 'オフライン用に保存済み',

@@ -214,7 +214,7 @@ export const earnings = defineMessages({
         review: { title: '審査を待つ', message: '振込サービスが入力内容を確認します。' },
         payout: {
           title: '報酬を受け取る',
-          message: '承認済みの報酬を、次の金曜日に振り込みます。',
+          message: '承認済みの報酬を金曜日に振り込みます。',
         },
       },
     },
