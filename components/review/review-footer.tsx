@@ -75,7 +75,7 @@ export function ReviewFooter(props: ReviewFooterProps) {
         <ButtonRow>
           <Button
             label={t('reviews.reject')}
-            variant="outline"
+            variant="dangerTint"
             isDisabled={isDisabled}
             onPress={() => showSheet('reject')}
           />

@@ -13,12 +13,19 @@ import { colors, radii, spacing } from '@/lib/theme';
 const NUMBER_SIZE = 24;
 const THUMBNAIL_SIZE = 72;
 
-export function ManualPreview({ steps, stepCount }: { steps: ManualStep[]; stepCount: number }) {
+interface ManualPreviewProps {
+  steps: ManualStep[];
+  stepCount: number;
+  /** Replaces the heading that addresses a worker. */
+  title?: string;
+}
+
+export function ManualPreview({ steps, stepCount, title }: ManualPreviewProps) {
   const { t } = useTranslation();
   const hiddenStepCount = stepCount - steps.length;
   return (
     <Section
-      title={t('tasks.manual')}
+      title={title ?? t('tasks.manual')}
       trailing={
         <Text variant="metadata" color="textSecondary">
           {t('tasks.stepCount', { count: stepCount })}

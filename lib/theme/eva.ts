@@ -1,6 +1,6 @@
 import { light, mapping } from '@eva-design/eva';
 
-import { colors, FONT_FAMILY, opacities, radii, sizes, spacing, typography } from './index';
+import { colors, FONT_FAMILY, opacities, radii, sizes, spacing, tones, typography } from './index';
 
 type StyleParameters = Record<string, string | number>;
 type StatefulParameters = Record<string, string | number | Record<string, StyleParameters>>;
@@ -15,8 +15,8 @@ export const evaTheme = {
 export const buttonColors = {
   primary: { fill: colors.accent, border: colors.accent, label: 'onAccent' },
   secondary: { fill: colors.recessed, border: colors.border, label: 'accent' },
-  outline: { fill: colors.card, border: colors.accent, label: 'accent' },
   danger: { fill: colors.danger, border: colors.danger, label: 'onAccent' },
+  dangerTint: { fill: tones.danger.fill, border: tones.danger.border, label: 'danger' },
   text: { fill: colors.transparent, border: colors.transparent, label: 'accent' },
   dangerText: { fill: colors.transparent, border: colors.transparent, label: 'danger' },
 } as const;

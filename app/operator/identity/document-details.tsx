@@ -113,6 +113,7 @@ function ReviewChecks({ docType }: { docType: DocumentType }) {
           key={check}
           icon={MagnifyingGlassIcon}
           color="text"
+          isParagraph
           text={t(`identityReview.checks.${check}`)}
         />
       ))}

@@ -8,6 +8,7 @@ import { Card, Divider } from '@/components/ui/card';
 import { IconText } from '@/components/ui/icon-text';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Column, Row } from '@/components/ui/layout';
+import { PhraseText } from '@/components/ui/phrase-text';
 import { Text } from '@/components/ui/text';
 import type { ReportReview } from '@/lib/api/generated';
 
@@ -27,9 +28,9 @@ export function ReportSummary({ review }: { review: ReportReview }) {
           <CategoryBadge category={assignment.category} />
           {report.status === 'pending' && <WaitingTime since={report.submitted_at} />}
         </Row>
-        <Text role="heading" variant="cardTitle">
+        <PhraseText role="heading" variant="cardTitle">
           {assignment.title}
-        </Text>
+        </PhraseText>
         <IconText icon={MapPinIcon} text={assignment.address} />
         <ReviewFlagBadges
           flags={review.flags}

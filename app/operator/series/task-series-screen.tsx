@@ -7,10 +7,10 @@ import { CategoryBadge } from '@/components/tasks/category-badge';
 import { Header } from '@/components/ui/header';
 import { IconText } from '@/components/ui/icon-text';
 import { Column } from '@/components/ui/layout';
+import { PhraseText } from '@/components/ui/phrase-text';
 import { QueryContent, StaleDataBanner } from '@/components/ui/query-content';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
-import { Text } from '@/components/ui/text';
 import type { TaskSeriesDetail } from '@/lib/api/generated';
 import { useTaskSeriesQuery } from '@/lib/api/task-series';
 import type { ScreenProps } from '@/lib/navigation/routes';
@@ -51,9 +51,9 @@ export function TaskSeriesScreen({ route, navigation }: ScreenProps<'TaskSeries'
         <StaleDataBanner query={query} />
         <Column>
           <CategoryBadge category={templateTask.category} />
-          <Text role="heading" variant="pageTitle">
+          <PhraseText role="heading" variant="pageTitle">
             {templateTask.title}
-          </Text>
+          </PhraseText>
           <Column gap="xs">
             <IconText icon={RepeatIcon} text={formatRecurrence(series)} />
             <IconText icon={MapPinIcon} text={templateTask.address} />

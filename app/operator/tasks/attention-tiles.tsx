@@ -103,5 +103,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.md,
   },
-  text: { flex: 1 },
+  // Keeps the counts of a row level when only one label wraps.
+  text: { flex: 1, alignSelf: 'flex-start' },
 });

@@ -13,7 +13,7 @@ import { Card, DividedCard } from '@/components/ui/card';
 import { DetailRow } from '@/components/ui/detail-row';
 import { IconText } from '@/components/ui/icon-text';
 import { Column, Row, Section } from '@/components/ui/layout';
-import { Text } from '@/components/ui/text';
+import { PhraseText } from '@/components/ui/phrase-text';
 import type { OperatorTask } from '@/lib/api/generated';
 import { formatDate } from '@/lib/format/dates';
 
@@ -39,9 +39,9 @@ export function OperatorTaskBody({ task }: { task: OperatorTask }) {
           <CategoryBadge category={task.category} />
           <TaskStatusBadge task={task} />
         </Row>
-        <Text role="heading" variant="pageTitle">
+        <PhraseText role="heading" variant="pageTitle">
           {task.title}
-        </Text>
+        </PhraseText>
         {getDisplayStatus(task) === 'window_closed' && (
           <Banner
             tone="warning"
@@ -71,11 +71,15 @@ export function OperatorTaskBody({ task }: { task: OperatorTask }) {
       <Section title={t('operatorTasks.view.location')}>
         <Card>
           <LocationMap position={task} />
-          <IconText icon={MapPinIcon} text={task.address} color="text" />
-          {task.access_notes && <IconText icon={KeyIcon} text={task.access_notes} />}
+          <IconText icon={MapPinIcon} text={task.address} color="text" isParagraph />
+          {task.access_notes && <IconText icon={KeyIcon} text={task.access_notes} isParagraph />}
         </Card>
       </Section>
-      <ManualPreview steps={task.manual_steps} stepCount={task.manual_steps.length} />
+      <ManualPreview
+        title={t('operatorTasks.view.manual')}
+        steps={task.manual_steps}
+        stepCount={task.manual_steps.length}
+      />
     </>
   );
 }

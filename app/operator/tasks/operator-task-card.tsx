@@ -9,10 +9,9 @@ import { TaskCard } from '@/components/tasks/task-card';
 import { IconButton } from '@/components/ui/icon-button';
 import { IconText } from '@/components/ui/icon-text';
 import type { OperatorTaskSummary } from '@/lib/api/generated';
-import { formatDate } from '@/lib/format/dates';
 import { sizes, spacing } from '@/lib/theme';
 
-import { getDisplayStatus, TaskStatusBadge } from './task-status-badge';
+import { describeWindow, getDisplayStatus, TaskStatusBadge } from './task-status-badge';
 
 interface OperatorTaskCardProps {
   task: OperatorTaskSummary;
@@ -23,10 +22,7 @@ export function OperatorTaskCard({ task, onOpenActions }: OperatorTaskCardProps)
   const { t } = useTranslation();
   const navigation = useNavigation();
   const status = getDisplayStatus(task);
-  const windowText =
-    status === 'scheduled'
-      ? t('operatorTasks.opensAt', { date: formatDate(task.available_from, 'dateAndTime') })
-      : t('operatorTasks.closesAt', { date: formatDate(task.available_until, 'dateAndTime') });
+  const windowText = describeWindow(task);
 
   return (
     <View>

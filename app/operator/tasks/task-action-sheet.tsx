@@ -10,13 +10,15 @@ import { StyleSheet, View } from 'react-native';
 import { DividedCard } from '@/components/ui/card';
 import { Dialog } from '@/components/ui/dialog';
 import { IconTile } from '@/components/ui/icon-tile';
-import { Row } from '@/components/ui/layout';
+import { Column, Row } from '@/components/ui/layout';
+import { PhraseText } from '@/components/ui/phrase-text';
 import { SettingsRow } from '@/components/ui/settings-group';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import type { OperatorTaskSummary } from '@/lib/api/generated';
 import { spacing } from '@/lib/theme';
 
+import { describeWindow } from './task-status-badge';
 import { type TaskAction, useTaskActions } from './use-task-actions';
 
 const ACTIONS = [
@@ -103,7 +105,13 @@ export function TaskActionSheet({ task, onClose, onDeleted }: TaskActionSheetPro
   return (
     <>
       {task && (
-        <Sheet isOpen title={task.title} onClose={onClose}>
+        <Sheet isOpen title={t('operatorTasks.actions.title')} onClose={onClose}>
+          <Column gap="xs">
+            <PhraseText variant="label">{task.title}</PhraseText>
+            <Text variant="metadata" color="textSecondary">
+              {describeWindow(task)}
+            </Text>
+          </Column>
           <ActionList task={task} onSelect={selectAction} />
         </Sheet>
       )}

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/badge';
 import type { OperatorTaskSummary } from '@/lib/api/generated';
 import { getServerNow } from '@/lib/api/server-clock';
+import { formatDate } from '@/lib/format/dates';
+import { i18n } from '@/lib/i18n';
 import type { Tone } from '@/lib/theme';
 
 const STATUS_TONES = {
@@ -21,6 +23,13 @@ export function getDisplayStatus(task: OperatorTaskSummary): keyof typeof STATUS
   if (task.status === 'open' && Date.parse(task.available_from) > getServerNow())
     return 'scheduled';
   return task.status;
+}
+
+/** The opening time of a scheduled task, and the closing time of any other. */
+export function describeWindow(task: OperatorTaskSummary): string {
+  return getDisplayStatus(task) === 'scheduled'
+    ? i18n.t('operatorTasks.opensAt', { date: formatDate(task.available_from, 'dateAndTime') })
+    : i18n.t('operatorTasks.closesAt', { date: formatDate(task.available_until, 'dateAndTime') });
 }
 
 export function TaskStatusBadge({ task }: { task: OperatorTaskSummary }) {

@@ -5,7 +5,7 @@ export const correctionReview = defineMessages({
     action: 'Request correction',
     requested: 'Sent back: {{title}}',
     limitReached: 'This report can’t be sent back again.',
-    awaitingRevision: 'Sent back. The correction is due {{time}}.',
+    awaitingRevision: 'Sent back.\nThe correction is due {{time}}.',
     superseded: 'The worker has sent a newer version.',
     openLatest: 'Open the latest version',
     step: '{{number}}. {{text}}',

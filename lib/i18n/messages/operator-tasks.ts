@@ -35,6 +35,7 @@ export const operatorTasks = defineMessages({
       showAll: 'Show all tasks',
     },
     actions: {
+      title: 'Task actions',
       open: 'Actions for {{title}}',
       more: 'More actions',
       edit: 'Edit',
@@ -68,9 +69,10 @@ export const operatorTasks = defineMessages({
     view: {
       title: 'Task',
       windowClosedTitle: 'The window closed with the work undone',
-      windowClosedMessage: 'Extend the dates to reopen it, or withdraw it.',
+      windowClosedMessage: 'Withdraw it if it’s no longer needed.',
       extendDates: 'Extend the dates',
       location: 'Location',
+      manual: 'Manual',
       history: 'Assignment history',
       noHistory: 'No one has applied yet.',
       deletedWorker: 'Deleted account',
@@ -116,6 +118,7 @@ export const operatorTasks = defineMessages({
       showAll: 'すべてのタスクを表示',
     },
     actions: {
+      title: 'タスクの操作',
       open: '{{title}}の操作',
       more: 'その他の操作',
       edit: '編集',
@@ -158,6 +161,7 @@ export const operatorTasks = defineMessages({
       windowClosedMessage: '再開しない場合は、募集を停止してください。',
       extendDates: '期間を延ばす',
       location: '場所',
+      manual: 'マニュアル',
       history: '応募履歴',
       noHistory: 'まだ応募はありません。',
       deletedWorker: '退会済みのワーカー',

@@ -118,7 +118,7 @@ export const payouts = defineMessages({
     history: '実行履歴',
     onHold: {
       title: '{{amount}}を保留しています',
-      message: '口座の登録後、次の実行で振り込みます。',
+      message: '口座の登録後に振り込みます。',
     },
     sendEmail: 'メールを送る',
     sendEmailTo: '{{email}}にメールを送る',
@@ -191,7 +191,7 @@ export const payouts = defineMessages({
       },
       refused: {
         title: '振込サービスに拒否されました',
-        remedy: '振込サービスでコードの内容を確認してください。\n次回の実行で再試行します。',
+        remedy: '振込サービスでコードを調べてください。\n次回の実行で再試行します。',
       },
       unavailable: {
         title: '振込の結果を確認できませんでした',

@@ -71,7 +71,7 @@ export const taskEditor = defineMessages({
     preview: {
       title: 'Preview',
       subtitle: 'This is what workers see before they apply.',
-      sections: 'Change something',
+      sections: 'Edit a section',
       basics: 'Details',
       location: 'Location',
       manual: 'Manual',
