@@ -81,7 +81,7 @@ test('an assigned task takes a new title but locks its reward and location', asy
   await editor.getButton('Go to preview').click();
   await editor.getButton('Save changes').click();
 
-  await expect(page.getByText('Changes saved.')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Check all bulbs, ¥500/ })).toBeVisible();
   expect(await fetchNewestTask(backend)).toMatchObject({
     title: 'Check all bulbs',
     reward_yen: 500,
