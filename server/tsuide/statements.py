@@ -1,7 +1,8 @@
 """Shared parts of SQL statements.
 
 A frequent statement is a module constant with bound parameters, because building a statement and
-its cache key costs about as much as executing it.
+its cache key costs about as much as executing it. Such an INSERT from a SELECT needs
+`dml_strategy="raw"`, or the ORM takes its parameters for a row to insert.
 """
 
 from datetime import datetime

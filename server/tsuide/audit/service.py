@@ -2,10 +2,11 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, func, insert, literal, select
+from sqlalchemy import ARRAY, Text, Uuid, bindparam, func, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tsuide.audit.models import AuditEvent
+from tsuide.statements import NOW
 
 AuditAction = Literal[
     "task_created",
@@ -22,6 +23,21 @@ AuditAction = Literal[
     "correction_requested",
     "payout_batch_started",
 ]
+
+INSERT_EVENTS_STATEMENT = (
+    insert(AuditEvent)
+    .from_select(
+        ["id", "operator_id", "action", "subject_id", "created_at"],
+        select(
+            func.gen_random_uuid(),
+            bindparam("operator_id", type_=Uuid),
+            bindparam("action", type_=Text),
+            func.unnest(bindparam("subject_ids", type_=ARRAY(Uuid))),
+            NOW,
+        ),
+    )
+    .execution_options(dml_strategy="raw")
+)
 
 
 def record_audit_event(
@@ -40,12 +56,10 @@ async def record_audit_events(
     now: datetime,
 ) -> None:
     """Record one action on many subjects, in one statement."""
-    rows = select(
-        func.gen_random_uuid(),
-        literal(operator_id),
-        literal(action),
-        func.unnest(literal(subject_ids, ARRAY(Uuid))),
-        literal(now),
-    )
-    column_names = ["id", "operator_id", "action", "subject_id", "created_at"]
-    await session.execute(insert(AuditEvent).from_select(column_names, rows))
+    parameters = {
+        "operator_id": operator_id,
+        "action": action,
+        "subject_ids": subject_ids,
+        "now": now,
+    }
+    await session.execute(INSERT_EVENTS_STATEMENT, parameters)

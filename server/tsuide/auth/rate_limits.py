@@ -85,7 +85,6 @@ COUNT_ATTEMPT_STATEMENT = (
         },
     )
     .returning(*COUNTER_COLUMNS)
-    # Otherwise the ORM takes the parameters for a row to insert.
     .execution_options(dml_strategy="raw")
 )
 

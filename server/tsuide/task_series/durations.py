@@ -1,5 +1,6 @@
 """How long the work of a series really takes."""
 
+from collections.abc import Iterable
 from datetime import timedelta
 from statistics import median
 from uuid import UUID
@@ -45,7 +46,10 @@ async def compute_measured_duration(
 ) -> MeasuredDuration | None:
     if series_id is None:
         return None
-    durations = await session.scalars(DURATIONS_QUERY, {"series_id": series_id})
+    return summarize_durations(await session.scalars(DURATIONS_QUERY, {"series_id": series_id}))
+
+
+def summarize_durations(durations: Iterable[timedelta]) -> MeasuredDuration | None:
     minutes = [value / timedelta(minutes=1) for value in durations]
     if len(minutes) < MIN_REPORT_COUNT:
         return None

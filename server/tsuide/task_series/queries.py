@@ -1,16 +1,19 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tsuide.errors import NotFoundError
-from tsuide.task_series.durations import compute_measured_duration
+from tsuide.task_series.durations import DURATIONS_QUERY, summarize_durations
 from tsuide.task_series.schemas import TaskSeriesDetail
 from tsuide.tasks.models import Task, TaskSeries, TaskStatus
 from tsuide.tasks.operator_list import TASK_SUMMARIES_QUERY, build_task_summary
 from tsuide.tasks.operator_schemas import TaskSeriesSummary
 
+SERIES_QUERY = select(
+    *TaskSeries.__table__.columns, func.array(DURATIONS_QUERY.scalar_subquery()).label("durations")
+).where(TaskSeries.id == bindparam("series_id"))
 SERIES_TASKS_QUERY = TASK_SUMMARIES_QUERY.where(Task.series_id == bindparam("series_id")).order_by(
     Task.available_from, Task.id
 )
@@ -21,7 +24,7 @@ def is_task_remaining(task: Task, now: datetime) -> bool:
 
 
 async def build_series_summary(session: AsyncSession, series_id: UUID) -> TaskSeriesSummary:
-    series = await session.get(TaskSeries, series_id)
+    series = (await session.execute(SERIES_QUERY, {"series_id": series_id})).first()
     if series is None:
         raise NotFoundError("task series", series_id)
     return TaskSeriesSummary(
@@ -29,7 +32,7 @@ async def build_series_summary(session: AsyncSession, series_id: UUID) -> TaskSe
         version=series.version,
         weekdays=series.weekdays,
         end_date=series.end_date,
-        measured_duration=await compute_measured_duration(session, series.id),
+        measured_duration=summarize_durations(series.durations),
     )
 
 

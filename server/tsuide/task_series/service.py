@@ -1,10 +1,10 @@
 """Creates a series, and edits or withdraws its remaining tasks. Lock order: series, task."""
 
 import hashlib
-from datetime import datetime, timedelta
-from uuid import UUID, uuid4
+from datetime import datetime
+from uuid import UUID
 
-from sqlalchemy import ARRAY, bindparam, func, literal, select, update
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -12,9 +12,8 @@ from tsuide.audit.service import record_audit_event, record_audit_events
 from tsuide.errors import ConflictError, ErrorCode, NotFoundError
 from tsuide.events.schemas import TasksChangedEvent
 from tsuide.events.service import publish_event
-from tsuide.statements import build_in_condition
+from tsuide.task_series.bulk_writes import insert_series_tasks, update_tasks
 from tsuide.task_series.queries import is_task_remaining
-from tsuide.task_series.recurrence import compute_occurrences
 from tsuide.task_series.schemas import (
     SkippedTask,
     TaskSeriesChange,
@@ -31,6 +30,7 @@ from tsuide.tasks.editing import (
 from tsuide.tasks.models import Task, TaskSeries, TaskStatus
 from tsuide.uploads.service import attach_uploads
 
+INSERT_SERIES_STATEMENT = insert(TaskSeries).on_conflict_do_nothing().returning(TaskSeries.id)
 LOCK_TASKS_QUERY = (
     select(Task).where(Task.series_id == bindparam("series_id")).order_by(Task.id).with_for_update()
 )
@@ -53,62 +53,18 @@ async def lock_remaining_tasks(session: AsyncSession, series_id: UUID, now: date
 async def insert_series(session: AsyncSession, request: TaskSeriesCreateRequest) -> bool:
     """Return False for a replay. A concurrent replay waits here for the first to commit."""
     request_digest = hashlib.sha256(request.model_dump_json().encode()).hexdigest()
-    inserted_id = await session.scalar(
-        insert(TaskSeries)
-        .values(
-            id=request.id,
-            weekdays=request.recurrence_rule.weekdays,
-            end_date=request.recurrence_rule.end_date,
-            request_digest=request_digest,
-        )
-        .on_conflict_do_nothing()
-        .returning(TaskSeries.id)
-    )
-    if inserted_id:
+    values = {
+        "id": request.id,
+        "weekdays": request.recurrence_rule.weekdays,
+        "end_date": request.recurrence_rule.end_date,
+        "request_digest": request_digest,
+    }
+    if await session.scalar(INSERT_SERIES_STATEMENT, values):
         return True
     if (await session.get_one(TaskSeries, request.id)).request_digest != request_digest:
         message = f"task series id={request.id} was created by a different request"
         raise ConflictError(ErrorCode.TASK_SERIES_ALREADY_PUBLISHED, message)
     return False
-
-
-async def insert_series_tasks(
-    session: AsyncSession, operator_id: UUID, request: TaskSeriesCreateRequest, now: datetime
-) -> None:
-    """Send the shared values once, and the values that differ by task as arrays."""
-    occurrences = compute_occurrences(request.recurrence_rule, now)
-    shared_values = request.content.model_dump() | {
-        "series_id": request.id,
-        "operator_id": operator_id,
-        "status": TaskStatus.OPEN,
-    }
-    value_lists: dict[str, list[object]] = {
-        "id": [uuid4() for _ in occurrences],
-        "available_from": [occurrence.available_from for occurrence in occurrences],
-        "available_until": [occurrence.available_until for occurrence in occurrences],
-        # The operator's list is newest first; the offset keeps the dates in order there.
-        "created_at": [now - timedelta(microseconds=index) for index in range(len(occurrences))],
-    }
-    columns = Task.__table__.columns
-    rows = select(
-        *(literal(value, columns[name].type) for name, value in shared_values.items()),
-        *(
-            func.unnest(literal(values, ARRAY(columns[name].type)))
-            for name, values in value_lists.items()
-        ),
-    )
-    await session.execute(insert(Task).from_select([*shared_values, *value_lists], rows))
-
-
-async def update_tasks(session: AsyncSession, task_ids: list[UUID], **values: object) -> None:
-    """Update in one statement. The session's loaded tasks keep their previous values."""
-    await session.execute(
-        update(Task)
-        .where(build_in_condition(Task.id, "task_ids"))
-        .values(**values)
-        .execution_options(synchronize_session=False),
-        {"task_ids": task_ids},
-    )
 
 
 async def publish_series(
@@ -142,15 +98,17 @@ async def edit_remaining_tasks(
     series = await lock_series(session, series_id)
     tasks = await lock_remaining_tasks(session, series_id, now)
     values = request.content.model_dump()
-    skipped_tasks = [task for task in tasks if find_locked_fields(task, find_changes(task, values))]
-    outdated_tasks = [
-        task for task in tasks if task not in skipped_tasks and find_changes(task, values)
-    ]
+    skipped_tasks, outdated_ids = [], []
+    for task in tasks:
+        changes = find_changes(task, values)
+        if find_locked_fields(task, changes):
+            skipped_tasks.append(task)
+        elif changes:
+            outdated_ids.append(task.id)
     # A retry finds no outdated task, so it succeeds although its version is outdated.
-    if outdated_tasks:
+    if outdated_ids:
         check_version(request.version, series.version)
         series.version += 1
-        outdated_ids = [task.id for task in outdated_tasks]
         await update_tasks(session, outdated_ids, **values, version=Task.version + 1)
         await record_audit_events(session, operator_id, "task_updated", outdated_ids, now)
         image_paths = collect_image_paths(request.content.manual_steps)

@@ -6,6 +6,7 @@ from sqlalchemy import ColumnElement, and_, any_, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import load_only
 
+from tsuide.assignments.models import Assignment
 from tsuide.pagination import Page, PageRequest, fetch_page
 from tsuide.schemas import MIN_INSTANT
 from tsuide.statements import inline_value
@@ -17,13 +18,14 @@ from tsuide.tasks.operator_schemas import (
     OperatorTaskSummary,
     TaskStatusFilter,
 )
-from tsuide.tasks.status import HAS_ASSIGNMENT
 
 RECENT_SCAN_ROW_COUNT = 10_000
 
 Condition = ColumnElement[bool]
 
-TASK_SUMMARIES_QUERY = select(Task, HAS_ASSIGNMENT.label("has_assignments")).options(
+# For EXISTS the planner may hash every assignment, because it ignores the page's limit.
+ANY_ASSIGNMENT = select(true()).where(Assignment.task_id == Task.id).limit(1).scalar_subquery()
+TASK_SUMMARIES_QUERY = select(Task, ANY_ASSIGNMENT.is_not(None).label("has_assignments")).options(
     load_only(*(getattr(Task, name) for name in OperatorTaskFields.model_fields), raiseload=True)
 )
 
