@@ -12,7 +12,7 @@ import type { Rejection } from './use-review-flow';
 
 const MAX_REASON_LENGTH = 500;
 
-export interface ReasonPreset {
+interface ReasonPreset {
   id: string;
   /** The short text on the chip. */
   label: string;
