@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAlertAnnouncement } from '@/hooks/use-alert-announcement';
-import { splitIntoPhrases } from '@/lib/i18n/phrases';
+import { isJapaneseText, splitIntoPhrases } from '@/lib/i18n/phrases';
 
 import { Text, type TextProps } from './text';
 
@@ -30,7 +30,8 @@ export function PhraseText({
 }: PhraseTextProps) {
   const { i18n } = useTranslation();
   const textProps = { variant, color, isCentered };
-  const isJapanese = i18n.language === 'ja';
+  // A task's title is Japanese in the English interface too.
+  const isJapanese = i18n.language === 'ja' || isJapaneseText(children);
   // In English, Text receives the role and makes the announcement.
   useAlertAnnouncement(props.role, isJapanese && children);
 

@@ -12,3 +12,8 @@ export function splitIntoPhrases(text: string): string[][] {
     sentence.replace(PHRASE_BOUNDARY_PATTERN, '$1\n').split('\n').filter(Boolean),
   );
 }
+
+/** Whether `text` is Japanese throughout. An English sentence that quotes a title is not. */
+export function isJapaneseText(text: string): boolean {
+  return /[ぁ-ヺ一-鿿]/.test(text) && !/[a-z]/.test(text);
+}

@@ -1,4 +1,4 @@
-import { splitIntoPhrases } from '@/lib/i18n/phrases';
+import { isJapaneseText, splitIntoPhrases } from '@/lib/i18n/phrases';
 
 it('starts a new sentence after a full stop', () => {
   expect(splitIntoPhrases('面接なし。応募できます。')).toEqual([
@@ -19,4 +19,12 @@ it.each([
 
 it.each(['読み込めませんでした', 'お問い合わせ', '¥1,200'])('keeps %s in one phrase', (text) => {
   expect(splitIntoPhrases(text)).toEqual([[text]]);
+});
+
+it.each([
+  ['共用廊下のLED交換', true],
+  ['“共用廊下の清掃” was approved.', false],
+  ['¥500', false],
+])('classifies %s as Japanese: %s', (text, expected) => {
+  expect(isJapaneseText(text)).toBe(expected);
 });
