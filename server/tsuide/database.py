@@ -16,7 +16,7 @@ from tsuide.settings import DatabaseSettings
 
 CONNECT_TIMEOUT_SECONDS = 3
 POOL_TIMEOUT_SECONDS = 10
-# The API has about 250 statements. At psycopg's default of 100, most are planned on every call.
+# The routes have more statements than psycopg's default of 100, so they would evict each other.
 MAX_PREPARED_STATEMENTS = 500
 # A database host that vanishes closes no socket. These libpq options detect it within about 10 s.
 CONNECTION_OPTIONS: dict[str, Any] = {
